@@ -1,0 +1,27 @@
+/** Error codes that no single feature owns. A feature's codes are under `errors` in its own namespace. */
+export const errors = {
+  errors: {
+    unknown: 'Something went wrong. Please try again.',
+    network_error: 'Rudel can’t be reached. Check your connection and try again.',
+    timeout: 'This is taking too long. Check your connection and try again.',
+    server_error: 'Something went wrong on our side. Please try again.',
+    storage_failed: 'This wasn’t saved. Free up some storage on your phone and try again.',
+    dependency_failed: 'This depends on another change that wasn’t saved.',
+    validation_error: 'Some details aren’t valid.',
+    not_found: 'This no longer exists.',
+    permission_denied: 'Only the owner can do this.',
+    throttled: 'Too many attempts. Please wait a moment.',
+    token_expired: 'Please sign in again.',
+    device_revoked: 'This phone was signed out.',
+    request_too_large: 'This is too large to send.',
+    required: 'Please fill this in.',
+    blank: 'Please fill this in.',
+    null: 'Please fill this in.',
+    invalid: 'Please check this entry.',
+    invalid_choice: 'Please choose one of the options.',
+    max_length: 'This is too long.',
+    min_length: 'This is too short.',
+    max_value: 'This value is too high.',
+    min_value: 'This value is too low.',
+  },
+} as const;
