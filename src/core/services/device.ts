@@ -28,3 +28,8 @@ export interface CrashReporter {
 export interface SystemSettings {
   openAppSettings: () => Promise<void>;
 }
+
+export interface Linking {
+  /** Opens a `tel:`, `https:` or maps URL in another app. Rejects when no app handles `url`. */
+  openUrl: (url: string) => Promise<void>;
+}

@@ -17,7 +17,10 @@ export interface Camera extends PermissionGate {
   Preview: ComponentType<CameraPreviewProps>;
 }
 
-/** Both functions use a system picker, need no permission, and return null when the user cancels. */
+/**
+ * Both functions use a system picker, need no permission, and return null when the user cancels. On a phone, a
+ * photo from the picker or the camera is an upright JPEG of at most 2560 px a side.
+ */
 export interface MediaPicker {
   pickPhoto: () => Promise<LocalFile | null>;
   pickPdf: () => Promise<LocalFile | null>;

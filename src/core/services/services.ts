@@ -1,7 +1,14 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 
-import type { BackgroundTasks, Billing, Connectivity, CrashReporter, SystemSettings } from './device';
+import type {
+  BackgroundTasks,
+  Billing,
+  Connectivity,
+  CrashReporter,
+  Linking,
+  SystemSettings,
+} from './device';
 import type { FileStore, Sharing } from './files';
 import type { HealthSource } from './health-source';
 import type { Location, MapViewProps } from './location';
@@ -20,6 +27,7 @@ export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
   files: FileStore;
   healthSource: HealthSource;
+  linking: Linking;
   location: Location;
   /** Null when the build has no Google Maps key. */
   MapView: ComponentType<MapViewProps> | null;

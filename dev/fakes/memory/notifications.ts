@@ -1,0 +1,30 @@
+import type { Notifications } from '@/core/services';
+
+import type { FakeDevice } from '../device';
+import { createPermissionGate, getPermissionStatus } from './permission-gate';
+
+export function createFakeNotifications(device: FakeDevice): Notifications {
+  return {
+    ...createPermissionGate(device, 'notifications'),
+
+    async getDeviceToken() {
+      const token = device.state.deviceToken;
+      return token === null ? null : { token, platform: 'android' };
+    },
+
+    async presentNotification(content) {
+      if (getPermissionStatus(device, 'notifications') === 'granted') {
+        device.appendToLog('presentedNotifications', content);
+      }
+    },
+
+    async replaceScheduledNotifications(scheduledNotifications) {
+      device.store.setState({ scheduledNotifications });
+    },
+
+    subscribeToTaps(listener) {
+      device.tapListeners.add(listener);
+      return () => device.tapListeners.delete(listener);
+    },
+  };
+}
