@@ -1,0 +1,95 @@
+"""Settings that every environment shares."""
+
+from datetime import timedelta
+from pathlib import Path
+from typing import Any
+
+from celery.schedules import crontab
+
+from config.settings.environment import REDIS_TIMEOUT_SECONDS, env
+
+BASE_DIR = Path(__file__).resolve().parents[2]
+
+INSTALLED_APPS = [
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "rest_framework",
+    "drf_spectacular",
+    "rudel.common",
+    "rudel.accounts",
+    "rudel.dogs",
+    "rudel.notifications",
+    "rudel.schedule",
+    "rudel.feeding",
+    "rudel.activity",
+    "rudel.health",
+    "rudel.clinics",
+    "rudel.sync",
+    "rudel.workflows",
+]
+
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "rudel.common.middleware.limit_request_size",
+]
+
+ROOT_URLCONF = "config.urls"
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
+
+AUTH_USER_MODEL = "accounts.User"
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+
+TIME_ZONE = "UTC"
+USE_I18N = False
+
+MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
+
+DEFAULT_FROM_EMAIL = "Rudel <rudel@localhost>"
+EMAIL_TIMEOUT = 10
+
+# Part of every sync cursor: changing it after a restore makes all phones load a snapshot.
+SYNC_EPOCH = env.int("SYNC_EPOCH", default=1)
+
+PUSH_SENDER = env.str("PUSH_SENDER", default="rudel.notifications.senders.DeviceQueueSender")
+
+REST_FRAMEWORK: dict[str, Any] = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["rudel.accounts.authentication.DeviceAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_PARSER_CLASSES": ["rudel.common.parsers.JsonParser"],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_SCHEMA_CLASS": "rudel.common.openapi.ApiSchema",
+    "DEFAULT_METADATA_CLASS": None,
+    "EXCEPTION_HANDLER": "rudel.common.exception_handling.handle_exception",
+    "COERCE_DECIMAL_TO_STRING": False,
+    "NUM_PROXIES": 0,
+    "UNAUTHENTICATED_USER": None,
+    "URL_FORMAT_OVERRIDE": None,
+}
+
+SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(days=365)}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Rudel API",
+    "VERSION": "1",
+    "SCHEMA_PATH_PREFIX": "/api/v1",
+    "SCHEMA_PATH_PREFIX_TRIM": True,
+    "SERVERS": [{"url": "/api/v1"}],
+    "COMPONENT_SPLIT_REQUEST": True,
+    "POSTPROCESSING_HOOKS": ["rudel.common.openapi.require_response_properties"],
+}
+
+CELERY_TASK_IGNORE_RESULT = True
+# A request must not wait for an unreachable broker: a periodic job repeats what could not be published.
+CELERY_TASK_PUBLISH_RETRY = False
+CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": REDIS_TIMEOUT_SECONDS}
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_BEAT_SCHEDULE = {
+    job: {"task": job, "schedule": schedule}
+    for job, schedule in {
+        "rudel.notifications.jobs.send_push_messages": timedelta(seconds=10),
+        "rudel.notifications.jobs.prune_notifications": crontab(hour=3, minute=0),
+        "rudel.sync.jobs.prune_change_log": crontab(hour=3, minute=10),
+        "rudel.sync.jobs.prune_idempotency_keys": crontab(hour=3, minute=20),
+    }.items()
+}

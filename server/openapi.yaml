@@ -1,0 +1,1273 @@
+openapi: 3.0.3
+info:
+  title: Rudel API
+  version: '1'
+paths:
+  /dogs:
+    get:
+      operationId: dogs_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDogList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: dogs_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DogRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Dog'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}:
+    get:
+      operationId: dogs_retrieve
+      parameters:
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dog'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: dogs_partial_update
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDogUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Dog'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: dogs_destroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/archive:
+    post:
+      operationId: dogs_archive_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Dog'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/feedings:
+    get:
+      operationId: dogs_feedings_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: since
+        schema:
+          type: string
+        description: Inclusive. An instant, or a date where records have dates.
+      - in: query
+        name: until
+        schema:
+          type: string
+        description: Exclusive, in the same form as `since`.
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFeedingList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: dogs_feedings_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FeedingRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Feeding'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/feedings/{id}:
+    get:
+      operationId: dogs_feedings_retrieve
+      parameters:
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Feeding'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: dogs_feedings_partial_update
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedFeedingRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Feeding'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: dogs_feedings_destroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/members:
+    get:
+      operationId: dogs_members_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: since
+        schema:
+          type: string
+        description: Inclusive. An instant, or a date where records have dates.
+      - in: query
+        name: until
+        schema:
+          type: string
+        description: Exclusive, in the same form as `since`.
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMemberList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/members/{id}:
+    get:
+      operationId: dogs_members_retrieve
+      parameters:
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/restore:
+    post:
+      operationId: dogs_restore_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Dog'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /health-check:
+    get:
+      operationId: health_check_retrieve
+      description: The base of views that need no token.
+      tags:
+      - health-check
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HealthCheck'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me:
+    get:
+      operationId: me_retrieve
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/push-token:
+    put:
+      operationId: me_push_token_update
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushTokenRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sync:
+    post:
+      operationId: sync_create
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncResponse'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+components:
+  schemas:
+    Dog:
+      type: object
+      description: 'The base of synced records: the client chooses `id`, and the route
+        gives `dog_id`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        dog_id:
+          type: string
+          format: uuid
+          readOnly: true
+        owner_id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 40
+        breed:
+          type: string
+          nullable: true
+          maxLength: 80
+        sex:
+          enum:
+          - male
+          - female
+          type: string
+          description: |-
+            * `male` - Male
+            * `female` - Female
+          x-spec-enum-id: d6713b157e7b4bdf
+        birth_date:
+          type: string
+          format: date
+          nullable: true
+        neutered:
+          type: boolean
+        photo_path:
+          type: string
+          readOnly: true
+          nullable: true
+        chip_number:
+          type: string
+          nullable: true
+        allergies:
+          type: array
+          items:
+            type: string
+            maxLength: 100
+          maxItems: 50
+        conditions:
+          type: array
+          items:
+            type: string
+            maxLength: 100
+          maxItems: 50
+        emergency_contact:
+          type: string
+          nullable: true
+          maxLength: 200
+        daily_activity_goal_min:
+          type: integer
+          maximum: 300
+          minimum: 10
+        time_zone:
+          type: string
+          maxLength: 64
+        archived_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - allergies
+      - archived_at
+      - birth_date
+      - breed
+      - chip_number
+      - conditions
+      - created_at
+      - daily_activity_goal_min
+      - dog_id
+      - emergency_contact
+      - id
+      - name
+      - neutered
+      - owner_id
+      - photo_path
+      - sex
+      - time_zone
+    DogRequest:
+      type: object
+      description: 'The base of synced records: the client chooses `id`, and the route
+        gives `dog_id`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        breed:
+          type: string
+          nullable: true
+          maxLength: 80
+        sex:
+          enum:
+          - male
+          - female
+          type: string
+          description: |-
+            * `male` - Male
+            * `female` - Female
+          x-spec-enum-id: d6713b157e7b4bdf
+        birth_date:
+          type: string
+          format: date
+          nullable: true
+        neutered:
+          type: boolean
+        chip_number:
+          type: string
+          nullable: true
+        allergies:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 100
+          maxItems: 50
+        conditions:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 100
+          maxItems: 50
+        emergency_contact:
+          type: string
+          nullable: true
+          maxLength: 200
+        daily_activity_goal_min:
+          type: integer
+          maximum: 300
+          minimum: 10
+        time_zone:
+          type: string
+          minLength: 1
+          maxLength: 64
+      required:
+      - id
+      - name
+      - sex
+    Error:
+      type: object
+      description: The base of serializers that have no model.
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        params:
+          type: object
+          additionalProperties: {}
+        field_errors:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - field_errors
+      - message
+      - params
+    Feeding:
+      type: object
+      description: 'The base of synced records: the client chooses `id`, and the route
+        gives `dog_id`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        dog_id:
+          type: string
+          format: uuid
+          readOnly: true
+        user_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        kind:
+          enum:
+          - meal
+          - snack
+          - water
+          type: string
+          description: |-
+            * `meal` - Meal
+            * `snack` - Snack
+            * `water` - Water
+          x-spec-enum-id: f83e1fb1ec9e15d4
+        label:
+          type: string
+          nullable: true
+          maxLength: 80
+        amount:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0.01
+          exclusiveMaximum: true
+          nullable: true
+        unit:
+          enum:
+          - g
+          - ml
+          - cup
+          - piece
+          type: string
+          description: |-
+            * `g` - Gram
+            * `ml` - Milliliter
+            * `cup` - Cup
+            * `piece` - Piece
+          x-spec-enum-id: b84364fe9e7fc441
+        at:
+          type: string
+          format: date-time
+      required:
+      - amount
+      - at
+      - dog_id
+      - id
+      - kind
+      - label
+      - unit
+      - user_id
+    FeedingRequest:
+      type: object
+      description: 'The base of synced records: the client chooses `id`, and the route
+        gives `dog_id`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - meal
+          - snack
+          - water
+          type: string
+          description: |-
+            * `meal` - Meal
+            * `snack` - Snack
+            * `water` - Water
+          x-spec-enum-id: f83e1fb1ec9e15d4
+        label:
+          type: string
+          nullable: true
+          maxLength: 80
+        amount:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0.01
+          exclusiveMaximum: true
+          nullable: true
+        unit:
+          enum:
+          - g
+          - ml
+          - cup
+          - piece
+          type: string
+          description: |-
+            * `g` - Gram
+            * `ml` - Milliliter
+            * `cup` - Cup
+            * `piece` - Piece
+          x-spec-enum-id: b84364fe9e7fc441
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - id
+      - kind
+    HealthCheck:
+      type: object
+      description: The base of serializers that have no model.
+      properties:
+        status:
+          enum:
+          - ok
+          type: string
+          description: '* `ok` - ok'
+          x-spec-enum-id: 1a8344f4f44a3351
+      required:
+      - status
+    Member:
+      type: object
+      description: 'The base of synced records: the client chooses `id`, and the route
+        gives `dog_id`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        dog_id:
+          type: string
+          format: uuid
+          readOnly: true
+        user_id:
+          type: string
+          format: uuid
+          readOnly: true
+        display_name:
+          type: string
+          readOnly: true
+        role:
+          enum:
+          - owner
+          - caregiver
+          type: string
+          description: |-
+            * `owner` - Owner
+            * `caregiver` - Caregiver
+          x-spec-enum-id: 84277d2f1c22045e
+          readOnly: true
+        joined_at:
+          type: string
+          format: date-time
+          readOnly: true
+        ends_on:
+          type: string
+          format: date
+          nullable: true
+        is_former:
+          type: boolean
+          readOnly: true
+      required:
+      - display_name
+      - dog_id
+      - ends_on
+      - id
+      - is_former
+      - joined_at
+      - role
+      - user_id
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        dog_id:
+          type: string
+          format: uuid
+        kind:
+          type: string
+          maxLength: 40
+        record_id:
+          type: string
+          format: uuid
+          nullable: true
+        title:
+          type: string
+        body:
+          type: string
+      required:
+      - body
+      - dog_id
+      - id
+      - kind
+      - record_id
+      - title
+    PaginatedDogList:
+      type: object
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Dog'
+      required:
+      - next
+      - results
+    PaginatedFeedingList:
+      type: object
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Feeding'
+      required:
+      - next
+      - results
+    PaginatedMemberList:
+      type: object
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+      required:
+      - next
+      - results
+    PatchedDogUpdateRequest:
+      type: object
+      description: Allergies and conditions change by addition and removal, so that
+        two offline edits both survive.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        breed:
+          type: string
+          nullable: true
+          maxLength: 80
+        sex:
+          enum:
+          - male
+          - female
+          type: string
+          description: |-
+            * `male` - Male
+            * `female` - Female
+          x-spec-enum-id: d6713b157e7b4bdf
+        birth_date:
+          type: string
+          format: date
+          nullable: true
+        neutered:
+          type: boolean
+        chip_number:
+          type: string
+          nullable: true
+        emergency_contact:
+          type: string
+          nullable: true
+          maxLength: 200
+        daily_activity_goal_min:
+          type: integer
+          maximum: 300
+          minimum: 10
+        time_zone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        add_allergies:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 100
+          maxItems: 50
+        remove_allergies:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 100
+          maxItems: 50
+        add_conditions:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 100
+          maxItems: 50
+        remove_conditions:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 100
+          maxItems: 50
+    PatchedFeedingRequest:
+      type: object
+      description: 'The base of synced records: the client chooses `id`, and the route
+        gives `dog_id`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - meal
+          - snack
+          - water
+          type: string
+          description: |-
+            * `meal` - Meal
+            * `snack` - Snack
+            * `water` - Water
+          x-spec-enum-id: f83e1fb1ec9e15d4
+        label:
+          type: string
+          nullable: true
+          maxLength: 80
+        amount:
+          type: number
+          format: double
+          maximum: 100000
+          minimum: 0.01
+          exclusiveMaximum: true
+          nullable: true
+        unit:
+          enum:
+          - g
+          - ml
+          - cup
+          - piece
+          type: string
+          description: |-
+            * `g` - Gram
+            * `ml` - Milliliter
+            * `cup` - Cup
+            * `piece` - Piece
+          x-spec-enum-id: b84364fe9e7fc441
+        at:
+          type: string
+          format: date-time
+    PushTokenRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 512
+        platform:
+          enum:
+          - ios
+          - android
+          type: string
+          description: |-
+            * `ios` - Ios
+            * `android` - Android
+          x-spec-enum-id: f16174730ad20249
+      required:
+      - platform
+      - token
+    Replay:
+      type: object
+      description: The body of a successful write whose Idempotency-Key was used before.
+      properties:
+        id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - id
+    SyncDog:
+      type: object
+      description: The base of serializers that have no model.
+      properties:
+        id:
+          type: string
+          format: uuid
+        cursor:
+          type: string
+        is_snapshot:
+          type: boolean
+        records:
+          $ref: '#/components/schemas/SyncRecords'
+        deleted_ids:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+              format: uuid
+      required:
+      - cursor
+      - deleted_ids
+      - id
+      - is_snapshot
+      - records
+    SyncRecords:
+      type: object
+      description: The records of each collection that changed; a snapshot has every
+        collection.
+      properties:
+        dogs:
+          type: array
+          items:
+            $ref: '#/components/schemas/Dog'
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+        feedings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Feeding'
+    SyncRequest:
+      type: object
+      description: The base of serializers that have no model.
+      properties:
+        cursors:
+          type: object
+          additionalProperties:
+            type: string
+            minLength: 1
+            maxLength: 64
+        acknowledged_notification_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+    SyncResponse:
+      type: object
+      description: The base of serializers that have no model.
+      properties:
+        dogs:
+          type: array
+          items:
+            $ref: '#/components/schemas/SyncDog'
+        notifications:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+      required:
+      - dogs
+      - notifications
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        display_name:
+          type: string
+          maxLength: 40
+        locale:
+          enum:
+          - de
+          - en
+          type: string
+          description: |-
+            * `de` - De
+            * `en` - En
+          x-spec-enum-id: 982ab9eaa2725610
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - display_name
+      - email
+      - id
+      - locale
+  securitySchemes:
+    bearerToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+servers:
+- url: /api/v1

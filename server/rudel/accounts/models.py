@@ -1,0 +1,53 @@
+from datetime import timedelta
+from uuid import uuid4
+
+from django.contrib.auth.base_user import AbstractBaseUser
+from django.core.serializers.json import DjangoJSONEncoder
+from django.db import models
+from django.utils import timezone
+
+from rudel.common.localization import Locale
+
+DEVICE_IDLE_TIMEOUT = timedelta(days=120)
+
+
+class User(AbstractBaseUser):
+    id = models.UUIDField(primary_key=True, default=uuid4)
+    # The default collation ignores accents, so a@müller.example would match a@muller.example.
+    email = models.EmailField(unique=True, db_collation="utf8mb4_bin")
+    display_name = models.CharField(max_length=40, blank=True)
+    locale = models.CharField(max_length=2, choices=Locale, default=Locale.EN)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    USERNAME_FIELD = "email"
+
+
+class DeviceQuerySet(models.QuerySet["Device"]):
+    def filter_active(self) -> "DeviceQuerySet":
+        return self.filter(last_seen_at__gt=timezone.now() - DEVICE_IDLE_TIMEOUT)
+
+
+class Device(models.Model):
+    """One sign-in. A token is valid only while its device row exists."""
+
+    id = models.UUIDField(primary_key=True, default=uuid4)
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="devices")
+    name = models.CharField(max_length=80, blank=True)
+    created_at = models.DateTimeField(default=timezone.now)
+    last_seen_at = models.DateTimeField(default=timezone.now)
+
+    objects = DeviceQuerySet.as_manager()
+
+
+class IdempotencyKey(models.Model):
+    """The outcome of a committed write. It holds ids and codes only, never users' text."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
+    key = models.CharField(max_length=64, db_collation="utf8mb4_bin")
+    status = models.PositiveSmallIntegerField()
+    error_code = models.CharField(max_length=40, null=True)
+    ids = models.JSONField(encoder=DjangoJSONEncoder)
+    created_at = models.DateTimeField(default=timezone.now, db_index=True)
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["user", "key"], name="unique_idempotency_key")]

@@ -1,0 +1,26 @@
+from collections.abc import Callable
+
+from django.http import HttpRequest, HttpResponse
+
+from rudel.common.errors import ApiError
+from rudel.common.exception_handling import render_error
+from rudel.common.limits import MAX_JSON_BODY_BYTES, MAX_UPLOAD_BODY_BYTES
+
+RequestHandler = Callable[[HttpRequest], HttpResponse]
+
+
+def limit_request_size(get_response: RequestHandler) -> RequestHandler:
+    """Rejects a request by its Content-Length, before the body is read."""
+
+    def handle_request(request: HttpRequest) -> HttpResponse:
+        if request.content_type == "multipart/form-data":
+            code, max_bytes = "file_too_large", MAX_UPLOAD_BODY_BYTES
+        else:
+            code, max_bytes = "request_too_large", MAX_JSON_BODY_BYTES
+        content_length = int(request.META.get("CONTENT_LENGTH") or 0)
+        if content_length > max_bytes:
+            message = f"Content-Length {content_length} exceeds {max_bytes} bytes."
+            return render_error(ApiError(413, code, message))
+        return get_response(request)
+
+    return handle_request

@@ -1,0 +1,34 @@
+from decimal import Decimal
+
+from django.core.validators import MinValueValidator
+from django.db import models
+
+from rudel.accounts.models import User
+from rudel.dogs.models import DogRecord
+
+
+class FeedingEntry(DogRecord):
+    class Kind(models.TextChoices):
+        MEAL = "meal"
+        SNACK = "snack"
+        WATER = "water"
+
+    class Unit(models.TextChoices):
+        GRAM = "g"
+        MILLILITER = "ml"
+        CUP = "cup"
+        PIECE = "piece"
+
+    collection_name = "feedings"
+
+    user = models.ForeignKey(User, on_delete=models.SET_NULL, null=True, related_name="+")
+    kind = models.CharField(max_length=5, choices=Kind)
+    label = models.CharField(max_length=80, null=True, blank=True)
+    amount = models.DecimalField(
+        max_digits=7, decimal_places=2, null=True, blank=True, validators=[MinValueValidator(Decimal("0.01"))]
+    )
+    unit = models.CharField(max_length=5, choices=Unit, default=Unit.GRAM)
+    at = models.DateTimeField()
+
+    class Meta:
+        indexes = [models.Index(fields=["dog", "at"])]

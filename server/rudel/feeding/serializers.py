@@ -1,0 +1,14 @@
+from rest_framework import serializers
+
+from rudel.common.fields import validate_log_time
+from rudel.dogs.serializers import RecordSerializer
+from rudel.feeding.models import FeedingEntry
+
+
+class FeedingSerializer(RecordSerializer[FeedingEntry]):
+    user_id = serializers.UUIDField(read_only=True, allow_null=True)
+
+    class Meta:
+        model = FeedingEntry
+        fields = ["id", "dog_id", "user_id", "kind", "label", "amount", "unit", "at"]
+        extra_kwargs = {"at": {"validators": [validate_log_time]}}

@@ -1,0 +1,65 @@
+from collections.abc import Collection
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.db import transaction
+
+from rudel.accounts.models import Device, User
+from rudel.common.localization import LocalizedText
+from rudel.dogs.writes import DogWrite
+from rudel.notifications.jobs import send_push_messages
+from rudel.notifications.models import PushMessage, PushToken
+
+
+@dataclass(frozen=True, kw_only=True)
+class PushTemplate:
+    kind: str
+    title: LocalizedText
+    body: LocalizedText
+
+
+def queue_push(
+    write: DogWrite,
+    template: PushTemplate,
+    *,
+    values: dict[str, object],
+    record_id: UUID | None = None,
+    user_ids: Collection[UUID] | None = None,
+) -> None:
+    """Queues a push in each recipient's language, for `user_ids` or else for all members but the actor.
+
+    A value that is a LocalizedText is rendered in that language too.
+    """
+    if user_ids is None:
+        actor_id = write.actor.id if write.actor else None
+        user_ids = [membership.user_id for membership in write.memberships if membership.user_id != actor_id]
+    if not user_ids:
+        return
+
+    messages = []
+    for user_id, locale in User.objects.filter(id__in=user_ids).values_list("id", "locale"):
+        local_values = {
+            name: value.render(locale) if isinstance(value, LocalizedText) else value
+            for name, value in values.items()
+        }
+        messages.append(
+            PushMessage(
+                user_id=user_id,
+                dog=write.dog,
+                kind=template.kind,
+                record_id=record_id,
+                title=template.title.render(locale, **local_values),
+                body=template.body.render(locale, **local_values),
+            )
+        )
+    PushMessage.objects.bulk_create(messages)
+    transaction.on_commit(send_push_messages.delay, robust=True)
+
+
+@transaction.atomic
+def register_push_token(*, device: Device, token: str, platform: str) -> None:
+    # A phone keeps its token when another user signs in on it, and must stop getting the first user's pushes.
+    PushToken.objects.filter(token=token).exclude(device=device).delete()
+    PushToken.objects.update_or_create(
+        device=device, defaults={"user": device.user, "token": token, "platform": platform}
+    )
