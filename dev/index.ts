@@ -6,13 +6,18 @@ import { mountApp } from '@/mount-app';
 import { createApiTransport } from '@/platform/api-transport';
 
 import { createBrowserServices } from './fakes/browser';
-import { FakeDevice } from './fakes/device';
-import { createMemoryServices } from './fakes/memory';
+import type { DeviceServices } from './fakes/memory';
 
-const deviceServices =
-  Platform.OS === 'web' ? createBrowserServices() : createMemoryServices(new FakeDevice());
+function createDeviceServices(): DeviceServices {
+  if (Platform.OS === 'web') {
+    return createBrowserServices();
+  }
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- The native modules throw on import in a browser.
+  const { createExpoGoServices }: typeof import('./expo-go-services') = require('./expo-go-services');
+  return createExpoGoServices();
+}
 
 mountApp({
-  ...deviceServices,
+  ...createDeviceServices(),
   api: createApiTransport(process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:8000'),
 });

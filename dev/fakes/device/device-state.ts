@@ -48,7 +48,7 @@ export interface DeviceLog {
   scheduledNotifications: ScheduledNotification[];
   sharedItems: SharedItem[];
   openedUrls: string[];
-  openedSettings: ('app' | 'health')[];
+  openedSettings: ('alarm' | 'app' | 'health')[];
   crashReports: string[];
 }
 

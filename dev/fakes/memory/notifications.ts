@@ -12,6 +12,8 @@ export function createFakeNotifications(device: FakeDevice): Notifications {
       return token === null ? null : { token, platform: 'android' };
     },
 
+    openExactAlarmSettings: async () => device.appendToLog('openedSettings', 'alarm'),
+
     async presentNotification(content) {
       if (getPermissionStatus(device, 'notifications') === 'granted') {
         device.appendToLog('presentedNotifications', content);

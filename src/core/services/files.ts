@@ -32,6 +32,6 @@ export interface Sharing {
   shareFile: (file: StoredFile) => Promise<void>;
   /** Prints `html` to an A4 PDF named `fileName` and opens the share sheet. */
   sharePdf: (html: string, fileName: string) => Promise<void>;
-  /** Shows a stored PDF in the system's viewer. */
+  /** Shows a stored PDF in the system's print preview, which both platforms have. */
   previewPdf: (file: StoredFile) => Promise<void>;
 }

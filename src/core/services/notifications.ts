@@ -1,7 +1,12 @@
 import type { PermissionGate } from './permission';
 
+/** An Android channel. On iOS, `medication` is time-sensitive and passes a Focus. */
+export type NotificationChannel = 'medication' | 'tasks' | 'pack';
+
 export interface NotificationContent {
+  /** A notification replaces an earlier one with the same `id`. */
   id: string;
+  channel: NotificationChannel;
   title: string;
   body: string;
   /** The route that a tap opens. */
@@ -15,6 +20,8 @@ export interface ScheduledNotification extends NotificationContent {
 export interface Notifications extends PermissionGate {
   /** Returns null when the build has no push configuration. */
   getDeviceToken: () => Promise<{ token: string; platform: 'ios' | 'android' } | null>;
+  /** Opens the system switch without which reminders can be an hour late. Null where there is no such switch. */
+  openExactAlarmSettings: (() => Promise<void>) | null;
   presentNotification: (content: NotificationContent) => Promise<void>;
   /** Makes `notifications` the complete set of pending notifications. */
   replaceScheduledNotifications: (notifications: ScheduledNotification[]) => Promise<void>;

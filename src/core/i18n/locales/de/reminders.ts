@@ -1,3 +1,5 @@
 import type { Translation } from '../translation';
 
-export const reminders: Translation<'reminders'> = {};
+export const reminders: Translation<'reminders'> = {
+  channels: { medication: 'Medikamente', tasks: 'Weitere Erinnerungen', pack: 'Neues aus deinem Rudel' },
+};

@@ -1,1 +1,3 @@
-export const reminders = {} as const;
+export const reminders = {
+  channels: { medication: 'Medication', tasks: 'Other reminders', pack: 'Updates from your pack' },
+} as const;

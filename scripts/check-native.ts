@@ -1,0 +1,114 @@
+/** Checks what can be checked of the phone builds without Xcode or the Android SDK. */
+import { execFileSync } from 'node:child_process';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+
+type Platform = 'android' | 'ios';
+
+const ROOT_DIRECTORY = path.resolve(__dirname, '..');
+const EXPO_CLI = require.resolve('expo/bin/cli');
+const PLATFORMS: Platform[] = ['android', 'ios'];
+const MAX_ANDROID_BYTECODE_BYTES = 8_000_000;
+const SERVER_HOST = 'rudel.example';
+const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'package.json', 'plugins', 'react-native.config.js'];
+
+const NATIVE_FILE_RULES = [
+  {
+    file: 'android/app/src/main/AndroidManifest.xml',
+    required: ['SCHEDULE_EXACT_ALARM', 'health.READ_EXERCISE', `android:host="${SERVER_HOST}"`],
+    forbidden: ['ACCESS_BACKGROUND_LOCATION', 'ACTIVITY_RECOGNITION', 'RECORD_AUDIO"/>'],
+  },
+  {
+    file: 'android/gradle.properties',
+    required: ['AsyncStorage_db_size_in_MB=', 'android.minSdkVersion=26'],
+    forbidden: [],
+  },
+  {
+    file: 'ios/Rudel/Info.plist',
+    required: [
+      'Rudel uses the camera',
+      'Rudel uses your location',
+      'Rudel reads your steps',
+      'BGTaskScheduler',
+    ],
+    forbidden: ['NSMicrophoneUsage', 'NSLocationAlways', 'NSMotionUsage', 'NSFaceIDUsage'],
+  },
+  {
+    file: 'ios/Rudel/Rudel.entitlements',
+    required: [`applinks:${SERVER_HOST}`, `webcredentials:${SERVER_HOST}`, 'com.apple.developer.healthkit'],
+    forbidden: ['healthkit.background-delivery'],
+  },
+  {
+    file: 'ios/Rudel/Supporting/de.lproj/InfoPlist.strings',
+    required: ['Rudel nutzt die Kamera'],
+    forbidden: [],
+  },
+];
+
+function runExpo(args: string[], cwd: string): void {
+  execFileSync(process.execPath, [EXPO_CLI, ...args], {
+    cwd,
+    env: { ...process.env, CI: '1', EXPO_PUBLIC_SERVER_URL: `https://${SERVER_HOST}` },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+}
+
+function checkBundle(outputDirectory: string, platform: Platform): string[] {
+  const metadata = JSON.parse(fs.readFileSync(path.join(outputDirectory, 'metadata.json'), 'utf8'));
+  const bundlePath = path.join(outputDirectory, metadata.fileMetadata[platform].bundle);
+  const sizeBytes = fs.statSync(bundlePath).size;
+  const sources: string[] = JSON.parse(fs.readFileSync(`${bundlePath}.map`, 'utf8')).sources;
+  console.log(`${platform}: ${(sizeBytes / 1e6).toFixed(2)} MB of bytecode from ${sources.length} modules`);
+
+  const failures = sources
+    .filter((source) => source.startsWith('/dev/'))
+    .map((source) => `The ${platform} bundle contains ${source}`);
+  if (!sources.includes('/src/mount-app.tsx')) {
+    failures.push(`The ${platform} source map lacks /src/mount-app.tsx, so its paths cannot be checked`);
+  }
+  if (platform === 'android' && sizeBytes > MAX_ANDROID_BYTECODE_BYTES) {
+    failures.push(`The android bytecode has ${sizeBytes} bytes; the limit is ${MAX_ANDROID_BYTECODE_BYTES}`);
+  }
+  return failures;
+}
+
+function checkBundles(outputDirectory: string): string[] {
+  const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+  runExpo(['export', ...platformArgs, '--source-maps', '--output-dir', outputDirectory], ROOT_DIRECTORY);
+  return PLATFORMS.flatMap((platform) => checkBundle(outputDirectory, platform));
+}
+
+// Prebuild edits package.json and writes android/ and ios/, so it runs in a copy.
+function checkPrebuild(projectDirectory: string): string[] {
+  for (const name of PREBUILD_INPUTS) {
+    fs.cpSync(path.join(ROOT_DIRECTORY, name), path.join(projectDirectory, name), { recursive: true });
+  }
+  fs.symlinkSync(
+    path.join(ROOT_DIRECTORY, 'node_modules'),
+    path.join(projectDirectory, 'node_modules'),
+    'junction',
+  );
+  runExpo(['prebuild', '--no-install'], projectDirectory);
+  console.log('prebuild: generated both native projects');
+
+  return NATIVE_FILE_RULES.flatMap(({ file, required, forbidden }) => {
+    const content = fs.readFileSync(path.join(projectDirectory, file), 'utf8');
+    return [
+      ...required.filter((text) => !content.includes(text)).map((text) => `${file} lacks ${text}`),
+      ...forbidden.filter((text) => content.includes(text)).map((text) => `${file} contains ${text}`),
+    ];
+  });
+}
+
+const projectDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'rudel-prebuild-'));
+try {
+  const failures = [
+    ...checkPrebuild(projectDirectory),
+    ...checkBundles(path.join(ROOT_DIRECTORY, 'build', 'native')),
+  ];
+  failures.forEach((failure) => console.error(failure));
+  process.exitCode = failures.length > 0 ? 1 : 0;
+} finally {
+  fs.rmSync(projectDirectory, { recursive: true, force: true });
+}

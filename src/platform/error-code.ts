@@ -1,0 +1,4 @@
+/** Native modules reject with an `Error` that has a string `code`. */
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return typeof error === 'object' && error !== null && 'code' in error && error.code === code;
+}

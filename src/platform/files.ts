@@ -1,0 +1,45 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { FileStore } from '@/core/services';
+
+export function getStoredFile(path: string): File {
+  return new File(Paths.document, path);
+}
+
+function prepareDestination(path: string): File {
+  const destination = getStoredFile(path);
+  destination.parentDirectory.create({ intermediates: true, idempotent: true });
+  return destination;
+}
+
+export const files: FileStore = {
+  async copyFile(sourceUri, path) {
+    await new File(sourceUri).copy(prepareDestination(path), { overwrite: true });
+  },
+
+  async downloadFile(url, headers, path) {
+    // Android streams into the destination and leaves a partial file there when the connection drops.
+    const download = await File.downloadFileAsync(url, new File(Paths.cache, randomUUID()), { headers });
+    await download.move(prepareDestination(path), { overwrite: true });
+  },
+
+  async findUri(path) {
+    const file = getStoredFile(path);
+    return file.exists ? file.uri : null;
+  },
+
+  readBase64: (path) => getStoredFile(path).base64(),
+
+  async removePath(path) {
+    const { exists, isDirectory } = Paths.info(Paths.join(Paths.document, path));
+    if (exists) {
+      (isDirectory ? new Directory(Paths.document, path) : getStoredFile(path)).delete();
+    }
+  },
+
+  async appendFormFile(form, field, { path, name, mimeType }) {
+    // React Native's FormData streams this object from disk; the DOM types do not describe it.
+    form.append(field, { uri: getStoredFile(path).uri, name, type: mimeType } as unknown as Blob);
+  },
+};

@@ -1,0 +1,57 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import type { Services } from '@/core/services';
+
+import { createApiTransport } from './api-transport';
+import { createBackgroundTasks } from './background-tasks';
+import { billing } from './billing';
+import { camera } from './camera';
+import { createConnectivity } from './connectivity';
+import { createCrashReporter } from './crash-reporter';
+import { DatePicker } from './date-picker';
+import { files } from './files';
+import { healthConnect } from './health-connect';
+import { healthKit } from './health-kit';
+import { linking, systemSettings } from './linking';
+import { location } from './location';
+import { MapView } from './map-view';
+import { mediaPicker } from './media-picker';
+import { createNotifications } from './notifications';
+import { passkeys } from './passkeys';
+import { secureStorage } from './secure-storage';
+import { sharing } from './sharing';
+
+/** `extra` of app.config.ts: which optional credentials this build has. */
+export interface BuildFeatures {
+  hasFirebase: boolean;
+  hasMapsKey: { ios: boolean; android: boolean };
+}
+
+export function createPlatformServices(serverUrl: string): Services {
+  const { hasFirebase, hasMapsKey } = Constants.expoConfig?.extra as BuildFeatures;
+  const isIos = Platform.OS === 'ios';
+  const crashReporter = createCrashReporter(hasFirebase);
+
+  return {
+    api: createApiTransport(serverUrl),
+    backgroundTasks: createBackgroundTasks(crashReporter),
+    billing,
+    camera,
+    connectivity: createConnectivity(),
+    crashReporter,
+    DatePicker,
+    files,
+    healthSource: isIos ? healthKit : healthConnect,
+    linking,
+    location,
+    // The Google Maps SDK crashes the app when it has no API key.
+    MapView: hasMapsKey[isIos ? 'ios' : 'android'] ? MapView : null,
+    mediaPicker,
+    notifications: createNotifications(),
+    passkeys,
+    secureStorage,
+    sharing,
+    systemSettings,
+  };
+}

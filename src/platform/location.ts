@@ -1,0 +1,32 @@
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  getLastKnownPositionAsync,
+  requestForegroundPermissionsAsync,
+  type LocationObject,
+} from 'expo-location';
+
+import { MINUTE_MS } from '@/core/format';
+import type { Coordinates, Location } from '@/core/services';
+
+import { createPermissionGate } from './permission-gate';
+
+const MAX_POSITION_AGE_MS = 10 * MINUTE_MS;
+
+function toCoordinates({ coords }: LocationObject): Coordinates {
+  return { lat: coords.latitude, lng: coords.longitude };
+}
+
+export const location: Location = {
+  ...createPermissionGate(getForegroundPermissionsAsync, requestForegroundPermissionsAsync),
+
+  async getLastKnownPosition() {
+    const position = await getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS });
+    return position ? toCoordinates(position) : null;
+  },
+
+  async getCurrentPosition() {
+    return toCoordinates(await getCurrentPositionAsync({ accuracy: Accuracy.Balanced }));
+  },
+};
