@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+
+import { typography, useTheme, type TextVariant, type Tone } from '../theme';
+
+// Text that is already large reaches a legible size at a lower scale.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.4, figure: 1.4, subtitle: 1.6 };
+const DEFAULT_MAX_FONT_SCALE = 2;
+
+export type TextColor = 'text' | 'muted' | 'onPrimary' | Tone;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: TextColor;
+  align?: TextStyle['textAlign'];
+}
+
+export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps): ReactElement {
+  const { colors, tones } = useTheme();
+  const isNeutral = color === 'text' || color === 'muted' || color === 'onPrimary';
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      {...props}
+      style={[typography[variant], { color: isNeutral ? colors[color] : tones[color].strong, textAlign: align }, style]}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export * from './coats';
+export * from './dog-drawing';
+export * from './dog-portrait';

@@ -1,0 +1,7 @@
+export { brandColors, type Tone } from './colors';
+export * from './metrics';
+export * from './select-variant';
+export * from './theme';
+export * from './typography';
+export * from './use-app-fonts';
+export * from './use-scaled-width';
