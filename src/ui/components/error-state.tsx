@@ -1,7 +1,7 @@
 import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/core/i18n';
 
 import { Button } from './button';
 import { EmptyState } from './empty-state';
@@ -16,10 +16,10 @@ export interface ErrorStateProps {
 }
 
 export function ErrorState({ message, onRetry, title, icon = WarningCircleIcon, isRetrying }: ErrorStateProps): ReactElement {
-  const { t } = useTranslation('ui');
+  const { t } = useTranslation(['ui', 'common']);
   return (
     <EmptyState icon={icon} tone="other" title={title ?? t('loadFailed')} message={message}>
-      <Button variant="secondary" icon={ArrowClockwiseIcon} label={t('retry')} isLoading={isRetrying} onPress={onRetry} />
+      <Button variant="secondary" icon={ArrowClockwiseIcon} label={t('common:retry')} isLoading={isRetrying} onPress={onRetry} />
     </EmptyState>
   );
 }

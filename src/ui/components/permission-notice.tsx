@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/core/i18n';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/core/services';

@@ -1,0 +1,79 @@
+import { Picker } from '@react-native-picker/picker';
+import { CaretUpDownIcon } from 'phosphor-react-native/src/icons/CaretUpDown';
+import { useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { Text } from '../components';
+import { fonts, useTheme } from '../theme';
+
+import { Field, FieldRow, useFieldStyles, type FieldProps } from './field';
+import { ValueButton } from './value-button';
+
+export interface PickerFieldProps<Value> extends FieldProps {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** One of a long list of options. */
+export function PickerField<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  ...fieldProps
+}: PickerFieldProps<Value>): ReactElement {
+  const fieldStyles = useFieldStyles();
+  const { colors } = useTheme();
+  const [isWheelOpen, setIsWheelOpen] = useState(false);
+  const isInvalid = fieldProps.error !== undefined;
+  const selectedLabel = options.find((option) => option.value === value)?.label ?? '';
+  // iOS draws the picker as an inline wheel; Android opens its own list when the picker is tapped.
+  const isWheel = Platform.OS === 'ios';
+
+  const picker = (
+    <Picker
+      aria-label={fieldProps.label}
+      prompt={fieldProps.label}
+      selectedValue={value}
+      onValueChange={(_, index) => onChange(options[index]?.value ?? value)}
+      itemStyle={{ color: colors.text, fontFamily: fonts.body, fontSize: 18 }}
+      style={!isWheel && styles.touchOverlay}
+    >
+      {options.map((option) => (
+        <Picker.Item key={option.value} {...option} />
+      ))}
+    </Picker>
+  );
+
+  if (isWheel) {
+    return (
+      <Field {...fieldProps}>
+        <FieldRow>
+          <ValueButton
+            label={fieldProps.label}
+            text={selectedLabel}
+            icon={CaretUpDownIcon}
+            isExpanded={isWheelOpen}
+            isInvalid={isInvalid}
+            onPress={() => setIsWheelOpen(!isWheelOpen)}
+          />
+        </FieldRow>
+        {isWheelOpen && <View style={fieldStyles.panel}>{picker}</View>}
+      </Field>
+    );
+  }
+  return (
+    <Field {...fieldProps}>
+      <View style={[fieldStyles.box, isInvalid && fieldStyles.invalidBox]}>
+        <Text aria-hidden style={fieldStyles.value}>
+          {selectedLabel}
+        </Text>
+        <CaretUpDownIcon color={colors.text} size={20} />
+        <View style={StyleSheet.absoluteFill}>{picker}</View>
+      </View>
+    </Field>
+  );
+}
+
+// TalkBack skips a view whose opacity is 0.
+const styles = StyleSheet.create({ touchOverlay: { flex: 1, opacity: 0.01 } });

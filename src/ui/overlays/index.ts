@@ -1,0 +1,4 @@
+export * from './overlay-provider';
+export { requestConfirmation, resetOverlays, showToast, type ConfirmOptions, type ToastOptions } from './overlay-store';
+export * from './sheet';
+export * from './use-back-button';

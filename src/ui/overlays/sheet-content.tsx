@@ -1,0 +1,91 @@
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, TextInput, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslation } from '@/core/i18n';
+
+import { IconButton, Text } from '../components';
+import { spacing } from '../theme';
+
+export const SHEET_HANDLE_HEIGHT = 24;
+const FOCUSED_FIELD_MARGIN = 32;
+
+export interface SheetContentProps {
+  title: string;
+  children: ReactNode;
+  /** Pinned below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  /** An icon button before the close button. */
+  headerAction?: ReactNode;
+  onClose: () => void;
+}
+
+/**
+ * The sheet takes the height of this view, so padding it by the keyboard's height lifts the footer.
+ * That works with any `TextInput`, unlike the library's keyboard handling.
+ */
+export function SheetContent({ title, children, footer, headerAction, onClose }: SheetContentProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const scrollViewRef = useRef<ScrollView>(null);
+  const bodyRef = useRef<View>(null);
+
+  function scrollToFocusedInput({ nativeEvent: { layout: viewport } }: LayoutChangeEvent): void {
+    if (keyboardHeight === 0 || !bodyRef.current) {
+      return;
+    }
+    TextInput.State.currentlyFocusedInput()?.measureLayout(bodyRef.current, (_x, y, _width, height) =>
+      scrollViewRef.current?.scrollTo({ y: Math.max(y + height + FOCUSED_FIELD_MARGIN - viewport.height, 0) }),
+    );
+  }
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={{
+        maxHeight: windowHeight - insets.top - SHEET_HANDLE_HEIGHT - spacing.sm,
+        paddingBottom: Math.max(keyboardHeight + spacing.md, insets.bottom, spacing.xl),
+      }}
+    >
+      <View style={styles.header}>
+        <Text role="heading" variant="subtitle" style={styles.title}>
+          {title}
+        </Text>
+        {headerAction}
+        <IconButton icon={XIcon} accessibilityLabel={t('close')} onPress={onClose} />
+      </View>
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        onLayout={scrollToFocusedInput}
+        style={styles.scrollView}
+      >
+        <View ref={bodyRef} collapsable={false} style={styles.body}>
+          {children}
+        </View>
+      </ScrollView>
+      {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingBottom: spacing.sm,
+  },
+  title: { flex: 1 },
+  scrollView: { flexGrow: 0, flexShrink: 1 },
+  body: { gap: 14, paddingHorizontal: spacing.page, paddingVertical: 6 },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingTop: spacing.sm },
+});

@@ -1,0 +1,111 @@
+import { BottomSheetModal, BottomSheetView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+
+import { createStyles, radii } from '../theme';
+
+import { useOverlayStore } from './overlay-store';
+import { SHEET_HANDLE_HEIGHT, SheetContent, type SheetContentProps } from './sheet-content';
+import { useBackButton } from './use-back-button';
+
+export interface SheetProps extends SheetContentProps {
+  /** Set to false while `onClose` may decline to close: a swipe cannot be taken back. */
+  isSwipeToCloseEnabled?: boolean;
+}
+
+/**
+ * Open while it is mounted; `onClose` asks the parent to unmount it. `children` render in a portal under
+ * `OverlayProvider`, so they see no context that is provided below it.
+ */
+export function Sheet({ isSwipeToCloseEnabled = true, ...contentProps }: SheetProps): ReactElement {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const [isOpen, setIsOpen] = useState(false);
+  const { onClose } = contentProps;
+
+  // The library reports a dismissal after the unmount as well, when the parent may already show another sheet.
+  const onCloseRef = useRef<(() => void) | null>(null);
+  useEffect(() => {
+    onCloseRef.current = onClose;
+    return () => {
+      onCloseRef.current = null;
+    };
+  }, [onClose]);
+  const requestClose = useCallback(() => onCloseRef.current?.(), []);
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} onPress={requestClose} />,
+    [requestClose],
+  );
+
+  useBackButton(onClose);
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    return () => Keyboard.dismiss();
+  }, []);
+  useEffect(() => (isOpen ? registerOpenSheet() : undefined), [isOpen]);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      stackBehavior="push"
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      enableContentPanningGesture={false}
+      enablePanDownToClose={isSwipeToCloseEnabled}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onChange={(index) => setIsOpen(index >= 0)}
+      onDismiss={requestClose}
+    >
+      <BottomSheetView>
+        <SheetContent {...contentProps} />
+      </BottomSheetView>
+    </BottomSheetModal>
+  );
+}
+
+/** Returns the function that unregisters the sheet. */
+function registerOpenSheet(): () => void {
+  useOverlayStore.setState((state) => ({ openSheetCount: state.openSheetCount + 1 }));
+  return () => useOverlayStore.setState((state) => ({ openSheetCount: state.openSheetCount - 1 }));
+}
+
+function SheetBackdrop({ animatedIndex, onPress }: BottomSheetBackdropProps & { onPress: () => void }): ReactElement {
+  const styles = useStyles();
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], 'clamp') }));
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onPress} style={styles.backdrop} />
+    </Animated.View>
+  );
+}
+
+function SheetBackground(): ReactElement {
+  return <View style={[StyleSheet.absoluteFill, useStyles().background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.grabber} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  handle: { height: SHEET_HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  grabber: { width: 40, height: 5, borderRadius: 3, backgroundColor: colors.muted, opacity: 0.35 },
+}));

@@ -1,0 +1,82 @@
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslation } from '@/core/i18n';
+
+import { Text } from '../components';
+import { FadeInView, PressableScale } from '../motion';
+import { createStyles, radii, shadows, sizes, spacing, useTheme } from '../theme';
+
+import { hideToast, useOverlayStore, type ToastOptions } from './overlay-store';
+
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 7000;
+const ICONS = { success: CheckCircleIcon, info: InfoIcon, error: WarningCircleIcon };
+
+export function Toast({ message, kind = 'success', onUndo, action: otherAction }: ToastOptions): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isSheetOpen = useOverlayStore((state) => state.openSheetCount > 0);
+  const bottomBarHeight = useOverlayStore((state) => state.bottomBarHeight);
+  const action = onUndo ? { label: t('undo'), onPress: onUndo } : otherAction;
+  const durationMs = action || kind !== 'success' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  const KindIcon = ICONS[kind];
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+    const timer = setTimeout(hideToast, durationMs);
+    return () => clearTimeout(timer);
+  }, [message, durationMs]);
+
+  // At the bottom, the toast would cover an open sheet's main button.
+  const position = isSheetOpen
+    ? { top: insets.top + spacing.sm }
+    : { bottom: insets.bottom + bottomBarHeight + spacing.md };
+
+  return (
+    <FadeInView role="status" style={[styles.toast, position]}>
+      <KindIcon color={colors.onInverse} size={20} weight="fill" />
+      <Text variant="label" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <PressableScale
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+          style={styles.action}
+        >
+          <Text variant="button" style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </PressableScale>
+      )}
+    </FadeInView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  toast: {
+    position: 'absolute',
+    left: spacing.page,
+    right: spacing.page,
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.button,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: shadows.floating,
+  },
+  message: { flex: 1, paddingVertical: spacing.md, color: colors.onInverse },
+  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, alignItems: 'flex-end', justifyContent: 'center' },
+  actionLabel: { fontSize: 14, color: colors.inverseAction },
+}));

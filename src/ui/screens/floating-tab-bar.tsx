@@ -1,0 +1,70 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Text, type Icon } from '../components';
+import { PressableScale } from '../motion';
+import { createStyles, radii, shadows, sizes, spacing, useTheme } from '../theme';
+
+export interface TabItem {
+  routeName: string;
+  label: string;
+  icon: Icon;
+}
+
+export function FloatingTabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: TabItem[] }): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const focusedRouteName = state.routes[state.index]?.name;
+  return (
+    <View role="tablist" style={[styles.bar, { bottom: Math.max(insets.bottom, spacing.md) }]}>
+      {tabs.map(({ routeName, label, icon: TabIcon }) => {
+        const isSelected = routeName === focusedRouteName;
+        return (
+          <PressableScale
+            key={routeName}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
+            haptic="selection"
+            onPress={() => navigation.navigate(routeName)}
+            style={[styles.tab, isSelected && styles.selectedTab]}
+          >
+            <TabIcon color={isSelected ? colors.onPrimary : colors.muted} size={22} weight={isSelected ? 'fill' : 'regular'} />
+            <Text variant="small" color={isSelected ? 'onPrimary' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+              {label}
+            </Text>
+          </PressableScale>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  bar: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    height: sizes.tabBar,
+    flexDirection: 'row',
+    padding: 5,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  // Sizing from the content gives a long label the room that a short one leaves.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+    paddingHorizontal: 6,
+    borderRadius: radii.pill,
+  },
+  selectedTab: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,93 @@
+import { useFocusEffect } from 'expo-router';
+import { createContext, use, useCallback, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useOverlayStore } from '../overlays/overlay-store';
+import { createStyles, sizes, spacing } from '../theme';
+
+const FOOTER_PADDING_TOP = spacing.sm;
+export const FOOTER_HEIGHT = sizes.button + FOOTER_PADDING_TOP;
+
+/** The padding that keeps the end of scrolling content clear of the tab bar or the home indicator. */
+const ContentBottomPaddingContext = createContext<number>(spacing.xl);
+
+export interface ScreenLayoutProps {
+  children: ReactNode;
+  /** Pinned below the header. It may render nothing. */
+  banner?: ReactNode;
+  /** The main action, pinned to the bottom. */
+  footer?: ReactNode;
+  /** Set to false when `children` scroll by themselves, as a `ScreenList` does. */
+  isScrollable?: boolean;
+}
+
+interface ScreenFrameProps extends ScreenLayoutProps {
+  header: ReactNode;
+  /** The height of a bar that floats over the content. */
+  floatingBarHeight?: number;
+}
+
+export function ScreenLayout({
+  header,
+  banner,
+  footer,
+  floatingBarHeight = 0,
+  isScrollable = true,
+  children,
+}: ScreenFrameProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const hasFooter = Boolean(footer);
+  useBottomBarHeight(hasFooter ? FOOTER_HEIGHT + spacing.md : floatingBarHeight);
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <View style={styles.top}>
+        {header}
+        <View style={styles.banner}>{banner}</View>
+      </View>
+      <ContentBottomPaddingContext value={spacing.xl + (hasFooter ? 0 : insets.bottom + floatingBarHeight)}>
+        {isScrollable ? <ScreenScrollView>{children}</ScreenScrollView> : children}
+      </ContentBottomPaddingContext>
+      {hasFooter && <ScreenFooter>{footer}</ScreenFooter>}
+    </View>
+  );
+}
+
+export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
+  return <View style={[useStyles().footer, { paddingBottom }]}>{children}</View>;
+}
+
+/** The padded, scrolling column of a screen. */
+export function ScreenScrollView({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, useScreenPadding()]}>
+      {children}
+    </ScrollView>
+  );
+}
+
+export function useScreenPadding(): ViewStyle {
+  return { paddingHorizontal: spacing.page, paddingTop: spacing.sm, paddingBottom: use(ContentBottomPaddingContext) };
+}
+
+/** Keeps toasts above a bar of `height` while the screen is focused. */
+export function useBottomBarHeight(height: number): void {
+  useFocusEffect(useCallback(() => useOverlayStore.setState({ bottomBarHeight: height }), [height]));
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  top: { paddingBottom: spacing.xs },
+  banner: { gap: spacing.sm, paddingHorizontal: spacing.page },
+  content: { flexGrow: 1, gap: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.page,
+    paddingTop: FOOTER_PADDING_TOP,
+    backgroundColor: colors.background,
+  },
+}));
