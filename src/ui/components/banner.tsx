@@ -19,7 +19,11 @@ export function Banner({ message, icon: BannerIcon, tone = 'other', action }: Ba
   const { strong, soft } = useTheme().tones[tone];
   const isAlert = tone === 'danger' || tone === 'warning';
   return (
-    <View role={isAlert ? 'alert' : 'status'} aria-live="polite" style={[styles.banner, { backgroundColor: soft }]}>
+    <View
+      role={isAlert ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: soft }]}
+    >
       <BannerIcon color={strong} size={20} weight={isAlert ? 'fill' : 'regular'} />
       <Text variant="captionStrong" color={tone} style={styles.message}>
         {message}
@@ -45,6 +49,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
   },
   message: { flex: 1, paddingVertical: 10 },
-  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, maxWidth: '40%', justifyContent: 'center' },
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '40%',
+    justifyContent: 'center',
+  },
   actionLabel: { textDecorationLine: 'underline' },
 });

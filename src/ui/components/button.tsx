@@ -21,7 +21,10 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function getButtonColors({ colors, tones }: Theme, variant: ButtonVariant): { fill: string; content: string } {
+function getButtonColors(
+  { colors, tones }: Theme,
+  variant: ButtonVariant,
+): { fill: string; content: string } {
   return {
     primary: { fill: colors.primary, content: colors.onPrimary },
     secondary: { fill: tones.primary.soft, content: colors.primary },
@@ -55,7 +58,11 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={content} />}
       {!isLoading && ButtonIcon && <ButtonIcon color={content} size={isSmall ? 18 : 20} weight="bold" />}
-      <Text variant="button" align="center" style={[styles.label, isSmall && styles.smallLabel, { color: content }]}>
+      <Text
+        variant="button"
+        align="center"
+        style={[styles.label, isSmall && styles.smallLabel, { color: content }]}
+      >
         {label}
       </Text>
     </PressableScale>

@@ -79,14 +79,23 @@ export function ChipGroup({ isScrollable = false, style, ...props }: ChipGroupPr
     return <View {...props} style={[styles.group, styles.wrappingGroup, style]} />;
   }
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false} style={styles.scroller}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+    >
       <View {...props} style={[styles.group, styles.scrollingGroup, style]} />
     </ScrollView>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  touchTarget: { minWidth: sizes.touchTarget, maxWidth: '100%', paddingVertical: (sizes.touchTarget - CHIP_HEIGHT) / 2 },
+  touchTarget: {
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    paddingVertical: (sizes.touchTarget - CHIP_HEIGHT) / 2,
+  },
   chip: {
     minHeight: CHIP_HEIGHT,
     flexDirection: 'row',

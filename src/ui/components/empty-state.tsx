@@ -21,7 +21,13 @@ export interface EmptyStateProps {
   children?: ReactNode;
 }
 
-export function EmptyState({ title, message, icon, tone = 'primary', children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  title,
+  message,
+  icon,
+  tone = 'primary',
+  children,
+}: EmptyStateProps): ReactElement {
   const { tones } = useTheme();
   return (
     <FadeInView style={[styles.container, !icon && styles.fullScreen]}>

@@ -15,11 +15,23 @@ export interface ErrorStateProps {
   isRetrying?: boolean;
 }
 
-export function ErrorState({ message, onRetry, title, icon = WarningCircleIcon, isRetrying }: ErrorStateProps): ReactElement {
+export function ErrorState({
+  message,
+  onRetry,
+  title,
+  icon = WarningCircleIcon,
+  isRetrying,
+}: ErrorStateProps): ReactElement {
   const { t } = useTranslation(['ui', 'common']);
   return (
     <EmptyState icon={icon} tone="other" title={title ?? t('loadFailed')} message={message}>
-      <Button variant="secondary" icon={ArrowClockwiseIcon} label={t('common:retry')} isLoading={isRetrying} onPress={onRetry} />
+      <Button
+        variant="secondary"
+        icon={ArrowClockwiseIcon}
+        label={t('common:retry')}
+        isLoading={isRetrying}
+        onPress={onRetry}
+      />
     </EmptyState>
   );
 }

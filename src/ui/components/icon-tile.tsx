@@ -11,7 +11,11 @@ export interface IconTileProps {
   size?: number;
 }
 
-export function IconTile({ icon: TileIcon, tone = 'primary', size = sizes.tile }: IconTileProps): ReactElement {
+export function IconTile({
+  icon: TileIcon,
+  tone = 'primary',
+  size = sizes.tile,
+}: IconTileProps): ReactElement {
   const { strong, soft } = useTheme().tones[tone];
   return (
     <View

@@ -22,10 +22,18 @@ export interface PermissionNoticeProps {
   requestAction?: Action;
 }
 
-export function PermissionNotice({ icon, title, message, requestAction }: PermissionNoticeProps): ReactElement {
+export function PermissionNotice({
+  icon,
+  title,
+  message,
+  requestAction,
+}: PermissionNoticeProps): ReactElement {
   const { t } = useTranslation('ui');
   const { systemSettings } = useServices();
-  const action = requestAction ?? { label: t('openSettings'), onPress: () => void systemSettings.openAppSettings() };
+  const action = requestAction ?? {
+    label: t('openSettings'),
+    onPress: () => void systemSettings.openAppSettings(),
+  };
   return (
     <Card>
       <View style={styles.explanation}>

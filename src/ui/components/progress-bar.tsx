@@ -12,7 +12,11 @@ export interface ProgressBarProps {
   tone?: Tone;
 }
 
-export function ProgressBar({ progress, accessibilityLabel, tone = 'primary' }: ProgressBarProps): ReactElement {
+export function ProgressBar({
+  progress,
+  accessibilityLabel,
+  tone = 'primary',
+}: ProgressBarProps): ReactElement {
   const { strong, soft } = useTheme().tones[tone];
   const animatedProgress = useSpringProgress(progress);
   const fillStyle = useAnimatedStyle(() => ({ width: `${animatedProgress.get() * 100}%` }));

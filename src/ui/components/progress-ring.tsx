@@ -34,7 +34,9 @@ export function ProgressRing({
   const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
   const animatedProgress = useSpringProgress(progress);
-  const arcProps = useAnimatedProps(() => ({ strokeDashoffset: circumference * (1 - animatedProgress.get()) }));
+  const arcProps = useAnimatedProps(() => ({
+    strokeDashoffset: circumference * (1 - animatedProgress.get()),
+  }));
   const circle = { cx: center, cy: center, r: radius, strokeWidth, fill: 'none' };
 
   return (
@@ -64,7 +66,11 @@ export function ProgressRing({
       </View>
       <Text
         allowFontScaling={false}
-        style={{ fontFamily: fonts.display, fontSize: size * 0.225, color: isOnDark ? brandColors.onForest : colors.text }}
+        style={{
+          fontFamily: fonts.display,
+          fontSize: size * 0.225,
+          color: isOnDark ? brandColors.onForest : colors.text,
+        }}
       >
         {label}
       </Text>

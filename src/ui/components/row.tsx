@@ -63,7 +63,9 @@ export function Row({
           {value}
         </Text>
       )}
-      {onPress && !hasTrailing && !isDestructive && <CaretRightIcon color={colors.muted} size={16} weight="bold" />}
+      {onPress && !hasTrailing && !isDestructive && (
+        <CaretRightIcon color={colors.muted} size={16} weight="bold" />
+      )}
     </>
   );
 
@@ -101,5 +103,11 @@ const useStyles = createStyles(() => ({
   pressed: { opacity: 0.55 },
   texts: { flex: 1 },
   value: { maxWidth: '45%' },
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: spacing.xs, paddingRight: 14 },
+  trailing: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.xs,
+    paddingRight: 14,
+  },
 }));

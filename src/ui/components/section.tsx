@@ -44,7 +44,10 @@ export function SectionHeader({ title, detail, action }: SectionHeaderProps): Re
   );
 }
 
-export function Section({ children, ...headerProps }: SectionHeaderProps & { children: ReactNode }): ReactElement {
+export function Section({
+  children,
+  ...headerProps
+}: SectionHeaderProps & { children: ReactNode }): ReactElement {
   return (
     <View>
       <SectionHeader {...headerProps} />
@@ -54,7 +57,13 @@ export function Section({ children, ...headerProps }: SectionHeaderProps & { chi
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: -spacing.sm },
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginTop: -spacing.sm,
+  },
   title: { flex: 1, paddingVertical: spacing.sm },
   action: {
     minHeight: sizes.touchTarget,

@@ -18,7 +18,11 @@ export function Skeleton({ height, width = '100%', radius = 6 }: SkeletonProps):
   const opacity = useSharedValue(1);
   useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  return <Animated.View style={[{ height, width, borderRadius: radius, backgroundColor: colors.border }, pulseStyle]} />;
+  return (
+    <Animated.View
+      style={[{ height, width, borderRadius: radius, backgroundColor: colors.border }, pulseStyle]}
+    />
+  );
 }
 
 /** The loading state of a list of rows. */
@@ -40,6 +44,12 @@ export function SkeletonRows({ rowCount = 3 }: { rowCount?: number }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  row: { height: sizes.row - 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: 14 },
+  row: {
+    height: sizes.row - 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+  },
   lines: { flex: 1, gap: spacing.sm },
 });

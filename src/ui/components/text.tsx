@@ -22,7 +22,11 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
       {...props}
-      style={[typography[variant], { color: isNeutral ? colors[color] : tones[color].strong, textAlign: align }, style]}
+      style={[
+        typography[variant],
+        { color: isNeutral ? colors[color] : tones[color].strong, textAlign: align },
+        style,
+      ]}
     />
   );
 }

@@ -5,7 +5,10 @@ import { Chip, ChipGroup, type ChipProps } from '../components';
 
 import { Field, type FieldProps } from './field';
 
-export interface Option<Value> extends Pick<ChipProps, 'label' | 'icon' | 'tone' | 'leading' | 'accessibilityLabel'> {
+export interface Option<Value> extends Pick<
+  ChipProps,
+  'label' | 'icon' | 'tone' | 'leading' | 'accessibilityLabel'
+> {
   value: Value;
 }
 
@@ -58,7 +61,9 @@ export function MultiChoiceField<Value extends string | number>({
   ...fieldProps
 }: MultiChoiceFieldProps<Value>): ReactElement {
   function toggleValue(toggled: Value): void {
-    onChange(value.includes(toggled) ? value.filter((selected) => selected !== toggled) : [...value, toggled]);
+    onChange(
+      value.includes(toggled) ? value.filter((selected) => selected !== toggled) : [...value, toggled],
+    );
   }
 
   return (

@@ -74,7 +74,12 @@ export function DateField({
       )}
       {/* An inline picker reports no change for the date that it opens with. */}
       {isOpen && value === null && (
-        <Button variant="plain" size="small" label={t('useDate')} onPress={() => closeWithValue(pickerDate)} />
+        <Button
+          variant="plain"
+          size="small"
+          label={t('useDate')}
+          onPress={() => closeWithValue(pickerDate)}
+        />
       )}
     </Field>
   );

@@ -18,13 +18,22 @@ export interface DateTimeFieldProps extends FieldProps {
   allowsFuture?: boolean;
 }
 
-export function DateTimeField({ value, onChange, allowsFuture = false, ...fieldProps }: DateTimeFieldProps): ReactElement {
+export function DateTimeField({
+  value,
+  onChange,
+  allowsFuture = false,
+  ...fieldProps
+}: DateTimeFieldProps): ReactElement {
   const { t } = useTranslation('ui');
   const { DatePicker } = useServices();
   const today = useToday();
   const [openMode, setOpenMode] = useState<PickerMode | null>(null);
 
-  function getButtonState(mode: PickerMode): { isExpanded: boolean; isInvalid: boolean; onPress: () => void } {
+  function getButtonState(mode: PickerMode): {
+    isExpanded: boolean;
+    isInvalid: boolean;
+    onPress: () => void;
+  } {
     return {
       isExpanded: openMode === mode,
       isInvalid: fieldProps.error !== undefined,
@@ -40,15 +49,27 @@ export function DateTimeField({ value, onChange, allowsFuture = false, ...fieldP
   return (
     <Field {...fieldProps}>
       <FieldRow>
-        <ValueButton label={t('date')} text={formatDay(value, today)} icon={CalendarBlankIcon} {...getButtonState('date')} />
-        <ValueButton label={t('time')} text={formatTime(value)} icon={ClockIcon} {...getButtonState('time')} />
+        <ValueButton
+          label={t('date')}
+          text={formatDay(value, today)}
+          icon={CalendarBlankIcon}
+          {...getButtonState('date')}
+        />
+        <ValueButton
+          label={t('time')}
+          text={formatTime(value)}
+          icon={ClockIcon}
+          {...getButtonState('time')}
+        />
       </FieldRow>
       {openMode && (
         <DatePicker
           key={openMode}
           mode={openMode}
           value={value}
-          maximumDate={openMode === 'date' && !allowsFuture ? combineDateAndTime(today, '23:59:59') : undefined}
+          maximumDate={
+            openMode === 'date' && !allowsFuture ? combineDateAndTime(today, '23:59:59') : undefined
+          }
           accessibilityLabel={t(openMode)}
           onChange={handlePickerChange}
           onClose={() => setOpenMode(null)}

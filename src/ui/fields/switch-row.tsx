@@ -49,7 +49,14 @@ export function SwitchRow({ label, hint, icon, tone, value, onChange }: SwitchRo
 
 const useStyles = createStyles(({ colors, tones }) => ({
   pressed: { opacity: 0.7 },
-  track: { width: 50, padding: 3, borderRadius: 15, borderWidth: 1, borderColor: colors.muted, backgroundColor: tones.other.soft },
+  track: {
+    width: 50,
+    padding: 3,
+    borderRadius: 15,
+    borderWidth: 1,
+    borderColor: colors.muted,
+    backgroundColor: tones.other.soft,
+  },
   activeTrack: { borderColor: colors.primary, backgroundColor: colors.primary },
   thumb: { width: 22, height: 22, borderRadius: 11, backgroundColor: colors.muted },
   activeThumb: { backgroundColor: colors.onPrimary },

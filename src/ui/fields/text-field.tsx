@@ -34,7 +34,13 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field {...{ label, error, hint, isOptional, isLabelHidden, style }}>
-      <View style={[fieldStyles.box, isFocused && fieldStyles.activeBox, error !== undefined && fieldStyles.invalidBox]}>
+      <View
+        style={[
+          fieldStyles.box,
+          isFocused && fieldStyles.activeBox,
+          error !== undefined && fieldStyles.invalidBox,
+        ]}
+      >
         {LeadingIcon && <LeadingIcon color={colors.muted} size={20} />}
         <TextInput
           aria-label={label}
@@ -52,7 +58,12 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[fieldStyles.value, styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+          style={[
+            fieldStyles.value,
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            { color: colors.text },
+          ]}
         />
         {suffix !== undefined && <Text color="muted">{suffix}</Text>}
         {trailing}

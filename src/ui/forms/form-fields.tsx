@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { useController, type Control, type FieldPath, type FieldPathValue, type FieldValues } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldPathValue,
+  type FieldValues,
+} from 'react-hook-form';
 
 import { RowGroup } from '../components';
 import {
@@ -27,11 +33,16 @@ interface Binding<Input extends FieldValues, Output> {
   name: FieldPath<Input>;
 }
 
-type BoundProps<Props, Input extends FieldValues, Output> = Omit<Props, 'value' | 'onChange' | 'error'> & Binding<Input, Output>;
+type BoundProps<Props, Input extends FieldValues, Output> = Omit<Props, 'value' | 'onChange' | 'error'> &
+  Binding<Input, Output>;
 
 function useBinding<Input extends FieldValues, Output>(
   binding: Binding<Input, Output>,
-): { value: FieldPathValue<Input, FieldPath<Input>>; onChange: (value: unknown) => void; error: string | undefined } {
+): {
+  value: FieldPathValue<Input, FieldPath<Input>>;
+  onChange: (value: unknown) => void;
+  error: string | undefined;
+} {
   const { field, fieldState } = useController(binding);
   return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
 }
@@ -41,8 +52,20 @@ export function FormTextField<Input extends FieldValues, Output>({
   name,
   ...props
 }: BoundProps<Omit<TextFieldProps, 'onChangeText' | 'onBlur' | 'ref'>, Input, Output>): ReactElement {
-  const { field: { ref, value, onChange, onBlur }, fieldState } = useController({ control, name });
-  return <TextField {...props} ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} error={fieldState.error?.message} />;
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextField
+      {...props}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+    />
+  );
 }
 
 export function FormChoiceField<Input extends FieldValues, Output>({

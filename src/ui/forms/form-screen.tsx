@@ -6,7 +6,13 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { navigateBack, StackScreen, useBottomBarHeight, useScreenPadding, type StackHeaderProps } from '../screens';
+import {
+  navigateBack,
+  StackScreen,
+  useBottomBarHeight,
+  useScreenPadding,
+  type StackHeaderProps,
+} from '../screens';
 import { FOOTER_HEIGHT, ScreenFooter } from '../screens/screen-layout';
 import { spacing } from '../theme';
 
@@ -15,7 +21,8 @@ import { confirmDiscard, useFormSubmit, type FormSubmitOptions } from './use-for
 
 const FOCUSED_FIELD_MARGIN = 56;
 
-export interface FormScreenProps<Input extends FieldValues, Output> extends FormSubmitOptions<Input, Output>, StackHeaderProps {
+export interface FormScreenProps<Input extends FieldValues, Output>
+  extends FormSubmitOptions<Input, Output>, StackHeaderProps {
   submitLabel?: string;
   /** Called after a successful submit. Navigates back by default. */
   onSaved?: () => void;
@@ -34,7 +41,11 @@ export function FormScreen<Input extends FieldValues, Output>({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const padding = useScreenPadding();
-  const submit = useFormSubmit({ form, onSubmit, onSaved: onSaved ?? (() => navigateBack(screenProps.fallbackHref)) });
+  const submit = useFormSubmit({
+    form,
+    onSubmit,
+    onSaved: onSaved ?? (() => navigateBack(screenProps.fallbackHref)),
+  });
   useBottomBarHeight(FOOTER_HEIGHT + spacing.md);
 
   usePreventRemove(submit.hasUnsavedChanges, ({ data }) => {

@@ -43,7 +43,11 @@ export function FormSheet<Input extends FieldValues, Output>({
       title={title}
       isSwipeToCloseEnabled={!submit.hasUnsavedChanges}
       onClose={() => void requestClose()}
-      headerAction={onDelete && <IconButton icon={TrashIcon} tone="danger" accessibilityLabel={t('delete')} onPress={onDelete} />}
+      headerAction={
+        onDelete && (
+          <IconButton icon={TrashIcon} tone="danger" accessibilityLabel={t('delete')} onPress={onDelete} />
+        )
+      }
       footer={<SubmitButton submit={submit} label={submitLabel} />}
     >
       <FormProvider {...form}>{children}</FormProvider>

@@ -17,7 +17,9 @@ export function SubmitButton({ submit, label }: SubmitButtonProps): ReactElement
   const { t } = useTranslation();
   return (
     <>
-      {submit.submitError !== undefined && <Banner tone="danger" icon={WarningIcon} message={submit.submitError} />}
+      {submit.submitError !== undefined && (
+        <Banner tone="danger" icon={WarningIcon} message={submit.submitError} />
+      )}
       <Button label={label ?? t('save')} isLoading={submit.isSubmitting} onPress={submit.submitForm} />
     </>
   );

@@ -28,7 +28,9 @@ export function useFormSubmit<Input extends FieldValues, Output>({
   onSubmit,
   onSaved,
 }: FormSubmitOptions<Input, Output> & { onSaved: () => void }): FormSubmit {
-  const { isDirty, isSubmitting, isSubmitSuccessful, errors } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting, isSubmitSuccessful, submitCount, errors } = useFormState({
+    control: form.control,
+  });
   // A ref, because several taps can arrive before the render that disables the button.
   const isLockedRef = useRef(false);
 
@@ -38,16 +40,9 @@ export function useFormSubmit<Input extends FieldValues, Output>({
       handleSaved();
     }
   }, [isSubmitSuccessful]);
-  useEffect(
-    () =>
-      form.subscribe({
-        formState: { isSubmitting: true },
-        callback: (state) => {
-          isLockedRef.current = Boolean(state.isSubmitting || state.isSubmitSuccessful);
-        },
-      }),
-    [form],
-  );
+  useEffect(() => {
+    isLockedRef.current = isSubmitSuccessful;
+  }, [isSubmitSuccessful, submitCount]);
 
   async function saveValues(values: Output): Promise<void> {
     try {

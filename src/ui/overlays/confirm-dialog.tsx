@@ -10,7 +10,13 @@ import { createStyles, radii, shadows, spacing } from '../theme';
 import { resolveConfirmation, type ConfirmOptions } from './overlay-store';
 import { useBackButton } from './use-back-button';
 
-export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, isDestructive }: ConfirmOptions): ReactElement {
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+}: ConfirmOptions): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const cancelDialog = (): void => resolveConfirmation(false);
@@ -20,7 +26,13 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, isDes
   return (
     <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
       <Pressable aria-hidden tabIndex={-1} onPress={cancelDialog} style={StyleSheet.absoluteFill} />
-      <FadeInView role="alertdialog" aria-modal aria-label={title} onAccessibilityEscape={cancelDialog} style={styles.dialog}>
+      <FadeInView
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={cancelDialog}
+        style={styles.dialog}
+      >
         <ScrollView contentContainerStyle={styles.texts}>
           <Text role="heading" variant="subtitle">
             {title}
@@ -28,7 +40,11 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, isDes
           {message !== undefined && <Text color="muted">{message}</Text>}
         </ScrollView>
         <View style={styles.actions}>
-          <Button variant={isDestructive ? 'danger' : 'primary'} label={confirmLabel} onPress={() => resolveConfirmation(true)} />
+          <Button
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            onPress={() => resolveConfirmation(true)}
+          />
           <Button variant="plain" label={cancelLabel ?? t('cancel')} onPress={cancelDialog} />
         </View>
       </FadeInView>
@@ -37,7 +53,12 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, isDes
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  backdrop: { alignItems: 'center', justifyContent: 'center', padding: spacing.xxl, backgroundColor: colors.backdrop },
+  backdrop: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xxl,
+    backgroundColor: colors.backdrop,
+  },
   dialog: {
     width: '100%',
     maxWidth: 360,

@@ -1,4 +1,10 @@
 export * from './overlay-provider';
-export { requestConfirmation, resetOverlays, showToast, type ConfirmOptions, type ToastOptions } from './overlay-store';
+export {
+  requestConfirmation,
+  resetOverlays,
+  showToast,
+  type ConfirmOptions,
+  type ToastOptions,
+} from './overlay-store';
 export * from './sheet';
 export * from './use-back-button';

@@ -1,6 +1,13 @@
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, TextInput, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -26,7 +33,13 @@ export interface SheetContentProps {
  * The sheet takes the height of this view, so padding it by the keyboard's height lifts the footer.
  * That works with any `TextInput`, unlike the library's keyboard handling.
  */
-export function SheetContent({ title, children, footer, headerAction, onClose }: SheetContentProps): ReactElement {
+export function SheetContent({
+  title,
+  children,
+  footer,
+  headerAction,
+  onClose,
+}: SheetContentProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
@@ -39,7 +52,9 @@ export function SheetContent({ title, children, footer, headerAction, onClose }:
       return;
     }
     TextInput.State.currentlyFocusedInput()?.measureLayout(bodyRef.current, (_x, y, _width, height) =>
-      scrollViewRef.current?.scrollTo({ y: Math.max(y + height + FOCUSED_FIELD_MARGIN - viewport.height, 0) }),
+      scrollViewRef.current?.scrollTo({
+        y: Math.max(y + height + FOCUSED_FIELD_MARGIN - viewport.height, 0),
+      }),
     );
   }
 

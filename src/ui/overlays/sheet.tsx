@@ -73,9 +73,14 @@ function registerOpenSheet(): () => void {
   return () => useOverlayStore.setState((state) => ({ openSheetCount: state.openSheetCount - 1 }));
 }
 
-function SheetBackdrop({ animatedIndex, onPress }: BottomSheetBackdropProps & { onPress: () => void }): ReactElement {
+function SheetBackdrop({
+  animatedIndex,
+  onPress,
+}: BottomSheetBackdropProps & { onPress: () => void }): ReactElement {
   const styles = useStyles();
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], 'clamp') }));
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], 'clamp'),
+  }));
   return (
     <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
       <Pressable aria-hidden tabIndex={-1} onPress={onPress} style={styles.backdrop} />

@@ -17,7 +17,12 @@ const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
 const ICONS = { success: CheckCircleIcon, info: InfoIcon, error: WarningCircleIcon };
 
-export function Toast({ message, kind = 'success', onUndo, action: otherAction }: ToastOptions): ReactElement {
+export function Toast({
+  message,
+  kind = 'success',
+  onUndo,
+  action: otherAction,
+}: ToastOptions): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
@@ -77,6 +82,11 @@ const useStyles = createStyles(({ colors }) => ({
     boxShadow: shadows.floating,
   },
   message: { flex: 1, paddingVertical: spacing.md, color: colors.onInverse },
-  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, alignItems: 'flex-end', justifyContent: 'center' },
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
   actionLabel: { fontSize: 14, color: colors.inverseAction },
 }));

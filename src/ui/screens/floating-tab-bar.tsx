@@ -12,7 +12,12 @@ export interface TabItem {
   icon: Icon;
 }
 
-export function FloatingTabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: TabItem[] }): ReactElement {
+export function FloatingTabBar({
+  tabs,
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps & { tabs: TabItem[] }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const focusedRouteName = state.routes[state.index]?.name;
@@ -30,8 +35,17 @@ export function FloatingTabBar({ tabs, state, navigation, insets }: BottomTabBar
             onPress={() => navigation.navigate(routeName)}
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
-            <TabIcon color={isSelected ? colors.onPrimary : colors.muted} size={22} weight={isSelected ? 'fill' : 'regular'} />
-            <Text variant="small" color={isSelected ? 'onPrimary' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+            <TabIcon
+              color={isSelected ? colors.onPrimary : colors.muted}
+              size={22}
+              weight={isSelected ? 'fill' : 'regular'}
+            />
+            <Text
+              variant="small"
+              color={isSelected ? 'onPrimary' : 'muted'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.15}
+            >
               {label}
             </Text>
           </PressableScale>

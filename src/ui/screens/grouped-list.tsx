@@ -12,8 +12,10 @@ export interface ListSection<Item> extends Partial<SectionHeaderProps> {
   items: readonly Item[];
 }
 
-export interface GroupedListProps<Item>
-  extends Pick<FlashListProps<Item>, 'ListHeaderComponent' | 'ListFooterComponent' | 'ListEmptyComponent' | 'onEndReached'> {
+export interface GroupedListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'ListHeaderComponent' | 'ListFooterComponent' | 'ListEmptyComponent' | 'onEndReached'
+> {
   /** A section without items is left out. */
   sections: readonly ListSection<Item>[];
   renderRow: (item: Item) => ReactElement;
@@ -24,7 +26,11 @@ type ListEntry<Item> =
   | { type: 'row'; key: string; item: Item; isFirst: boolean; isLast: boolean };
 
 /** A virtualized list that looks like a column of titled `RowGroup`s. */
-export function GroupedList<Item extends { id: string }>({ sections, renderRow, ...listProps }: GroupedListProps<Item>): ReactElement {
+export function GroupedList<Item extends { id: string }>({
+  sections,
+  renderRow,
+  ...listProps
+}: GroupedListProps<Item>): ReactElement {
   const entries = useMemo(() => sections.flatMap(flattenSection), [sections]);
   return (
     <ScreenList
@@ -48,17 +54,23 @@ export function GroupedList<Item extends { id: string }>({ sections, renderRow, 
   );
 }
 
-function flattenSection<Item extends { id: string }>({ key, items, title, detail, action }: ListSection<Item>): ListEntry<Item>[] {
-  const rows = items.map(
-    (item, index): ListEntry<Item> => ({
-      type: 'row',
-      key: `${key}/${item.id}`,
-      item,
-      isFirst: index === 0,
-      isLast: index === items.length - 1,
-    }),
-  );
-  return title === undefined || rows.length === 0 ? rows : [{ type: 'header', key, header: { title, detail, action } }, ...rows];
+function flattenSection<Item extends { id: string }>({
+  key,
+  items,
+  title,
+  detail,
+  action,
+}: ListSection<Item>): ListEntry<Item>[] {
+  const rows = items.map((item, index): ListEntry<Item> => ({
+    type: 'row',
+    key: `${key}/${item.id}`,
+    item,
+    isFirst: index === 0,
+    isLast: index === items.length - 1,
+  }));
+  return title === undefined || rows.length === 0
+    ? rows
+    : [{ type: 'header', key, header: { title, detail, action } }, ...rows];
 }
 
 const styles = StyleSheet.create({

@@ -64,14 +64,21 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactElemen
 export function ScreenScrollView({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, useScreenPadding()]}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, useScreenPadding()]}
+    >
       {children}
     </ScrollView>
   );
 }
 
 export function useScreenPadding(): ViewStyle {
-  return { paddingHorizontal: spacing.page, paddingTop: spacing.sm, paddingBottom: use(ContentBottomPaddingContext) };
+  return {
+    paddingHorizontal: spacing.page,
+    paddingTop: spacing.sm,
+    paddingBottom: use(ContentBottomPaddingContext),
+  };
 }
 
 /** Keeps toasts above a bar of `height` while the screen is focused. */

@@ -21,9 +21,18 @@ export interface StackHeaderProps {
   onBack?: () => void;
 }
 
-export function BackButton({ fallbackHref, onBack }: Pick<StackHeaderProps, 'fallbackHref' | 'onBack'>): ReactElement {
+export function BackButton({
+  fallbackHref,
+  onBack,
+}: Pick<StackHeaderProps, 'fallbackHref' | 'onBack'>): ReactElement {
   const { t } = useTranslation();
-  return <IconButton icon={CaretLeftIcon} accessibilityLabel={t('back')} onPress={onBack ?? (() => navigateBack(fallbackHref))} />;
+  return (
+    <IconButton
+      icon={CaretLeftIcon}
+      accessibilityLabel={t('back')}
+      onPress={onBack ?? (() => navigateBack(fallbackHref))}
+    />
+  );
 }
 
 export function StackHeader({ title, subtitle, actions, ...backProps }: StackHeaderProps): ReactElement {

@@ -5,6 +5,18 @@ import { StackHeader, type StackHeaderProps } from './stack-header';
 
 export type StackScreenProps = StackHeaderProps & ScreenLayoutProps;
 
-export function StackScreen({ title, subtitle, actions, fallbackHref, onBack, ...layoutProps }: StackScreenProps): ReactElement {
-  return <ScreenLayout {...layoutProps} header={<StackHeader {...{ title, subtitle, actions, fallbackHref, onBack }} />} />;
+export function StackScreen({
+  title,
+  subtitle,
+  actions,
+  fallbackHref,
+  onBack,
+  ...layoutProps
+}: StackScreenProps): ReactElement {
+  return (
+    <ScreenLayout
+      {...layoutProps}
+      header={<StackHeader {...{ title, subtitle, actions, fallbackHref, onBack }} />}
+    />
+  );
 }

@@ -21,5 +21,8 @@ export const ui: Translation<'ui'> = {
     message: 'Alles, was du gespeichert hast, ist noch da.',
     goHome: 'Zurück zu deinen Hunden',
   },
-  notFound: { title: 'Dieser Link führt ins Leere', message: 'Vielleicht ist er unvollständig oder veraltet.' },
+  notFound: {
+    title: 'Dieser Link führt ins Leere',
+    message: 'Vielleicht ist er unvollständig oder veraltet.',
+  },
 };
