@@ -193,6 +193,201 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/contacts:
+    get:
+      operationId: dogs_contacts_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: since
+        schema:
+          type: string
+        description: Inclusive. An instant, or a date where records have dates.
+      - in: query
+        name: until
+        schema:
+          type: string
+        description: Exclusive, in the same form as `since`.
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedContactList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: dogs_contacts_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ContactRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Contact'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/contacts/{id}:
+    get:
+      operationId: dogs_contacts_retrieve
+      parameters:
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contact'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: dogs_contacts_partial_update
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedContactRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Contact'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: dogs_contacts_destroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /dogs/{dog_id}/feedings:
     get:
       operationId: dogs_feedings_list
@@ -587,6 +782,113 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    Contact:
+      type: object
+      description: 'The base of synced records: the client chooses `id`, and the route
+        gives `dog_id`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        dog_id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - vet
+          - emergency
+          - other
+          type: string
+          description: |-
+            * `vet` - Vet
+            * `emergency` - Emergency
+            * `other` - Other
+          x-spec-enum-id: b0d4a5b896536e54
+        name:
+          type: string
+          maxLength: 120
+        phone:
+          type: string
+          maxLength: 40
+        address:
+          type: string
+          nullable: true
+          maxLength: 200
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - address
+      - created_at
+      - dog_id
+      - id
+      - kind
+      - lat
+      - lng
+      - name
+      - phone
+    ContactRequest:
+      type: object
+      description: 'The base of synced records: the client chooses `id`, and the route
+        gives `dog_id`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - vet
+          - emergency
+          - other
+          type: string
+          description: |-
+            * `vet` - Vet
+            * `emergency` - Emergency
+            * `other` - Other
+          x-spec-enum-id: b0d4a5b896536e54
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        phone:
+          type: string
+          minLength: 1
+          maxLength: 40
+        address:
+          type: string
+          nullable: true
+          maxLength: 200
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+      required:
+      - id
+      - kind
+      - name
+      - phone
     Dog:
       type: object
       description: 'The base of synced records: the client chooses `id`, and the route
@@ -970,6 +1272,20 @@ components:
       - kind
       - record_id
       - title
+    PaginatedContactList:
+      type: object
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Contact'
+      required:
+      - next
+      - results
     PaginatedDogList:
       type: object
       properties:
@@ -1012,6 +1328,49 @@ components:
       required:
       - next
       - results
+    PatchedContactRequest:
+      type: object
+      description: 'The base of synced records: the client chooses `id`, and the route
+        gives `dog_id`.'
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - vet
+          - emergency
+          - other
+          type: string
+          description: |-
+            * `vet` - Vet
+            * `emergency` - Emergency
+            * `other` - Other
+          x-spec-enum-id: b0d4a5b896536e54
+        name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        phone:
+          type: string
+          minLength: 1
+          maxLength: 40
+        address:
+          type: string
+          nullable: true
+          maxLength: 200
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
     PatchedDogUpdateRequest:
       type: object
       description: Allergies and conditions change by addition and removal, so that
@@ -1201,6 +1560,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Feeding'
+        contacts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Contact'
     SyncRequest:
       type: object
       description: The base of serializers that have no model.

@@ -1,3 +1,4 @@
-from django.urls import URLPattern
+from rudel.clinics.contact_views import ContactViewSet
+from rudel.dogs.record_views import build_record_urls
 
-urlpatterns: list[URLPattern] = []
+urlpatterns = build_record_urls(ContactViewSet)
