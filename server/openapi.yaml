@@ -891,8 +891,6 @@ components:
       - phone
     Dog:
       type: object
-      description: 'The base of synced records: the client chooses `id`, and the route
-        gives `dog_id`.'
       properties:
         id:
           type: string
@@ -917,9 +915,6 @@ components:
           - male
           - female
           type: string
-          description: |-
-            * `male` - Male
-            * `female` - Female
           x-spec-enum-id: d6713b157e7b4bdf
         birth_date:
           type: string
@@ -986,8 +981,6 @@ components:
       - time_zone
     DogRequest:
       type: object
-      description: 'The base of synced records: the client chooses `id`, and the route
-        gives `dog_id`.'
       properties:
         id:
           type: string
@@ -1005,9 +998,6 @@ components:
           - male
           - female
           type: string
-          description: |-
-            * `male` - Male
-            * `female` - Female
           x-spec-enum-id: d6713b157e7b4bdf
         birth_date:
           type: string
@@ -1050,7 +1040,6 @@ components:
       - sex
     Error:
       type: object
-      description: The base of serializers that have no model.
       properties:
         code:
           type: string
@@ -1072,8 +1061,6 @@ components:
       - params
     Feeding:
       type: object
-      description: 'The base of synced records: the client chooses `id`, and the route
-        gives `dog_id`.'
       properties:
         id:
           type: string
@@ -1093,10 +1080,6 @@ components:
           - snack
           - water
           type: string
-          description: |-
-            * `meal` - Meal
-            * `snack` - Snack
-            * `water` - Water
           x-spec-enum-id: f83e1fb1ec9e15d4
         label:
           type: string
@@ -1116,11 +1099,6 @@ components:
           - cup
           - piece
           type: string
-          description: |-
-            * `g` - Gram
-            * `ml` - Milliliter
-            * `cup` - Cup
-            * `piece` - Piece
           x-spec-enum-id: b84364fe9e7fc441
         at:
           type: string
@@ -1136,8 +1114,6 @@ components:
       - user_id
     FeedingRequest:
       type: object
-      description: 'The base of synced records: the client chooses `id`, and the route
-        gives `dog_id`.'
       properties:
         id:
           type: string
@@ -1148,10 +1124,6 @@ components:
           - snack
           - water
           type: string
-          description: |-
-            * `meal` - Meal
-            * `snack` - Snack
-            * `water` - Water
           x-spec-enum-id: f83e1fb1ec9e15d4
         label:
           type: string
@@ -1171,11 +1143,6 @@ components:
           - cup
           - piece
           type: string
-          description: |-
-            * `g` - Gram
-            * `ml` - Milliliter
-            * `cup` - Cup
-            * `piece` - Piece
           x-spec-enum-id: b84364fe9e7fc441
         at:
           type: string
@@ -1186,20 +1153,16 @@ components:
       - kind
     HealthCheck:
       type: object
-      description: The base of serializers that have no model.
       properties:
         status:
           enum:
           - ok
           type: string
-          description: '* `ok` - ok'
           x-spec-enum-id: 1a8344f4f44a3351
       required:
       - status
     Member:
       type: object
-      description: 'The base of synced records: the client chooses `id`, and the route
-        gives `dog_id`.'
       properties:
         id:
           type: string
@@ -1220,9 +1183,6 @@ components:
           - owner
           - caregiver
           type: string
-          description: |-
-            * `owner` - Owner
-            * `caregiver` - Caregiver
           x-spec-enum-id: 84277d2f1c22045e
           readOnly: true
         joined_at:
@@ -1389,9 +1349,6 @@ components:
           - male
           - female
           type: string
-          description: |-
-            * `male` - Male
-            * `female` - Female
           x-spec-enum-id: d6713b157e7b4bdf
         birth_date:
           type: string
@@ -1444,8 +1401,6 @@ components:
           maxItems: 50
     PatchedFeedingRequest:
       type: object
-      description: 'The base of synced records: the client chooses `id`, and the route
-        gives `dog_id`.'
       properties:
         id:
           type: string
@@ -1456,10 +1411,6 @@ components:
           - snack
           - water
           type: string
-          description: |-
-            * `meal` - Meal
-            * `snack` - Snack
-            * `water` - Water
           x-spec-enum-id: f83e1fb1ec9e15d4
         label:
           type: string
@@ -1479,11 +1430,6 @@ components:
           - cup
           - piece
           type: string
-          description: |-
-            * `g` - Gram
-            * `ml` - Milliliter
-            * `cup` - Cup
-            * `piece` - Piece
           x-spec-enum-id: b84364fe9e7fc441
         at:
           type: string
@@ -1500,9 +1446,6 @@ components:
           - ios
           - android
           type: string
-          description: |-
-            * `ios` - Ios
-            * `android` - Android
           x-spec-enum-id: f16174730ad20249
       required:
       - platform
@@ -1519,7 +1462,6 @@ components:
       - id
     SyncDog:
       type: object
-      description: The base of serializers that have no model.
       properties:
         id:
           type: string
@@ -1566,7 +1508,6 @@ components:
             $ref: '#/components/schemas/Contact'
     SyncRequest:
       type: object
-      description: The base of serializers that have no model.
       properties:
         cursors:
           type: object
@@ -1581,7 +1522,6 @@ components:
             format: uuid
     SyncResponse:
       type: object
-      description: The base of serializers that have no model.
       properties:
         dogs:
           type: array
@@ -1591,9 +1531,14 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Notification'
+        window_start:
+          type: string
+          format: date-time
+          description: Snapshots omit log entries and tasks before this instant.
       required:
       - dogs
       - notifications
+      - window_start
     User:
       type: object
       properties:
@@ -1613,9 +1558,6 @@ components:
           - de
           - en
           type: string
-          description: |-
-            * `de` - De
-            * `en` - En
           x-spec-enum-id: 982ab9eaa2725610
         created_at:
           type: string

@@ -8,8 +8,9 @@ from rudel.common.fields import IdField, InstantField, PlainDateField, TextField
 ModelT = TypeVar("ModelT", bound=models.Model)
 
 
+# Base serializers have no docstring, which would become the description of every schema.
 class Serializer(serializers.Serializer[Any]):
-    """The base of serializers that have no model."""
+    pass
 
 
 class ModelSerializer(serializers.ModelSerializer[ModelT]):

@@ -10,9 +10,8 @@ from rudel.dogs.models import Dog, Membership
 MAX_LIST_LENGTH = 50
 
 
+# The base of synced records: the client chooses `id`, and the route gives `dog_id`.
 class RecordSerializer(ModelSerializer[ModelT]):
-    """The base of synced records: the client chooses `id`, and the route gives `dog_id`."""
-
     id = IdField()
     dog_id = serializers.UUIDField(read_only=True)
 

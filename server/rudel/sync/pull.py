@@ -4,15 +4,15 @@ from collections import defaultdict
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass, field
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
 from django.db import connection, transaction
 from django.db.models import Q
-from django.utils import timezone
 
 from rudel.accounts.models import User
-from rudel.dogs.collection import SNAPSHOT_WINDOW, Collection
+from rudel.dogs.collection import Collection
 from rudel.dogs.models import Change, DogRevision, Membership
 from rudel.sync.cursors import format_cursor, parse_cursor
 from rudel.sync.registry import ALL_COLLECTIONS
@@ -50,11 +50,11 @@ def open_consistent_read() -> Iterator[None]:
         yield
 
 
-def pull_dogs(*, user: User, cursors: dict[str, str]) -> list[DogPull]:
+def pull_dogs(*, user: User, cursors: dict[str, str], window_start: datetime) -> list[DogPull]:
     with open_consistent_read():
         pulls = plan_pulls(user=user, cursors=cursors)
         for collection in ALL_COLLECTIONS:
-            load_collection(collection, pulls)
+            load_collection(collection, pulls, window_start)
     return pulls
 
 
@@ -83,13 +83,13 @@ def plan_pulls(*, user: User, cursors: dict[str, str]) -> list[DogPull]:
     return list(pulls.values())
 
 
-def load_collection(collection: Collection[Any], pulls: list[DogPull]) -> None:
+def load_collection(collection: Collection[Any], pulls: list[DogPull], window_start: datetime) -> None:
     """Fills `records` and `deleted_ids` of `pulls` for one collection."""
     affected_pulls = [pull for pull in pulls if pull.is_snapshot or collection.name in pull.changed_ids]
     if not affected_pulls:
         return
 
-    records = query_records(collection, affected_pulls)
+    records = query_records(collection, affected_pulls, window_start)
     representations_by_dog_id: dict[UUID, dict[UUID, Any]] = defaultdict(dict)
     for record, representation in zip(
         records, collection.serializer_class(records, many=True).data, strict=True
@@ -103,13 +103,13 @@ def load_collection(collection: Collection[Any], pulls: list[DogPull]) -> None:
             pull.deleted_ids[collection.name] = list(deleted_ids)
 
 
-def query_records(collection: Collection[Any], pulls: list[DogPull]) -> list[Any]:
+def query_records(collection: Collection[Any], pulls: list[DogPull], window_start: datetime) -> list[Any]:
     records: list[Any] = []
 
     if snapshot_dog_ids := [pull.id for pull in pulls if pull.is_snapshot]:
         snapshot = collection.filter_by_dogs(snapshot_dog_ids)
         if collection.get_window_filter:
-            snapshot = snapshot.filter(collection.get_window_filter(timezone.now() - SNAPSHOT_WINDOW))
+            snapshot = snapshot.filter(collection.get_window_filter(window_start))
         records.extend(snapshot)
 
     if delta_pulls := [pull for pull in pulls if not pull.is_snapshot]:

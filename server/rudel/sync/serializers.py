@@ -31,3 +31,6 @@ class SyncDogSerializer(Serializer):
 class SyncResponseSerializer(Serializer):
     dogs = SyncDogSerializer(many=True)
     notifications = NotificationSerializer(many=True)
+    window_start = serializers.DateTimeField(
+        help_text="Snapshots omit log entries and tasks before this instant."
+    )

@@ -1,3 +1,4 @@
+from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -5,6 +6,7 @@ from rest_framework.views import APIView
 
 from rudel.accounts.authentication import get_device
 from rudel.common.serializers import validate_input
+from rudel.dogs.collection import SNAPSHOT_WINDOW
 from rudel.notifications.models import DeviceNotification
 from rudel.notifications.serializers import NotificationSerializer
 from rudel.sync.pull import pull_dogs
@@ -23,12 +25,14 @@ class SyncView(APIView):
         # Read before the records, so that no notification announces a change that the response lacks.
         notifications = list(queue.order_by("created_at"))
 
-        pulls = pull_dogs(user=device.user, cursors=fields.get("cursors", {}))
+        window_start = timezone.now() - SNAPSHOT_WINDOW
+        pulls = pull_dogs(user=device.user, cursors=fields.get("cursors", {}), window_start=window_start)
         dog_ids = {pull.id for pull in pulls}
         visible_notifications = [item for item in notifications if item.dog_id in dog_ids]
         return Response(
             {
                 "dogs": [pull.to_dict() for pull in pulls],
                 "notifications": NotificationSerializer(visible_notifications, many=True).data,
+                "window_start": window_start,
             }
         )
