@@ -784,8 +784,6 @@ components:
   schemas:
     Contact:
       type: object
-      description: 'The base of synced records: the client chooses `id`, and the route
-        gives `dog_id`.'
       properties:
         id:
           type: string
@@ -800,10 +798,6 @@ components:
           - emergency
           - other
           type: string
-          description: |-
-            * `vet` - Vet
-            * `emergency` - Emergency
-            * `other` - Other
           x-spec-enum-id: b0d4a5b896536e54
         name:
           type: string
@@ -843,8 +837,6 @@ components:
       - phone
     ContactRequest:
       type: object
-      description: 'The base of synced records: the client chooses `id`, and the route
-        gives `dog_id`.'
       properties:
         id:
           type: string
@@ -855,10 +847,6 @@ components:
           - emergency
           - other
           type: string
-          description: |-
-            * `vet` - Vet
-            * `emergency` - Emergency
-            * `other` - Other
           x-spec-enum-id: b0d4a5b896536e54
         name:
           type: string
@@ -1290,8 +1278,6 @@ components:
       - results
     PatchedContactRequest:
       type: object
-      description: 'The base of synced records: the client chooses `id`, and the route
-        gives `dog_id`.'
       properties:
         id:
           type: string
@@ -1302,10 +1288,6 @@ components:
           - emergency
           - other
           type: string
-          description: |-
-            * `vet` - Vet
-            * `emergency` - Emergency
-            * `other` - Other
           x-spec-enum-id: b0d4a5b896536e54
         name:
           type: string
