@@ -388,6 +388,276 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/documents:
+    get:
+      operationId: dogs_documents_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: since
+        schema:
+          type: string
+        description: Inclusive. An instant, or a date where records have dates.
+      - in: query
+        name: until
+        schema:
+          type: string
+        description: Exclusive, in the same form as `since`.
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedDocumentList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: dogs_documents_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/DocumentUploadRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Document'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/documents/{id}:
+    get:
+      operationId: dogs_documents_retrieve
+      parameters:
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: dogs_documents_partial_update
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedDocumentRequest'
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PatchedDocumentRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Document'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: dogs_documents_destroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/documents/{id}/file:
+    get:
+      operationId: dogs_documents_file_retrieve
+      parameters:
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+            application/pdf:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/documents/{id}/thumbnail:
+    get:
+      operationId: dogs_documents_thumbnail_retrieve
+      parameters:
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /dogs/{dog_id}/feedings:
     get:
       operationId: dogs_feedings_list
@@ -659,6 +929,102 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/photo:
+    get:
+      operationId: dogs_photo_retrieve
+      parameters:
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: dogs_photo_update
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UploadRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Dog'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: dogs_photo_destroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /dogs/{dog_id}/restore:
     post:
       operationId: dogs_restore_create
@@ -688,6 +1054,786 @@ paths:
                 - $ref: '#/components/schemas/Dog'
                 - $ref: '#/components/schemas/Replay'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/symptoms:
+    get:
+      operationId: dogs_symptoms_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: since
+        schema:
+          type: string
+        description: Inclusive. An instant, or a date where records have dates.
+      - in: query
+        name: until
+        schema:
+          type: string
+        description: Exclusive, in the same form as `since`.
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSymptomList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: dogs_symptoms_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SymptomRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Symptom'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/symptoms/{id}:
+    get:
+      operationId: dogs_symptoms_retrieve
+      parameters:
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Symptom'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: dogs_symptoms_partial_update
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSymptomRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Symptom'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: dogs_symptoms_destroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/vaccinations:
+    get:
+      operationId: dogs_vaccinations_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: since
+        schema:
+          type: string
+        description: Inclusive. An instant, or a date where records have dates.
+      - in: query
+        name: until
+        schema:
+          type: string
+        description: Exclusive, in the same form as `since`.
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedVaccinationList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: dogs_vaccinations_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VaccinationRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Vaccination'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/vaccinations/{id}:
+    get:
+      operationId: dogs_vaccinations_retrieve
+      parameters:
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vaccination'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: dogs_vaccinations_partial_update
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedVaccinationRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Vaccination'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: dogs_vaccinations_destroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/vet-visits:
+    get:
+      operationId: dogs_vet_visits_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: since
+        schema:
+          type: string
+        description: Inclusive. An instant, or a date where records have dates.
+      - in: query
+        name: until
+        schema:
+          type: string
+        description: Exclusive, in the same form as `since`.
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedVetVisitList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: dogs_vet_visits_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VetVisitRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/VetVisit'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/vet-visits/{id}:
+    get:
+      operationId: dogs_vet_visits_retrieve
+      parameters:
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VetVisit'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: dogs_vet_visits_partial_update
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedVetVisitRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/VetVisit'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: dogs_vet_visits_destroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/weights:
+    get:
+      operationId: dogs_weights_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: since
+        schema:
+          type: string
+        description: Inclusive. An instant, or a date where records have dates.
+      - in: query
+        name: until
+        schema:
+          type: string
+        description: Exclusive, in the same form as `since`.
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWeightList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: dogs_weights_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WeightRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Weight'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/weights/{id}:
+    get:
+      operationId: dogs_weights_retrieve
+      parameters:
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Weight'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: dogs_weights_partial_update
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedWeightRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Weight'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: dogs_weights_destroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: An error.
           content:
@@ -877,6 +2023,66 @@ components:
       - kind
       - name
       - phone
+    Document:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        dog_id:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          maxLength: 120
+        storage_path:
+          type: string
+          readOnly: true
+        thumbnail_path:
+          type: string
+          readOnly: true
+          nullable: true
+        mime:
+          enum:
+          - image/jpeg
+          - application/pdf
+          type: string
+          x-spec-enum-id: f274901ff38cb9e6
+          readOnly: true
+        size_bytes:
+          type: integer
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - dog_id
+      - id
+      - mime
+      - size_bytes
+      - storage_path
+      - thumbnail_path
+      - title
+    DocumentUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+      required:
+      - file
+      - id
+      - title
     Dog:
       type: object
       properties:
@@ -1234,6 +2440,20 @@ components:
       required:
       - next
       - results
+    PaginatedDocumentList:
+      type: object
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Document'
+      required:
+      - next
+      - results
     PaginatedDogList:
       type: object
       properties:
@@ -1276,6 +2496,62 @@ components:
       required:
       - next
       - results
+    PaginatedSymptomList:
+      type: object
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Symptom'
+      required:
+      - next
+      - results
+    PaginatedVaccinationList:
+      type: object
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Vaccination'
+      required:
+      - next
+      - results
+    PaginatedVetVisitList:
+      type: object
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/VetVisit'
+      required:
+      - next
+      - results
+    PaginatedWeightList:
+      type: object
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Weight'
+      required:
+      - next
+      - results
     PatchedContactRequest:
       type: object
       properties:
@@ -1313,6 +2589,16 @@ components:
           maximum: 180
           minimum: -180
           nullable: true
+    PatchedDocumentRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
     PatchedDogUpdateRequest:
       type: object
       description: Allergies and conditions change by addition and removal, so that
@@ -1416,6 +2702,83 @@ components:
         at:
           type: string
           format: date-time
+    PatchedSymptomRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+        kind:
+          type: string
+          minLength: 1
+          maxLength: 80
+        severity:
+          type: integer
+          maximum: 5
+          minimum: 1
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+    PatchedVaccinationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        given_on:
+          type: string
+          format: date
+        due_on:
+          type: string
+          format: date
+          nullable: true
+        document_id:
+          type: string
+          format: uuid
+          nullable: true
+    PatchedVetVisitRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+        clinic_name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 120
+        notes:
+          type: string
+          nullable: true
+          maxLength: 2000
+    PatchedWeightRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        'on':
+          type: string
+          format: date
+        kg:
+          type: number
+          format: double
+          maximum: 120
+          minimum: 0.5
     PushTokenRequest:
       type: object
       properties:
@@ -1442,6 +2805,69 @@ components:
           nullable: true
       required:
       - id
+    Symptom:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        dog_id:
+          type: string
+          format: uuid
+          readOnly: true
+        user_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        at:
+          type: string
+          format: date-time
+        kind:
+          type: string
+          maxLength: 80
+        severity:
+          type: integer
+          maximum: 5
+          minimum: 1
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+      required:
+      - at
+      - dog_id
+      - id
+      - kind
+      - note
+      - severity
+      - user_id
+    SymptomRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+        kind:
+          type: string
+          minLength: 1
+          maxLength: 80
+        severity:
+          type: integer
+          maximum: 5
+          minimum: 1
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+      required:
+      - at
+      - id
+      - kind
+      - severity
     SyncDog:
       type: object
       properties:
@@ -1484,6 +2910,26 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Feeding'
+        vaccinations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Vaccination'
+        vet_visits:
+          type: array
+          items:
+            $ref: '#/components/schemas/VetVisit'
+        symptoms:
+          type: array
+          items:
+            $ref: '#/components/schemas/Symptom'
+        weights:
+          type: array
+          items:
+            $ref: '#/components/schemas/Weight'
+        documents:
+          type: array
+          items:
+            $ref: '#/components/schemas/Document'
         contacts:
           type: array
           items:
@@ -1521,6 +2967,14 @@ components:
       - dogs
       - notifications
       - window_start
+    UploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     User:
       type: object
       properties:
@@ -1551,6 +3005,164 @@ components:
       - email
       - id
       - locale
+    Vaccination:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        dog_id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 80
+        given_on:
+          type: string
+          format: date
+        due_on:
+          type: string
+          format: date
+          nullable: true
+        document_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - document_id
+      - dog_id
+      - due_on
+      - given_on
+      - id
+      - name
+    VaccinationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        given_on:
+          type: string
+          format: date
+        due_on:
+          type: string
+          format: date
+          nullable: true
+        document_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - given_on
+      - id
+      - name
+    VetVisit:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        dog_id:
+          type: string
+          format: uuid
+          readOnly: true
+        at:
+          type: string
+          format: date-time
+        clinic_name:
+          type: string
+          maxLength: 120
+        reason:
+          type: string
+          maxLength: 120
+        notes:
+          type: string
+          nullable: true
+          maxLength: 2000
+      required:
+      - at
+      - clinic_name
+      - dog_id
+      - id
+      - notes
+      - reason
+    VetVisitRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+        clinic_name:
+          type: string
+          minLength: 1
+          maxLength: 120
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 120
+        notes:
+          type: string
+          nullable: true
+          maxLength: 2000
+      required:
+      - at
+      - clinic_name
+      - id
+      - reason
+    Weight:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        dog_id:
+          type: string
+          format: uuid
+          readOnly: true
+        'on':
+          type: string
+          format: date
+        kg:
+          type: number
+          format: double
+          maximum: 120
+          minimum: 0.5
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - dog_id
+      - id
+      - kg
+      - 'on'
+    WeightRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        'on':
+          type: string
+          format: date
+        kg:
+          type: number
+          format: double
+          maximum: 120
+          minimum: 0.5
+      required:
+      - id
+      - kg
+      - 'on'
   securitySchemes:
     bearerToken:
       type: http

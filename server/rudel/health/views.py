@@ -1,0 +1,25 @@
+from typing import Any
+
+from rudel.dogs.record_views import RecordViewSet
+from rudel.dogs.writes import DogWrite
+from rudel.health.models import Symptom, Vaccination, VetVisit, WeightEntry
+from rudel.health.sync_collections import SYMPTOMS, VACCINATIONS, VET_VISITS, WEIGHTS
+
+
+class VaccinationViewSet(RecordViewSet[Vaccination]):
+    collection = VACCINATIONS
+
+
+class VetVisitViewSet(RecordViewSet[VetVisit]):
+    collection = VET_VISITS
+
+
+class SymptomViewSet(RecordViewSet[Symptom]):
+    collection = SYMPTOMS
+
+    def create_record(self, write: DogWrite, fields: dict[str, Any]) -> Symptom:
+        return write.create_record(Symptom, user=write.user, **fields)
+
+
+class WeightViewSet(RecordViewSet[WeightEntry]):
+    collection = WEIGHTS
