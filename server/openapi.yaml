@@ -158,6 +158,201 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/activities:
+    get:
+      operationId: dogs_activities_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: since
+        schema:
+          type: string
+        description: Inclusive. An instant, or a date where records have dates.
+      - in: query
+        name: until
+        schema:
+          type: string
+        description: Exclusive, in the same form as `since`.
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedActivityList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: dogs_activities_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ActivityRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Activity'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/activities/{id}:
+    get:
+      operationId: dogs_activities_retrieve
+      parameters:
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Activity'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: dogs_activities_partial_update
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedActivityRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Activity'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: dogs_activities_destroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /dogs/{dog_id}/archive:
     post:
       operationId: dogs_archive_create
@@ -187,6 +382,232 @@ paths:
                 - $ref: '#/components/schemas/Dog'
                 - $ref: '#/components/schemas/Replay'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/badges:
+    get:
+      operationId: dogs_badges_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: since
+        schema:
+          type: string
+        description: Inclusive. An instant, or a date where records have dates.
+      - in: query
+        name: until
+        schema:
+          type: string
+        description: Exclusive, in the same form as `since`.
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBadgeList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/badges/{id}:
+    get:
+      operationId: dogs_badges_retrieve
+      parameters:
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Badge'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/challenges:
+    get:
+      operationId: dogs_challenges_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: since
+        schema:
+          type: string
+        description: Inclusive. An instant, or a date where records have dates.
+      - in: query
+        name: until
+        schema:
+          type: string
+        description: Exclusive, in the same form as `since`.
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedChallengeProgressList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: dogs_challenges_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChallengeProgressRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/ChallengeProgress'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/challenges/{id}:
+    get:
+      operationId: dogs_challenges_retrieve
+      parameters:
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChallengeProgress'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: dogs_challenges_destroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: An error.
           content:
@@ -1928,6 +2349,317 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    Activity:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        dog_id:
+          type: string
+          format: uuid
+          readOnly: true
+        user_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        kind:
+          enum:
+          - walk
+          - training
+          - outing
+          type: string
+          x-spec-enum-id: 12d9888a85f235c0
+        start_at:
+          type: string
+          format: date-time
+        duration_min:
+          type: integer
+          maximum: 1440
+          minimum: 1
+        distance_km:
+          type: number
+          format: double
+          maximum: 200
+          minimum: 0.01
+          nullable: true
+        source:
+          enum:
+          - manual
+          - timer
+          - health
+          type: string
+          x-spec-enum-id: 4fe2f9b02a6d3d6b
+        note:
+          type: string
+          nullable: true
+          description: With source=health, it ends with `[health:<sample id>]`.
+        health_sample_id:
+          type: string
+          readOnly: true
+          nullable: true
+      required:
+      - distance_km
+      - dog_id
+      - duration_min
+      - health_sample_id
+      - id
+      - kind
+      - note
+      - source
+      - start_at
+      - user_id
+    ActivityRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - walk
+          - training
+          - outing
+          type: string
+          x-spec-enum-id: 12d9888a85f235c0
+        start_at:
+          type: string
+          format: date-time
+        duration_min:
+          type: integer
+          maximum: 1440
+          minimum: 1
+        distance_km:
+          type: number
+          format: double
+          maximum: 200
+          minimum: 0.01
+          nullable: true
+        source:
+          enum:
+          - manual
+          - timer
+          - health
+          type: string
+          x-spec-enum-id: 4fe2f9b02a6d3d6b
+        note:
+          type: string
+          nullable: true
+          description: With source=health, it ends with `[health:<sample id>]`.
+      required:
+      - duration_min
+      - id
+      - kind
+      - start_at
+    ActivitySummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        dog_id:
+          type: string
+          format: uuid
+          readOnly: true
+        streak_days:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        streak_expires_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        longest_streak_days:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        past_goals:
+          type: array
+          items:
+            $ref: '#/components/schemas/PastGoal'
+        milestones:
+          type: array
+          items:
+            $ref: '#/components/schemas/Milestone'
+          readOnly: true
+        available_challenges:
+          type: array
+          items:
+            $ref: '#/components/schemas/Challenge'
+          readOnly: true
+      required:
+      - available_challenges
+      - dog_id
+      - id
+      - longest_streak_days
+      - milestones
+      - past_goals
+      - streak_days
+      - streak_expires_at
+    Badge:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        dog_id:
+          type: string
+          format: uuid
+          readOnly: true
+        code:
+          enum:
+          - first_walk
+          - walks_100
+          - streak_3
+          - streak_7
+          - streak_30
+          - distance_100
+          - distance_500
+          - trainings_10
+          - outings_5
+          - first_challenge
+          - challenges_5
+          - team_effort
+          - early_bird
+          - night_owl
+          - big_adventure
+          type: string
+          x-spec-enum-id: ee02489a16775a84
+        earned_at:
+          type: string
+          format: date-time
+      required:
+      - code
+      - dog_id
+      - earned_at
+      - id
+    Challenge:
+      type: object
+      properties:
+        code:
+          enum:
+          - walks_5
+          - walks_20
+          - walks_60
+          - minutes_120
+          - minutes_300
+          - minutes_1500
+          - streak_3
+          - streak_7
+          - streak_14
+          type: string
+          x-spec-enum-id: 9f028f05477fecf7
+        metric:
+          enum:
+          - walk_minutes
+          - walks_count
+          - streak_days
+          type: string
+          x-spec-enum-id: c54c6b7aa539cbb7
+        target:
+          type: integer
+        period_days:
+          type: integer
+      required:
+      - code
+      - metric
+      - period_days
+      - target
+    ChallengeProgress:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        dog_id:
+          type: string
+          format: uuid
+          readOnly: true
+        code:
+          enum:
+          - walks_5
+          - walks_20
+          - walks_60
+          - minutes_120
+          - minutes_300
+          - minutes_1500
+          - streak_3
+          - streak_7
+          - streak_14
+          type: string
+          x-spec-enum-id: 9f028f05477fecf7
+        started_at:
+          type: string
+          format: date-time
+        period_start_at:
+          type: string
+          format: date-time
+          readOnly: true
+        period_end_at:
+          type: string
+          format: date-time
+          readOnly: true
+        metric:
+          enum:
+          - walk_minutes
+          - walks_count
+          - streak_days
+          type: string
+          x-spec-enum-id: c54c6b7aa539cbb7
+          readOnly: true
+        target:
+          type: integer
+          readOnly: true
+        period_days:
+          type: integer
+          readOnly: true
+        value:
+          type: integer
+          readOnly: true
+        completed_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - code
+      - completed_at
+      - dog_id
+      - id
+      - metric
+      - period_days
+      - period_end_at
+      - period_start_at
+      - started_at
+      - target
+      - value
+    ChallengeProgressRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          enum:
+          - walks_5
+          - walks_20
+          - walks_60
+          - minutes_120
+          - minutes_300
+          - minutes_1500
+          - streak_3
+          - streak_7
+          - streak_14
+          type: string
+          x-spec-enum-id: 9f028f05477fecf7
+        started_at:
+          type: string
+          format: date-time
+      required:
+      - code
+      - id
     Contact:
       type: object
       properties:
@@ -2399,6 +3131,36 @@ components:
       - joined_at
       - role
       - user_id
+    Milestone:
+      type: object
+      properties:
+        code:
+          enum:
+          - first_walk
+          - walks_100
+          - streak_3
+          - streak_7
+          - streak_30
+          - distance_100
+          - distance_500
+          - trainings_10
+          - outings_5
+          - first_challenge
+          - challenges_5
+          - team_effort
+          - early_bird
+          - night_owl
+          - big_adventure
+          type: string
+          x-spec-enum-id: ee02489a16775a84
+        value:
+          type: integer
+        target:
+          type: integer
+      required:
+      - code
+      - target
+      - value
     Notification:
       type: object
       properties:
@@ -2426,6 +3188,48 @@ components:
       - kind
       - record_id
       - title
+    PaginatedActivityList:
+      type: object
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Activity'
+      required:
+      - next
+      - results
+    PaginatedBadgeList:
+      type: object
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Badge'
+      required:
+      - next
+      - results
+    PaginatedChallengeProgressList:
+      type: object
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChallengeProgress'
+      required:
+      - next
+      - results
     PaginatedContactList:
       type: object
       properties:
@@ -2552,6 +3356,54 @@ components:
       required:
       - next
       - results
+    PastGoal:
+      type: object
+      properties:
+        ends_on:
+          type: string
+          format: date
+        goal_min:
+          type: integer
+      required:
+      - ends_on
+      - goal_min
+    PatchedActivityRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - walk
+          - training
+          - outing
+          type: string
+          x-spec-enum-id: 12d9888a85f235c0
+        start_at:
+          type: string
+          format: date-time
+        duration_min:
+          type: integer
+          maximum: 1440
+          minimum: 1
+        distance_km:
+          type: number
+          format: double
+          maximum: 200
+          minimum: 0.01
+          nullable: true
+        source:
+          enum:
+          - manual
+          - timer
+          - health
+          type: string
+          x-spec-enum-id: 4fe2f9b02a6d3d6b
+        note:
+          type: string
+          nullable: true
+          description: With source=health, it ends with `[health:<sample id>]`.
     PatchedContactRequest:
       type: object
       properties:
@@ -2910,6 +3762,22 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Feeding'
+        activities:
+          type: array
+          items:
+            $ref: '#/components/schemas/Activity'
+        activity_summaries:
+          type: array
+          items:
+            $ref: '#/components/schemas/ActivitySummary'
+        challenges:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChallengeProgress'
+        badges:
+          type: array
+          items:
+            $ref: '#/components/schemas/Badge'
         vaccinations:
           type: array
           items:

@@ -1,3 +1,4 @@
-from django.urls import URLPattern
+from rudel.activity.views import ActivityViewSet, BadgeViewSet, ChallengeViewSet
+from rudel.dogs.record_views import build_record_urls
 
-urlpatterns: list[URLPattern] = []
+urlpatterns = build_record_urls(ActivityViewSet, ChallengeViewSet, BadgeViewSet)
