@@ -1,16 +1,20 @@
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
 
-import { ServicesContext, type Services } from '@/core/services';
+import { RuntimeProvider } from '@/core/runtime';
+import type { Services } from '@/core/services';
 
 import { AppRoot } from './app-root';
+import { startRuntime } from './start-runtime';
 
 export function mountApp(services: Services): void {
+  const runtime = startRuntime(services);
+
   function App(): ReactElement {
     return (
-      <ServicesContext value={services}>
+      <RuntimeProvider runtime={runtime} services={services}>
         <AppRoot />
-      </ServicesContext>
+      </RuntimeProvider>
     );
   }
   registerRootComponent(App);

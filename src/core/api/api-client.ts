@@ -1,0 +1,129 @@
+import axios from 'axios';
+
+import type { ApiTransport } from '@/core/services';
+
+import { ApiError, toApiError } from './api-error';
+import type { HttpMethod, RouteCaller } from './route-types';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+export interface ApiRequest {
+  method: HttpMethod;
+  /** Relative to `/api/v1`. */
+  path: string;
+  query?: unknown;
+  body?: unknown;
+  headers?: Record<string, string>;
+  signal?: AbortSignal;
+  /** `ratio` runs from 0 to 1. */
+  onUploadProgress?: (ratio: number) => void;
+}
+
+/** Every call rejects with an `ApiError`. */
+export interface ApiClient {
+  get: RouteCaller<'get'>;
+  post: RouteCaller<'post'>;
+  put: RouteCaller<'put'>;
+  patch: RouteCaller<'patch'>;
+  delete: RouteCaller<'delete'>;
+  /** For a route that is known only at run time. */
+  sendRequest: <Response>(request: ApiRequest) => Promise<Response>;
+  /** The arguments of `FileStore.downloadFile` for an API `path`. */
+  getDownloadSource: (path: string) => { url: string; headers: Record<string, string> };
+}
+
+interface ApiClientOptions {
+  transport: ApiTransport;
+  getToken: () => string | null;
+  /** Called for a 401 response to the token that is still current. */
+  onUnauthorized: (error: ApiError) => void;
+}
+
+export function createApiClient({ transport, getToken, onUnauthorized }: ApiClientOptions): ApiClient {
+  const baseUrl = `${transport.serverUrl}/api/v1`;
+  const http = axios.create({ baseURL: baseUrl, adapter: transport.adapter });
+
+  async function sendRequest<Response>(request: ApiRequest): Promise<Response> {
+    const { method, path, query, body, headers, signal, onUploadProgress } = request;
+    const token = getToken();
+    const timeout = startTimeout(signal);
+    try {
+      const response = await http.request<Response>({
+        method,
+        url: path,
+        params: query,
+        data: body,
+        headers: { ...getAuthorizationHeader(token), ...headers },
+        signal: timeout.signal,
+        onUploadProgress:
+          onUploadProgress &&
+          (({ progress }) => {
+            timeout.restart();
+            onUploadProgress(progress ?? 0);
+          }),
+      });
+      return response.data;
+    } catch (cause) {
+      const error = timeout.signal.aborted
+        ? new ApiError({ status: null, code: 'timeout' })
+        : toApiError(cause);
+      if (error.status === 401 && token !== null && token === getToken()) {
+        onUnauthorized(error);
+      }
+      throw error;
+    } finally {
+      timeout.clear();
+    }
+  }
+
+  function createCaller<Method extends HttpMethod>(method: Method): RouteCaller<Method> {
+    return (route, { path, ...options } = {}) =>
+      sendRequest({ ...options, method, path: fillRoute(route, path) });
+  }
+
+  return {
+    get: createCaller('get'),
+    post: createCaller('post'),
+    put: createCaller('put'),
+    patch: createCaller('patch'),
+    delete: createCaller('delete'),
+    sendRequest,
+    getDownloadSource: (path) => ({ url: baseUrl + path, headers: getAuthorizationHeader(getToken()) }),
+  };
+}
+
+function getAuthorizationHeader(token: string | null): Record<string, string> {
+  return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
+function fillRoute(route: string, pathParams: unknown): string {
+  return route.replace(/{(\w+)}/g, (_placeholder, name: string) =>
+    encodeURIComponent(String((pathParams as Record<string, unknown>)[name])),
+  );
+}
+
+/** Replaces the `timeout` option of axios, which on Android covers a whole upload even while it progresses. */
+function startTimeout(callerSignal?: AbortSignal): {
+  signal: AbortSignal;
+  restart: () => void;
+  clear: () => void;
+} {
+  const controller = new AbortController();
+  const abort = (): void => controller.abort();
+  let timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
+  callerSignal?.addEventListener('abort', abort);
+  if (callerSignal?.aborted) {
+    abort();
+  }
+  return {
+    signal: controller.signal,
+    restart() {
+      clearTimeout(timer);
+      timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
+    },
+    clear() {
+      clearTimeout(timer);
+      callerSignal?.removeEventListener('abort', abort);
+    },
+  };
+}

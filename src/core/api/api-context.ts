@@ -1,0 +1,5 @@
+import { createRequiredContext } from '@/core/required-context';
+
+import type { ApiClient } from './api-client';
+
+export const [ApiContext, useApi] = createRequiredContext<ApiClient>('ApiContext');

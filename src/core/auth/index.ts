@@ -1,0 +1,2 @@
+export type { SessionState, User } from './session';
+export { useCurrentUser, useSession, useSessionActions } from './use-session';

@@ -1,0 +1,2 @@
+export { createRuntime, type Runtime } from './runtime';
+export { RuntimeProvider } from './runtime-provider';

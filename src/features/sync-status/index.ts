@@ -1,0 +1,1 @@
+export { useUndoableWrites } from './use-undoable-writes';
