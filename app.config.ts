@@ -2,7 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 import { firebaseFiles, hasFirebase } from './plugins/firebase-files';
-import type { BuildFeatures } from './src/platform';
+import type { BuildSettings } from './src/platform';
 
 const APP_ID = process.env.APP_ID ?? 'app.rudel';
 const mapsKeys = { ios: process.env.GOOGLE_MAPS_IOS_KEY, android: process.env.GOOGLE_MAPS_ANDROID_KEY };
@@ -11,7 +11,7 @@ const mapsKeys = { ios: process.env.GOOGLE_MAPS_IOS_KEY, android: process.env.GO
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
 const linkHosts = serverUrl?.startsWith('https://') ? [new URL(serverUrl).hostname] : [];
 
-const COLORS = { primary: '#1d5a43', background: '#f7f6f0', darkBackground: '#101713' };
+const BRAND_COLOR = '#1d5a43';
 
 const PERMISSION_TEXTS = {
   en: {
@@ -43,7 +43,8 @@ const firebaseBuildProperties = {
   forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
 };
 
-const extra: BuildFeatures = {
+const extra: BuildSettings = {
+  serverUrl,
   hasFirebase,
   hasMapsKey: { ios: Boolean(mapsKeys.ios), android: Boolean(mapsKeys.android) },
 };
@@ -71,7 +72,7 @@ const config: ExpoConfig = {
 
   android: {
     package: APP_ID,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: COLORS.primary },
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
     // A backup would restore the cache and the outbox without the token, which the keystore does not export.
     allowBackup: false,
     googleServicesFile: hasFirebase ? firebaseFiles.android : undefined,
@@ -117,16 +118,11 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: COLORS.primary }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
-      {
-        image: './assets/splash-icon.png',
-        imageWidth: 180,
-        backgroundColor: COLORS.background,
-        dark: { image: './assets/splash-icon.png', backgroundColor: COLORS.darkBackground },
-      },
+      { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: BRAND_COLOR },
     ],
     ['react-native-maps', { iosGoogleMapsApiKey: mapsKeys.ios, androidGoogleMapsApiKey: mapsKeys.android }],
     ['./plugins/with-async-storage-size', { sizeMb: 200 }],

@@ -8,6 +8,13 @@ import { createApiTransport } from '@/platform/api-transport';
 import { createBrowserServices } from './fakes/browser';
 import type { DeviceServices } from './fakes/memory';
 
+declare global {
+  /** Set by tests before the page loads, so that one exported bundle serves any server. */
+  var devServerUrl: string | undefined;
+}
+
+const serverUrl = globalThis.devServerUrl ?? process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:8000';
+
 function createDeviceServices(): DeviceServices {
   if (Platform.OS === 'web') {
     return createBrowserServices();
@@ -19,5 +26,5 @@ function createDeviceServices(): DeviceServices {
 
 mountApp({
   ...createDeviceServices(),
-  api: createApiTransport(process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:8000'),
+  api: createApiTransport(serverUrl),
 });

@@ -22,14 +22,21 @@ import { passkeys } from './passkeys';
 import { secureStorage } from './secure-storage';
 import { sharing } from './sharing';
 
-/** `extra` of app.config.ts: which optional credentials this build has. */
-export interface BuildFeatures {
+/**
+ * `extra` of app.config.ts. The server's URL is here too, because Metro caches an inlined `EXPO_PUBLIC_` value
+ * across release builds, which would ship the previous build's server.
+ */
+export interface BuildSettings {
+  serverUrl: string | undefined;
   hasFirebase: boolean;
   hasMapsKey: { ios: boolean; android: boolean };
 }
 
-export function createPlatformServices(serverUrl: string): Services {
-  const { hasFirebase, hasMapsKey } = Constants.expoConfig?.extra as BuildFeatures;
+export function createPlatformServices(): Services {
+  const { serverUrl, hasFirebase, hasMapsKey } = Constants.expoConfig?.extra as BuildSettings;
+  if (!serverUrl) {
+    throw new Error('EXPO_PUBLIC_SERVER_URL must be set at build time, for example to https://rudel.example');
+  }
   const isIos = Platform.OS === 'ios';
   const crashReporter = createCrashReporter(hasFirebase);
 

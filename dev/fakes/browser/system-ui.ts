@@ -51,7 +51,7 @@ function showSharedItem(item: SharedItem): void {
   } else if (item.kind === 'pdf') {
     const frame = Object.assign(createElement('iframe', FRAME_STYLE), { srcdoc: item.html });
     frame.sandbox.add('allow-same-origin', 'allow-modals');
-    const printButton = createButton('Print or save as PDF', () => frame.contentWindow?.print());
+    const printButton = createButton('Print', () => frame.contentWindow?.print());
     showSheet(item.fileName, frame, printButton);
   } else {
     const link = Object.assign(createElement('a', ''), { href: item.uri, download: item.file.name });
