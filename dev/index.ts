@@ -8,12 +8,8 @@ import { createApiTransport } from '@/platform/api-transport';
 import { createBrowserServices } from './fakes/browser';
 import type { DeviceServices } from './fakes/memory';
 
-declare global {
-  /** Set by tests before the page loads, so that one exported bundle serves any server. */
-  var devServerUrl: string | undefined;
-}
-
-const serverUrl = globalThis.devServerUrl ?? process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:8000';
+// The test harness serves the exported bundle from the origin of the API.
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? window.location.origin;
 
 function createDeviceServices(): DeviceServices {
   if (Platform.OS === 'web') {

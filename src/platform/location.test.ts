@@ -1,0 +1,33 @@
+import * as ExpoLocation from 'expo-location';
+
+import { location } from './location';
+
+jest.mock('expo-location', () => ({
+  Accuracy: { Balanced: 3 },
+  getCurrentPositionAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+}));
+
+const expo = jest.mocked(ExpoLocation);
+
+test('returns the coordinates of the current position', async () => {
+  expo.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 53.55, longitude: 9.99 } } as never);
+
+  expect(await location.getCurrentPosition()).toEqual({ lat: 53.55, lng: 9.99 });
+});
+
+test('has no last known position when the last fix is older than 10 minutes', async () => {
+  expo.getLastKnownPositionAsync.mockImplementation(async (options) =>
+    options?.maxAge === 600_000 ? null : ({ coords: { latitude: 48.1, longitude: 11.6 } } as never),
+  );
+
+  expect(await location.getLastKnownPosition()).toBeNull();
+});
+
+test('a refused request is denied', async () => {
+  expo.requestForegroundPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: false } as never);
+
+  expect(await location.requestPermission()).toBe('denied');
+});
