@@ -1,1 +1,5 @@
+export { FailedWritesScreen } from './failed-writes-screen';
+export { SyncBanner } from './sync-banner';
+export { useOfflineNote } from './use-offline-note';
 export { useUndoableWrites } from './use-undoable-writes';
+export { WriteNoticeHost } from './write-notice-host';

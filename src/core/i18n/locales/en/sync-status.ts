@@ -1,1 +1,24 @@
-export const syncStatus = {} as const;
+export const syncStatus = {
+  offline: 'Offline',
+  waiting_one: '{{count}} change waiting',
+  waiting_other: '{{count}} changes waiting',
+  offlineNote: 'This phone last synced {{timeAgo}}.',
+  retry: 'Retry',
+  connecting: 'Connecting…',
+  expired: 'Syncing is paused',
+  signInAgain: 'Sign in again',
+  failed_one: '{{count}} change wasn’t saved',
+  failed_other: '{{count}} changes weren’t saved',
+  review: 'Review',
+  notice: '{{label}}: {{message}}',
+  notSaved: '“{{label}}” wasn’t saved. {{message}}',
+  failedWrites: {
+    title: 'Unsaved changes',
+    emptyTitle: 'Everything is saved',
+    emptyMessage: 'Nothing here needs your attention.',
+    retryLabel: 'Retry {{label}}',
+    discardLabel: 'Discard {{label}}',
+    discardTitle: 'Discard “{{label}}”?',
+    discardMessage: 'It will be lost, along with any change that depends on it.',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export { FailedWritesScreen as default } from '@/features/sync-status';
