@@ -3,6 +3,202 @@ info:
   title: Rudel API
   version: '1'
 paths:
+  /auth/code:
+    post:
+      operationId: auth_code_create
+      description: The base of views that need no token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendCodeRequest'
+        required: true
+      responses:
+        '202':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/passkeys:
+    get:
+      operationId: auth_passkeys_list
+      tags:
+      - auth
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Passkey'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: auth_passkeys_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasskeyCredentialRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Passkey'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/passkeys/{id}:
+    delete:
+      operationId: auth_passkeys_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - auth
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/passkeys/registration-options:
+    post:
+      operationId: auth_passkeys_registration_options_create
+      tags:
+      - auth
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PasskeyOptions'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/passkeys/sign-in:
+    post:
+      operationId: auth_passkeys_sign_in_create
+      description: The base of views that need no token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasskeySignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/passkeys/sign-in-options:
+    post:
+      operationId: auth_passkeys_sign_in_options_create
+      description: The base of views that need no token.
+      tags:
+      - auth
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PasskeyOptions'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/sign-out:
+    post:
+      operationId: auth_sign_out_create
+      tags:
+      - auth
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/verify:
+    post:
+      operationId: auth_verify_create
+      description: The base of views that need no token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyCodeRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /dogs:
     get:
       operationId: dogs_list
@@ -1274,6 +1470,107 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/invites:
+    get:
+      operationId: dogs_invites_list
+      parameters:
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OpenInvites'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: dogs_invites_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Invite'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/invites/{id}:
+    delete:
+      operationId: dogs_invites_destroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /dogs/{dog_id}/members:
     get:
       operationId: dogs_members_list
@@ -1343,6 +1640,126 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: dogs_members_partial_update
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMemberUpdateRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Member'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: dogs_members_destroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/members/{id}/transfer-ownership:
+    post:
+      operationId: dogs_members_transfer_ownership_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Member'
+                - $ref: '#/components/schemas/Replay'
           description: ''
         default:
           description: An error.
@@ -2280,6 +2697,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /invites/accept:
+    post:
+      operationId: invites_accept_create
+      tags:
+      - invites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AcceptInviteRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: me_retrieve
@@ -2293,6 +2736,111 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: me_partial_update
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUserRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: me_destroy
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/devices:
+    get:
+      operationId: me_devices_list
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Device'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/devices/{id}:
+    delete:
+      operationId: me_devices_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/export:
+    get:
+      operationId: me_export_retrieve
+      tags:
+      - me
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
           description: ''
         default:
           description: An error.
@@ -2349,6 +2897,14 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AcceptInviteRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+      required:
+      - code
     Activity:
       type: object
       properties:
@@ -2755,6 +3311,30 @@ components:
       - kind
       - name
       - phone
+    Device:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 80
+        created_at:
+          type: string
+          format: date-time
+        last_seen_at:
+          type: string
+          format: date-time
+        is_current:
+          type: boolean
+          readOnly: true
+      required:
+      - created_at
+      - id
+      - is_current
+      - last_seen_at
+      - name
     Document:
       type: object
       properties:
@@ -3087,6 +3667,52 @@ components:
           x-spec-enum-id: 1a8344f4f44a3351
       required:
       - status
+    Invite:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        dog_id:
+          type: string
+          format: uuid
+          readOnly: true
+        code:
+          type: string
+          readOnly: true
+        url:
+          type: string
+          readOnly: true
+        ends_on:
+          type: string
+          format: date
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        expires_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - code
+      - created_at
+      - dog_id
+      - ends_on
+      - expires_at
+      - id
+      - url
+    InviteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        ends_on:
+          type: string
+          format: date
+          nullable: true
     Member:
       type: object
       properties:
@@ -3188,6 +3814,21 @@ components:
       - kind
       - record_id
       - title
+    OpenInvites:
+      type: object
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+          description: 'Always null: all open invites fit one page.'
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invite'
+      required:
+      - next
+      - results
     PaginatedActivityList:
       type: object
       properties:
@@ -3356,6 +3997,75 @@ components:
       required:
       - next
       - results
+    Passkey:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 80
+        created_at:
+          type: string
+          format: date-time
+        last_used_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - created_at
+      - id
+      - last_used_at
+      - name
+    PasskeyCredentialRequest:
+      type: object
+      properties:
+        challenge_id:
+          type: string
+          format: uuid
+        credential:
+          type: object
+          additionalProperties: {}
+          description: A WebAuthn credential in its JSON form.
+      required:
+      - challenge_id
+      - credential
+    PasskeyOptions:
+      type: object
+      properties:
+        challenge_id:
+          type: string
+          format: uuid
+        options:
+          type: object
+          additionalProperties: {}
+          description: WebAuthn options in their JSON form.
+      required:
+      - challenge_id
+      - options
+    PasskeySignInRequest:
+      type: object
+      properties:
+        challenge_id:
+          type: string
+          format: uuid
+        credential:
+          type: object
+          additionalProperties: {}
+          description: A WebAuthn credential in its JSON form.
+        device_name:
+          type: string
+          maxLength: 80
+        locale:
+          enum:
+          - de
+          - en
+          type: string
+          x-spec-enum-id: 982ab9eaa2725610
+      required:
+      - challenge_id
+      - credential
     PastGoal:
       type: object
       properties:
@@ -3554,6 +4264,13 @@ components:
         at:
           type: string
           format: date-time
+    PatchedMemberUpdateRequest:
+      type: object
+      properties:
+        ends_on:
+          type: string
+          format: date
+          nullable: true
     PatchedSymptomRequest:
       type: object
       properties:
@@ -3575,6 +4292,19 @@ components:
           type: string
           nullable: true
           maxLength: 2000
+    PatchedUserRequest:
+      type: object
+      properties:
+        display_name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        locale:
+          enum:
+          - de
+          - en
+          type: string
+          x-spec-enum-id: 982ab9eaa2725610
     PatchedVaccinationRequest:
       type: object
       properties:
@@ -3657,6 +4387,32 @@ components:
           nullable: true
       required:
       - id
+    SendCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        locale:
+          enum:
+          - de
+          - en
+          type: string
+          x-spec-enum-id: 982ab9eaa2725610
+      required:
+      - email
+    Session:
+      type: object
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - token
+      - user
     Symptom:
       type: object
       properties:
@@ -3929,6 +4685,29 @@ components:
       - given_on
       - id
       - name
+    VerifyCodeRequest:
+      type: object
+      properties:
+        device_name:
+          type: string
+          maxLength: 80
+        locale:
+          enum:
+          - de
+          - en
+          type: string
+          x-spec-enum-id: 982ab9eaa2725610
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+      required:
+      - code
+      - email
     VetVisit:
       type: object
       properties:

@@ -39,6 +39,45 @@ class Device(models.Model):
     objects = DeviceQuerySet.as_manager()
 
 
+class EmailCode(models.Model):
+    """The one valid sign-in code of an e-mail address. Both are stored as keyed hashes."""
+
+    email_hash = models.CharField(max_length=64, primary_key=True)
+    code_hash = models.CharField(max_length=64)
+    failure_count = models.PositiveSmallIntegerField(default=0)
+    expires_at = models.DateTimeField(db_index=True)
+
+
+class Passkey(models.Model):
+    id = models.UUIDField(primary_key=True, default=uuid4)
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="passkeys")
+    name = models.CharField(max_length=80, blank=True)
+    credential_id = models.BinaryField()
+    # A credential id has up to 1023 bytes, too many for a unique index.
+    credential_id_hash = models.CharField(max_length=64, unique=True)
+    public_key = models.BinaryField()
+    sign_count = models.PositiveBigIntegerField()
+    created_at = models.DateTimeField(default=timezone.now)
+    last_used_at = models.DateTimeField(null=True, blank=True)
+
+
+class PasskeyChallenge(models.Model):
+    id = models.UUIDField(primary_key=True, default=uuid4)
+    # The user who registers a passkey; null for a sign-in.
+    user = models.ForeignKey(User, on_delete=models.CASCADE, null=True, related_name="+")
+    value = models.BinaryField()
+    expires_at = models.DateTimeField(db_index=True)
+
+
+class RateCounter(models.Model):
+    """Counts the attempts of one subject against one RateLimit; `key` is a keyed hash of both."""
+
+    key = models.CharField(max_length=64, primary_key=True)
+    count = models.PositiveIntegerField(default=0)
+    window_ends_at = models.DateTimeField(db_index=True)
+    last_attempt_at = models.DateTimeField()
+
+
 class IdempotencyKey(models.Model):
     """The outcome of a committed write. It holds ids and codes only, never users' text."""
 

@@ -16,6 +16,11 @@ class UnauthorizedError(ApiError):
         super().__init__(401, code, message, headers={"WWW-Authenticate": "Bearer"})
 
 
+class DeviceRevokedError(UnauthorizedError):
+    def __init__(self, message: str) -> None:
+        super().__init__("device_revoked", message)
+
+
 def create_token(device: Device) -> str:
     token = AccessToken()
     token[DEVICE_CLAIM] = str(device.id)
@@ -32,7 +37,7 @@ def authenticate_token(raw_token: str) -> Device:
     try:
         device = Device.objects.select_related("user").get(id=device_id)
     except Device.DoesNotExist:
-        raise UnauthorizedError("device_revoked", f"Device {device_id} was signed out.") from None
+        raise DeviceRevokedError(f"Device {device_id} was signed out.") from None
 
     now = timezone.now()
     idle_duration = now - device.last_seen_at

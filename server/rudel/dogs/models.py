@@ -87,13 +87,35 @@ class Membership(DogRecord):
     joined_at = models.DateTimeField(default=timezone.now)
     # A sitter's last day, and the instant at which that day ends in the dog's time zone.
     ends_on = models.DateField(null=True, blank=True)
-    access_ends_at = models.DateTimeField(null=True, blank=True)
+    access_ends_at = models.DateTimeField(null=True, blank=True, db_index=True)
     is_former = models.BooleanField(default=False)
 
     objects = MembershipQuerySet.as_manager()
 
     class Meta:
         constraints = [models.UniqueConstraint(fields=["dog", "user"], name="unique_membership")]
+
+
+class InviteQuerySet(models.QuerySet["Invite"]):
+    def filter_open(self) -> "InviteQuerySet":
+        return self.filter(used_at=None, expires_at__gt=timezone.now())
+
+
+class Invite(models.Model):
+    """Never synced or exported: its code grants access to the dog."""
+
+    id = models.UUIDField(primary_key=True, default=uuid4)
+    dog = models.ForeignKey(Dog, on_delete=models.CASCADE, related_name="+")
+    code = models.CharField(max_length=6, unique=True, db_collation="utf8mb4_bin")
+    # The last day of the membership that this invite creates.
+    ends_on = models.DateField(null=True, blank=True)
+    created_by = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
+    created_at = models.DateTimeField(default=timezone.now)
+    expires_at = models.DateTimeField(db_index=True)
+    used_by = models.ForeignKey(User, on_delete=models.SET_NULL, null=True, related_name="+")
+    used_at = models.DateTimeField(null=True)
+
+    objects = InviteQuerySet.as_manager()
 
 
 class DogRevision(models.Model):
