@@ -32,7 +32,7 @@ const featureZones = featureNames.map((featureName) => ({
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts', 'test/**', 'e2e/**'];
 
 module.exports = defineConfig([
-  { ignores: ['build', 'server', 'test-results', '**/.expo', 'src/core/api/schema.d.ts'] },
+  { ignores: ['**/build', 'server', 'test-results', '**/.expo', 'src/core/api/schema.d.ts'] },
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true } },
@@ -45,6 +45,8 @@ module.exports = defineConfig([
       'no-restricted-imports': ['error', { paths: [PHOSPHOR_ROOT] }],
     },
   },
+  // Playwright reads a fixture's dependencies from its destructuring pattern, which may be empty.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],

@@ -4,15 +4,17 @@ import { copyFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { ROOT_DIRECTORY, runManageCommand } from './processes';
+import { getServerExecutable, ROOT_DIRECTORY, SERVER_DIRECTORY } from './processes';
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'rudel-api-'));
 const schemaPath = path.join(outputDirectory, 'openapi.yaml');
 const typesPath = path.join(outputDirectory, 'schema.d.ts');
 
-runManageCommand(['spectacular', '--validate', '--fail-on-warn', '--file', schemaPath], {
-  DJANGO_SETTINGS_MODULE: 'config.settings.tooling',
-});
+execFileSync(
+  getServerExecutable('python'),
+  ['manage.py', 'spectacular', '--validate', '--fail-on-warn', '--file', schemaPath],
+  { cwd: SERVER_DIRECTORY, env: { ...process.env, DJANGO_SETTINGS_MODULE: 'config.settings.tooling' } },
+);
 execFileSync('npx', ['openapi-typescript', schemaPath, '--default-non-nullable=false', '-o', typesPath]);
 
 for (const [generatedPath, committedName] of [

@@ -94,3 +94,16 @@ CELERY_BEAT_SCHEDULE = {
         "rudel.sync.jobs.prune_idempotency_keys": crontab(hour=3, minute=20),
     }.items()
 }
+
+# No access log: a query string can hold coordinates or a place name.
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"plain": {"format": "{asctime} {levelname} {name} {message}", "style": "{"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    "loggers": {
+        "django": {"handlers": [], "level": "ERROR"},
+        "django.channels.server": {"level": "CRITICAL"},
+    },
+}

@@ -1,0 +1,64 @@
+import path from 'node:path';
+
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { ROOT_DIRECTORY } from '../../scripts/processes';
+import { emulateSafeArea } from '../support/fake-device';
+import { test as base, expect } from '../support/fixtures';
+import type { SeededHousehold } from '../support/test-server';
+
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build', 'screenshots');
+
+// The last variant is the phone's usual state, in which the test continues.
+const VARIANTS = [
+  { colorScheme: 'dark', viewport: { width: 320, height: 640 } },
+  { colorScheme: 'light', viewport: { width: 320, height: 640 } },
+  { colorScheme: 'dark', viewport: { width: 390, height: 844 } },
+  { colorScheme: 'light', viewport: { width: 390, height: 844 } },
+] as const;
+
+// Layout callbacks and sheets react to a resize over several frames.
+const SETTLE_DURATION_MS = 250;
+
+interface ScreenshotFixtures {
+  /** Returns the text of the project's language. */
+  localize: (english: string, german: string) => string;
+  /** Saves `<name>.<language>.<scheme>.<width>.png` for each variant, and fails on a serious axe violation. */
+  capture: (page: Page, name: string) => Promise<void>;
+  /** A new copy of the sample household. */
+  household: SeededHousehold;
+}
+
+async function findSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+}
+
+export const test = base.extend<ScreenshotFixtures>({
+  localize: async ({}, provide, { project }) => {
+    await provide((english, german) => (project.name === 'de' ? german : english));
+  },
+
+  capture: async ({}, provide, { project }) => {
+    await provide(async (page, name) => {
+      await emulateSafeArea(page);
+      for (const { colorScheme, viewport } of VARIANTS) {
+        await page.emulateMedia({ colorScheme });
+        await page.setViewportSize(viewport);
+        await page.waitForTimeout(SETTLE_DURATION_MS);
+        const fileName = `${name}.${project.name}.${colorScheme}.${viewport.width}.png`;
+        await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+      }
+      expect.soft(await findSeriousViolations(page), `axe violations on ${name}`).toEqual([]);
+    });
+  },
+
+  household: async ({ server }, provide) => {
+    await provide(await server.seedHousehold());
+  },
+});
+
+export { expect };

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+
+import type { components } from '../../src/core/api/schema';
+
+import type { Mailbox } from './mailbox';
+
+export type Schemas = components['schemas'];
+
+/** Calls the API as one user, to arrange a test or to inspect its result. Paths start after /api/v1. */
+export class ApiClient {
+  constructor(
+    readonly serverUrl: string,
+    readonly token: string | null = null,
+  ) {}
+
+  /** Returns the response whatever its status. */
+  send(
+    method: string,
+    path: string,
+    body?: unknown,
+    headers: Record<string, string> = {},
+  ): Promise<Response> {
+    const isJson = body !== undefined && !(body instanceof FormData);
+    return fetch(`${this.serverUrl}/api/v1${path}`, {
+      method,
+      headers: {
+        'X-Forwarded-Proto': 'https',
+        ...(this.token && { Authorization: `Bearer ${this.token}` }),
+        ...(isJson && { 'Content-Type': 'application/json' }),
+        ...headers,
+      },
+      body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
+    });
+  }
+
+  /** Returns the parsed body, and throws unless the status is 2xx. */
+  async request<Body = { id: string }>(method: string, path: string, body?: unknown): Promise<Body> {
+    const response = await this.send(method, path, body);
+    const text = await response.text();
+    if (!response.ok) {
+      throw new Error(`${method} ${path} returned ${response.status}: ${text}`);
+    }
+    return text ? JSON.parse(text) : (undefined as Body);
+  }
+
+  /** Posts `fields` with a new id. */
+  create<Body = { id: string }>(path: string, fields: object): Promise<Body> {
+    return this.request<Body>('POST', path, { id: randomUUID(), ...fields });
+  }
+
+  /** Returns the first page of a list route. */
+  async list<Item = { id: string }>(path: string): Promise<Item[]> {
+    return (await this.request<{ results: Item[] }>('GET', path)).results;
+  }
+
+  createDog(fields: Partial<Schemas['DogRequest']> = {}): Promise<Schemas['Dog']> {
+    return this.create('/dogs', { name: 'Bruno', sex: 'male', time_zone: 'Europe/Berlin', ...fields });
+  }
+
+  /** Invites the user of `caregiver`, who accepts. */
+  async shareDog(dogId: string, caregiver: ApiClient): Promise<void> {
+    const { code } = await this.create<{ code: string }>(`/dogs/${dogId}/invites`, {});
+    await caregiver.request('POST', '/invites/accept', { code });
+  }
+}
+
+export function generateEmail(name: string): string {
+  return `${name.toLowerCase().replace(/[^a-z]/g, '')}.${randomUUID().slice(0, 8)}@example.com`;
+}
+
+export async function signInByApi(serverUrl: string, mailbox: Mailbox, email: string): Promise<ApiClient> {
+  const anonymous = new ApiClient(serverUrl);
+  await anonymous.request('POST', '/auth/code', { email });
+  const code = await mailbox.readCode(email);
+  const { token } = await anonymous.request<{ token: string }>('POST', '/auth/verify', { email, code });
+  return new ApiClient(serverUrl, token);
+}
