@@ -6,7 +6,7 @@ import type { Page } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../scripts/processes';
 import { emulateSafeArea } from '../support/fake-device';
 import { test as base, expect } from '../support/fixtures';
-import type { SeededHousehold } from '../support/test-server';
+import type { SeededHousehold } from '../support/server-stack';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build', 'screenshots');
 

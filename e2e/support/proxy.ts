@@ -21,6 +21,10 @@ export interface ProxyOptions {
   headers?: Record<string, string>;
 }
 
+export interface Proxy {
+  stop: () => void;
+}
+
 function sendAppFile(request: http.IncomingMessage, response: http.ServerResponse): void {
   const requestedPath = path.join(APP_EXPORT_DIRECTORY, new URL(request.url!, 'http://localhost').pathname);
   const isFile = statSync(requestedPath, { throwIfNoEntry: false })?.isFile();
@@ -33,7 +37,7 @@ function sendAppFile(request: http.IncomingMessage, response: http.ServerRespons
 }
 
 /** Serves the exported app, /api and /ws on one origin. A stopped server shows as a dropped connection. */
-export async function startProxy(options: ProxyOptions): Promise<{ stop: () => void }> {
+export async function startProxy(options: ProxyOptions): Promise<Proxy> {
   const server = http.createServer((request, response) => {
     if (!request.url?.startsWith('/api/')) {
       return sendAppFile(request, response);

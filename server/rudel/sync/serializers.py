@@ -32,5 +32,5 @@ class SyncResponseSerializer(Serializer):
     dogs = SyncDogSerializer(many=True)
     notifications = NotificationSerializer(many=True)
     window_start = serializers.DateTimeField(
-        help_text="Snapshots omit log entries and tasks before this instant."
+        help_text="Snapshots omit older log entries and tasks."
     )
