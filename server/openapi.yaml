@@ -4586,7 +4586,7 @@ components:
         window_start:
           type: string
           format: date-time
-          description: Snapshots omit log entries and tasks before this instant.
+          description: Snapshots omit older log entries and tasks.
       required:
       - dogs
       - notifications
