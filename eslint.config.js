@@ -41,7 +41,14 @@ module.exports = defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
-      'import/order': ['error', { alphabetize: { order: 'asc' }, 'newlines-between': 'always' }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+          alphabetize: { order: 'asc' },
+          'newlines-between': 'always',
+        },
+      ],
       'no-restricted-imports': ['error', { paths: [PHOSPHOR_ROOT] }],
     },
   },
