@@ -5,6 +5,7 @@ from django.db import models
 
 from rudel.accounts.models import User
 from rudel.dogs.models import DogRecord
+from rudel.schedule.models import Task
 
 
 class FeedingEntry(DogRecord):
@@ -29,6 +30,8 @@ class FeedingEntry(DogRecord):
     )
     unit = models.CharField(max_length=5, choices=Unit, default=Unit.GRAM)
     at = models.DateTimeField()
+    # The feeding task for which the meal was logged. Undoing the task keeps the meal and this reference.
+    task = models.ForeignKey(Task, on_delete=models.SET_NULL, null=True, related_name="+")
 
     class Meta:
         indexes = [models.Index(fields=["dog", "at"])]

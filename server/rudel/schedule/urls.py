@@ -1,3 +1,4 @@
-from django.urls import URLPattern
+from rudel.dogs.record_views import build_record_urls
+from rudel.schedule.views import MedicationViewSet, RoutineViewSet, TaskViewSet
 
-urlpatterns: list[URLPattern] = []
+urlpatterns = build_record_urls(RoutineViewSet, TaskViewSet, MedicationViewSet)

@@ -1,0 +1,41 @@
+"""A meal that names a task completes it, with a completion that has the meal's id."""
+
+from typing import Any
+
+from rudel.dogs.writes import DogWrite
+from rudel.feeding.models import FeedingEntry
+from rudel.schedule.completions import complete_task, move_completion, reopen_task
+from rudel.schedule.models import Category, Task
+
+
+def create_feeding(write: DogWrite, *, fields: dict[str, Any]) -> FeedingEntry:
+    """Keeps the meal without a task if `task_id` names no feeding task of this dog."""
+    task = None
+    if (task_id := fields.pop("task_id", None)) and fields["kind"] == FeedingEntry.Kind.MEAL:
+        task = Task.objects.filter(dog=write.dog, id=task_id, category=Category.FEEDING).first()
+    feeding = write.create_record(FeedingEntry, user=write.user, task=task, **fields)
+    if task:
+        complete_task(write, task, completion_id=feeding.id, done_at=feeding.at)
+    return feeding
+
+
+def update_feeding(write: DogWrite, feeding: FeedingEntry, *, fields: dict[str, Any]) -> FeedingEntry:
+    """Moves the meal's completion with it, or withdraws it if the entry is no longer that task's meal."""
+    fields.pop("task_id", None)
+    previous_date = write.dog.get_local_date(feeding.at)
+    write.update_record(feeding, **fields)
+
+    if task := feeding.task:
+        is_on_task_date = write.dog.get_local_date(feeding.at) in (previous_date, task.due_on)
+        if feeding.kind != FeedingEntry.Kind.MEAL or not is_on_task_date:
+            reopen_task(write, task, completion_ids=[feeding.id])
+            write.update_record(feeding, task=None)
+        elif "at" in fields:
+            move_completion(write, task, completion_id=feeding.id, done_at=feeding.at)
+    return feeding
+
+
+def delete_feeding(write: DogWrite, feeding: FeedingEntry) -> None:
+    if feeding.task:
+        reopen_task(write, feeding.task, completion_ids=[feeding.id])
+    write.delete_record(feeding)

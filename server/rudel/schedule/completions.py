@@ -1,0 +1,144 @@
+"""Done, skip and undo. A task's state always follows from its completions."""
+
+from collections.abc import Collection, Iterable
+from datetime import datetime
+from uuid import UUID
+
+from rudel.accounts.models import User
+from rudel.dogs.writes import DogWrite
+from rudel.notifications.services import queue_push
+from rudel.schedule import pushes
+from rudel.schedule.generation import save_routines
+from rudel.schedule.models import Category, Completion, Task
+from rudel.schedule.supply import change_supply, refresh_supply_warning
+
+
+def complete_task(
+    write: DogWrite, task: Task, *, completion_id: UUID, done_at: datetime, dose: str | None = None
+) -> bool:
+    """Records a completion, and returns whether it is the task's earliest. A later one is kept too."""
+    completions = list(task.completions.all())
+    if all(completion.id != completion_id for completion in completions):
+        completion = build_completion(write, task, completions, completion_id=completion_id, done_at=done_at)
+        completion.dose = dose or task.dose
+        if task.medication and task.medication.supply_count:
+            completion.is_deducted = True
+            change_supply(write, task.medication, dose_count=-1)
+        completion.save(force_insert=True)
+        completions.append(completion)
+        apply_completions(write, task, completions)
+        notify_completion(write, task, completion, completions)
+    winner = select_winner(completions)
+    return winner is not None and winner.id == completion_id
+
+
+def skip_task(write: DogWrite, task: Task, *, completion_id: UUID, done_at: datetime) -> bool:
+    """Records a skip and returns True, unless the task is done."""
+    if task.state == Task.State.DONE:
+        return False
+    completions = list(task.completions.all())
+    if all(completion.id != completion_id for completion in completions):
+        completion = build_completion(write, task, completions, completion_id=completion_id, done_at=done_at)
+        completion.state = Completion.State.SKIPPED
+        completion.save(force_insert=True)
+        apply_completions(write, task, [*completions, completion])
+    return True
+
+
+def reopen_task(write: DogWrite, task: Task, *, completion_ids: Collection[UUID]) -> None:
+    """Removes the completions in `completion_ids` only, so that an undo never erases a newer one."""
+    completions = list(task.completions.all())
+    removed_completions = [completion for completion in completions if completion.id in completion_ids]
+    if not removed_completions:
+        return
+    task.completions.filter(id__in=completion_ids).delete()
+    if task.medication and (dose_count := sum(item.is_deducted for item in removed_completions)):
+        change_supply(write, task.medication, dose_count=dose_count)
+    apply_completions(write, task, [item for item in completions if item.id not in completion_ids])
+
+    if task.state == Task.State.OPEN and task.routine and task.due_at >= write.now:
+        # Edits of the routine passed over this task while it was closed.
+        save_routines(write, [task.routine])
+        task.refresh_from_db()
+
+
+def move_completion(write: DogWrite, task: Task, *, completion_id: UUID, done_at: datetime) -> None:
+    if task.completions.filter(id=completion_id).update(done_at=min(done_at, write.now)):
+        apply_completions(write, task, task.completions.all())
+
+
+def complete_linked_task(write: DogWrite, *, task_id: UUID, completion_id: UUID, done_at: datetime) -> None:
+    """Marks the task of another app's record as done by the actor, without a push, if it is open."""
+    task = Task.objects.filter(dog=write.dog, id=task_id, state=Task.State.OPEN, is_deleted=False).first()
+    if task:
+        completion = build_completion(write, task, [], completion_id=completion_id, done_at=done_at)
+        completion.save(force_insert=True)
+        apply_completions(write, task, [completion])
+
+
+def withdraw_completion(write: DogWrite, *, completion_id: UUID) -> None:
+    """Undoes the completion `completion_id`, if the dog has one."""
+    if task := Task.objects.filter(dog=write.dog, completions__id=completion_id).first():
+        reopen_task(write, task, completion_ids=[completion_id])
+
+
+def build_completion(
+    write: DogWrite, task: Task, completions: list[Completion], *, completion_id: UUID, done_at: datetime
+) -> Completion:
+    return Completion(
+        id=completion_id,
+        task=task,
+        user=write.actor,
+        state=Completion.State.DONE,
+        done_at=min(done_at, write.now),
+        sequence_number=max((completion.sequence_number + 1 for completion in completions), default=0),
+    )
+
+
+def select_winner(completions: Iterable[Completion]) -> Completion | None:
+    """Returns the earliest done completion, or else the earliest skip."""
+    return min(
+        completions,
+        key=lambda item: (item.state != Completion.State.DONE, item.done_at, item.sequence_number),
+        default=None,
+    )
+
+
+def apply_completions(write: DogWrite, task: Task, completions: Iterable[Completion]) -> None:
+    if winner := select_winner(completions):
+        write.update_record(
+            task,
+            state=winner.state,
+            done_by_id=winner.user_id,
+            done_at=winner.done_at,
+            dose=winner.dose or task.dose,
+        )
+    else:
+        write.update_record(task, state=Task.State.OPEN, done_by_id=None, done_at=None)
+    if task.medication:
+        refresh_supply_warning(write, task.medication)
+
+
+def notify_completion(
+    write: DogWrite, task: Task, completion: Completion, completions: list[Completion]
+) -> None:
+    values: dict[str, object] = {
+        "dog": write.dog.name,
+        "title": task.title,
+        "member": write.user.display_name,
+        "dose": completion.dose,
+    }
+    done_completions = [item for item in completions if item.state == Completion.State.DONE]
+    involved_user_ids = {item.user_id for item in done_completions}
+    member_ids = {membership.user_id for membership in write.memberships}
+
+    if len(done_completions) == 1:
+        template = pushes.DOSE_GIVEN if completion.dose else pushes.TASK_DONE
+        queue_push(write, template, values=values, record_id=task.id)
+    elif task.category == Category.MEDICATION:
+        users = User.objects.filter(id__in=involved_user_ids - {None}).order_by("display_name")
+        values |= {"count": len(done_completions), "members": ", ".join(user.display_name for user in users)}
+        queue_push(write, pushes.DOUBLE_DOSE, values=values, record_id=task.id, user_ids=member_ids)
+    elif select_winner(completions) is completion:
+        user_ids = (member_ids & involved_user_ids) - {write.user.id}
+        queue_push(write, pushes.TASK_ALREADY_DONE, values=values, record_id=task.id, user_ids=user_ids)
