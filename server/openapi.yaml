@@ -1571,6 +1571,250 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/medications:
+    get:
+      operationId: dogs_medications_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: since
+        schema:
+          type: string
+        description: Inclusive. An instant, or a date where records have dates.
+      - in: query
+        name: until
+        schema:
+          type: string
+        description: Exclusive, in the same form as `since`.
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMedicationList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: dogs_medications_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MedicationRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Medication'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/medications/{id}:
+    get:
+      operationId: dogs_medications_retrieve
+      parameters:
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Medication'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: dogs_medications_partial_update
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMedicationRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Medication'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: dogs_medications_destroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/medications/{id}/doses:
+    post:
+      operationId: dogs_medications_doses_create
+      description: Completes the scheduled task within 4 hours of `done_at`, or else
+        records an extra dose.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CompleteRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Task'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /dogs/{dog_id}/members:
     get:
       operationId: dogs_members_list
@@ -1898,6 +2142,201 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/routines:
+    get:
+      operationId: dogs_routines_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: since
+        schema:
+          type: string
+        description: Inclusive. An instant, or a date where records have dates.
+      - in: query
+        name: until
+        schema:
+          type: string
+        description: Exclusive, in the same form as `since`.
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRoutineList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: dogs_routines_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RoutineRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Routine'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/routines/{id}:
+    get:
+      operationId: dogs_routines_retrieve
+      parameters:
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Routine'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: dogs_routines_partial_update
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedRoutineRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Routine'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: dogs_routines_destroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /dogs/{dog_id}/symptoms:
     get:
       operationId: dogs_symptoms_list
@@ -2087,6 +2526,353 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/tasks:
+    get:
+      operationId: dogs_tasks_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: medication_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: since
+        schema:
+          type: string
+        description: Inclusive. An instant, or a date where records have dates.
+      - in: query
+        name: until
+        schema:
+          type: string
+        description: Exclusive, in the same form as `since`.
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTaskList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: dogs_tasks_create
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TaskRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Task'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/tasks/{id}:
+    get:
+      operationId: dogs_tasks_retrieve
+      parameters:
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: dogs_tasks_partial_update
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTaskRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Task'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: dogs_tasks_destroy
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/tasks/{id}/complete:
+    post:
+      operationId: dogs_tasks_complete_create
+      description: Responds with 409 `task_already_done` if another completion is
+        earlier, but keeps this one.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CompleteRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Task'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/tasks/{id}/reopen:
+    post:
+      operationId: dogs_tasks_reopen_create
+      description: Removes the named completions. The task stays done or skipped if
+        it has another one.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReopenRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Task'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /dogs/{dog_id}/tasks/{id}/skip:
+    post:
+      operationId: dogs_tasks_skip_create
+      description: Responds with 409 `task_already_done`, and changes nothing, if
+        the task is done.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          maxLength: 64
+        description: A repeated key returns the first status and has no second effect.
+      - in: path
+        name: dog_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SkipRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                anyOf:
+                - $ref: '#/components/schemas/Task'
+                - $ref: '#/components/schemas/Replay'
+          description: ''
         default:
           description: An error.
           content:
@@ -3216,6 +4002,78 @@ components:
       required:
       - code
       - id
+    CompleteRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of the new completion.
+        done_at:
+          type: string
+          format: date-time
+          description: A future instant is clamped to now.
+        dose:
+          type: string
+          nullable: true
+          description: The dose that the member saw. The default is the current one.
+          maxLength: 60
+      required:
+      - done_at
+      - id
+    Completion:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        user_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        state:
+          enum:
+          - done
+          - skipped
+          type: string
+          x-spec-enum-id: dd100834d7d8322e
+        done_at:
+          type: string
+          format: date-time
+        dose:
+          type: string
+          nullable: true
+          maxLength: 60
+      required:
+      - done_at
+      - dose
+      - id
+      - state
+      - user_id
+    CompletionRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        state:
+          enum:
+          - done
+          - skipped
+          type: string
+          x-spec-enum-id: dd100834d7d8322e
+        done_at:
+          type: string
+          format: date-time
+        dose:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 60
+      required:
+      - done_at
+      - state
     Contact:
       type: object
       properties:
@@ -3580,6 +4438,11 @@ components:
           format: uuid
           readOnly: true
           nullable: true
+        task_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Writable on create only.
         kind:
           enum:
           - meal
@@ -3616,6 +4479,7 @@ components:
       - id
       - kind
       - label
+      - task_id
       - unit
       - user_id
     FeedingRequest:
@@ -3624,6 +4488,11 @@ components:
         id:
           type: string
           format: uuid
+        task_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Writable on create only.
         kind:
           enum:
           - meal
@@ -3713,6 +4582,143 @@ components:
           type: string
           format: date
           nullable: true
+    Medication:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        dog_id:
+          type: string
+          format: uuid
+          readOnly: true
+        course_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 80
+        dose:
+          type: string
+          maxLength: 60
+        form:
+          enum:
+          - tablet
+          - injection
+          - drops
+          - liquid
+          - ointment
+          - other
+          type: string
+          x-spec-enum-id: 7b2e98f35f7284ad
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+        rrule:
+          type: string
+          maxLength: 100
+        times:
+          type: array
+          items:
+            type: string
+            format: time
+          maxItems: 12
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        stopped_at:
+          type: string
+          format: date-time
+          nullable: true
+        supply_count:
+          type: integer
+          maximum: 9999
+          minimum: 0
+          nullable: true
+        is_supply_low:
+          type: boolean
+          readOnly: true
+      required:
+      - course_id
+      - dog_id
+      - dose
+      - end_date
+      - form
+      - id
+      - is_supply_low
+      - name
+      - note
+      - rrule
+      - start_date
+      - stopped_at
+      - supply_count
+      - times
+    MedicationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        course_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        dose:
+          type: string
+          minLength: 1
+          maxLength: 60
+        form:
+          enum:
+          - tablet
+          - injection
+          - drops
+          - liquid
+          - ointment
+          - other
+          type: string
+          x-spec-enum-id: 7b2e98f35f7284ad
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+        rrule:
+          type: string
+          minLength: 1
+          maxLength: 100
+        times:
+          type: array
+          items:
+            type: string
+            format: time
+          maxItems: 12
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        stopped_at:
+          type: string
+          format: date-time
+          nullable: true
+        supply_count:
+          type: integer
+          maximum: 9999
+          minimum: 0
+          nullable: true
+      required:
+      - dose
+      - id
+      - name
     Member:
       type: object
       properties:
@@ -3927,6 +4933,20 @@ components:
       required:
       - next
       - results
+    PaginatedMedicationList:
+      type: object
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Medication'
+      required:
+      - next
+      - results
     PaginatedMemberList:
       type: object
       properties:
@@ -3941,6 +4961,20 @@ components:
       required:
       - next
       - results
+    PaginatedRoutineList:
+      type: object
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Routine'
+      required:
+      - next
+      - results
     PaginatedSymptomList:
       type: object
       properties:
@@ -3952,6 +4986,20 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Symptom'
+      required:
+      - next
+      - results
+    PaginatedTaskList:
+      type: object
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Task'
       required:
       - next
       - results
@@ -4235,6 +5283,11 @@ components:
         id:
           type: string
           format: uuid
+        task_id:
+          type: string
+          format: uuid
+          nullable: true
+          description: Writable on create only.
         kind:
           enum:
           - meal
@@ -4264,6 +5317,63 @@ components:
         at:
           type: string
           format: date-time
+    PatchedMedicationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        course_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        dose:
+          type: string
+          minLength: 1
+          maxLength: 60
+        form:
+          enum:
+          - tablet
+          - injection
+          - drops
+          - liquid
+          - ointment
+          - other
+          type: string
+          x-spec-enum-id: 7b2e98f35f7284ad
+        note:
+          type: string
+          nullable: true
+          maxLength: 2000
+        rrule:
+          type: string
+          minLength: 1
+          maxLength: 100
+        times:
+          type: array
+          items:
+            type: string
+            format: time
+          maxItems: 12
+        start_date:
+          type: string
+          format: date
+        end_date:
+          type: string
+          format: date
+          nullable: true
+        stopped_at:
+          type: string
+          format: date-time
+          nullable: true
+        supply_count:
+          type: integer
+          maximum: 9999
+          minimum: 0
+          nullable: true
     PatchedMemberUpdateRequest:
       type: object
       properties:
@@ -4271,6 +5381,38 @@ components:
           type: string
           format: date
           nullable: true
+    PatchedRoutineRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        category:
+          enum:
+          - feeding
+          - medication
+          - appointment
+          - prevention
+          - activity
+          - other
+          type: string
+          x-spec-enum-id: 0df00ea6abec6486
+        rrule:
+          type: string
+          minLength: 1
+          maxLength: 100
+        time:
+          type: string
+          format: time
+        starts_on:
+          type: string
+          format: date
+        active:
+          type: boolean
     PatchedSymptomRequest:
       type: object
       properties:
@@ -4292,6 +5434,32 @@ components:
           type: string
           nullable: true
           maxLength: 2000
+    PatchedTaskRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        category:
+          enum:
+          - feeding
+          - medication
+          - appointment
+          - prevention
+          - activity
+          - other
+          type: string
+          x-spec-enum-id: 0df00ea6abec6486
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        due_at:
+          type: string
+          format: date-time
+        due_on:
+          type: string
+          format: date
     PatchedUserRequest:
       type: object
       properties:
@@ -4377,6 +5545,17 @@ components:
       required:
       - platform
       - token
+    ReopenRequest:
+      type: object
+      properties:
+        completion_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+      required:
+      - completion_ids
     Replay:
       type: object
       description: The body of a successful write whose Idempotency-Key was used before.
@@ -4387,6 +5566,99 @@ components:
           nullable: true
       required:
       - id
+    Routine:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        dog_id:
+          type: string
+          format: uuid
+          readOnly: true
+        medication_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        title:
+          type: string
+          maxLength: 80
+        category:
+          enum:
+          - feeding
+          - medication
+          - appointment
+          - prevention
+          - activity
+          - other
+          type: string
+          x-spec-enum-id: 0df00ea6abec6486
+        rrule:
+          type: string
+          maxLength: 100
+        time:
+          type: string
+          format: time
+        starts_on:
+          type: string
+          format: date
+        active:
+          type: boolean
+        next_due_on:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+      required:
+      - active
+      - category
+      - dog_id
+      - id
+      - medication_id
+      - next_due_on
+      - rrule
+      - starts_on
+      - time
+      - title
+    RoutineRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        category:
+          enum:
+          - feeding
+          - medication
+          - appointment
+          - prevention
+          - activity
+          - other
+          type: string
+          x-spec-enum-id: 0df00ea6abec6486
+        rrule:
+          type: string
+          minLength: 1
+          maxLength: 100
+        time:
+          type: string
+          format: time
+        starts_on:
+          type: string
+          format: date
+        active:
+          type: boolean
+      required:
+      - category
+      - id
+      - rrule
+      - time
+      - title
     SendCodeRequest:
       type: object
       properties:
@@ -4413,6 +5685,20 @@ components:
       required:
       - token
       - user
+    SkipRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of the new completion.
+        done_at:
+          type: string
+          format: date-time
+          description: A future instant is clamped to now.
+      required:
+      - done_at
+      - id
     Symptom:
       type: object
       properties:
@@ -4514,6 +5800,18 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Member'
+        routines:
+          type: array
+          items:
+            $ref: '#/components/schemas/Routine'
+        tasks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Task'
+        medications:
+          type: array
+          items:
+            $ref: '#/components/schemas/Medication'
         feedings:
           type: array
           items:
@@ -4591,6 +5889,133 @@ components:
       - dogs
       - notifications
       - window_start
+    Task:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        dog_id:
+          type: string
+          format: uuid
+          readOnly: true
+        origin:
+          enum:
+          - routine
+          - manual
+          - extra_dose
+          - vaccination
+          - vet_visit
+          type: string
+          x-spec-enum-id: af99b87c854d0017
+          readOnly: true
+        routine_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        medication_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        category:
+          enum:
+          - feeding
+          - medication
+          - appointment
+          - prevention
+          - activity
+          - other
+          type: string
+          x-spec-enum-id: 0df00ea6abec6486
+        title:
+          type: string
+          maxLength: 80
+        dose:
+          type: string
+          readOnly: true
+          nullable: true
+        due_at:
+          type: string
+          format: date-time
+        due_on:
+          type: string
+          format: date
+        due_time:
+          type: string
+          format: time
+          readOnly: true
+          nullable: true
+        state:
+          enum:
+          - open
+          - done
+          - skipped
+          type: string
+          x-spec-enum-id: 500be10304288cbf
+          readOnly: true
+        done_by_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        done_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        completions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Completion'
+          readOnly: true
+      required:
+      - category
+      - completions
+      - dog_id
+      - done_at
+      - done_by_id
+      - dose
+      - due_at
+      - due_on
+      - due_time
+      - id
+      - medication_id
+      - origin
+      - routine_id
+      - state
+      - title
+    TaskRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        category:
+          enum:
+          - feeding
+          - medication
+          - appointment
+          - prevention
+          - activity
+          - other
+          type: string
+          x-spec-enum-id: 0df00ea6abec6486
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        due_at:
+          type: string
+          format: date-time
+        due_on:
+          type: string
+          format: date
+      required:
+      - category
+      - id
+      - title
     UploadRequest:
       type: object
       properties:
