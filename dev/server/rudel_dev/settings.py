@@ -8,6 +8,7 @@ from config.settings.environment import env, get_channel_layers, get_databases
 
 SECRET_KEY = "development-secret-key-of-at-least-thirty-two-bytes"
 PUBLIC_URL = env.str("PUBLIC_URL", default="http://localhost:8000")
+PASSKEY_ORIGIN = env.str("DEV_APP_URL", default=None)
 ALLOWED_HOSTS = ["*"]
 
 INSTALLED_APPS = ["daphne", *INSTALLED_APPS, "rudel_dev"]

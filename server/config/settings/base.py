@@ -53,6 +53,13 @@ SYNC_EPOCH = env.int("SYNC_EPOCH", default=1)
 
 PUSH_SENDER = env.str("PUSH_SENDER", default="rudel.notifications.senders.DeviceQueueSender")
 
+# The store builds that may use passkeys and open invite links.
+APP_ID = env.str("APP_ID", default="app.rudel")
+APPLE_TEAM_ID = env.str("APPLE_TEAM_ID", default="")
+ANDROID_CERT_FINGERPRINTS: list[str] = env.list("ANDROID_CERT_FINGERPRINTS", default=[])
+# None means PUBLIC_URL.
+PASSKEY_ORIGIN: str | None = None
+
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["rudel.accounts.authentication.DeviceAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
@@ -89,6 +96,10 @@ CELERY_BEAT_SCHEDULE = {
     job: {"task": job, "schedule": schedule}
     for job, schedule in {
         "rudel.notifications.jobs.send_push_messages": timedelta(seconds=10),
+        "rudel.dogs.jobs.flag_ended_memberships": timedelta(minutes=1),
+        "rudel.schedule.jobs.extend_task_horizon": crontab(minute=1),
+        "rudel.accounts.jobs.prune_sign_in_data": crontab(hour=2, minute=40),
+        "rudel.dogs.jobs.prune_invites": crontab(hour=2, minute=50),
         "rudel.notifications.jobs.prune_notifications": crontab(hour=3, minute=0),
         "rudel.sync.jobs.prune_change_log": crontab(hour=3, minute=10),
         "rudel.sync.jobs.prune_idempotency_keys": crontab(hour=3, minute=20),

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
+from datetime import date
 from typing import Any, TypeVar
 from uuid import UUID
 
@@ -32,9 +33,13 @@ class DogWrite:
         # None when a job writes.
         self.actor = actor
         self.now = timezone.now()
-        self.today = self.dog.get_local_date(self.now)
         self._revision = revision
         self._changed_keys: set[tuple[str, UUID]] = set()
+
+    @property
+    def today(self) -> date:
+        """The current date in the dog's time zone."""
+        return self.dog.get_local_date(self.now)
 
     @property
     def user(self) -> User:

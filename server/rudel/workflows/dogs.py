@@ -3,12 +3,15 @@
 from typing import Any
 
 from rudel.accounts.models import User
+from rudel.activity.services import apply_goal_change, initialize_progress, rebuild_progress
 from rudel.common.errors import ApiError, FieldError
 from rudel.common.limits import MAX_DOGS_PER_USER
 from rudel.dogs.files import delete_dog_directory_after_commit
+from rudel.dogs.members import update_access_ends
 from rudel.dogs.models import Dog, DogRevision, Membership
 from rudel.dogs.serializers import MAX_LIST_LENGTH
 from rudel.dogs.writes import DogWrite, open_dog_write
+from rudel.schedule.routines import refresh_schedule
 
 TEXT_LIST_FIELDS = ("allergies", "conditions")
 
@@ -28,6 +31,7 @@ def create_dog(*, owner: User, fields: dict[str, Any]) -> Dog:
     membership = Membership.objects.create(dog=dog, user=owner, role=Membership.Role.OWNER)
     with open_dog_write(dog.id, actor=owner) as write:
         write.mark_changed(dog, membership)
+        initialize_progress(write)
     return dog
 
 
@@ -40,7 +44,16 @@ def update_dog(write: DogWrite, *, fields: dict[str, Any]) -> Dog:
         )
         if len(fields[name]) > MAX_LIST_LENGTH:
             raise FieldError(f"add_{name}", "max_length", f"A dog has at most {MAX_LIST_LENGTH} {name}.")
-    return write.update_record(write.dog, **fields)
+
+    previous_goal_min, previous_time_zone = write.dog.daily_activity_goal_min, write.dog.time_zone
+    dog = write.update_record(write.dog, **fields)
+    if dog.daily_activity_goal_min != previous_goal_min:
+        apply_goal_change(write, previous_goal_min=previous_goal_min)
+    if dog.time_zone != previous_time_zone:
+        update_access_ends(write)
+        refresh_schedule(write)
+        rebuild_progress(write)
+    return dog
 
 
 def edit_text_list(items: list[str], *, additions: list[str], removals: list[str] | None = None) -> list[str]:
@@ -53,11 +66,15 @@ def edit_text_list(items: list[str], *, additions: list[str], removals: list[str
 
 
 def archive_dog(write: DogWrite) -> Dog:
-    return write.update_record(write.dog, archived_at=write.dog.archived_at or write.now)
+    write.update_record(write.dog, archived_at=write.dog.archived_at or write.now)
+    refresh_schedule(write)
+    return write.dog
 
 
 def restore_dog(write: DogWrite) -> Dog:
-    return write.update_record(write.dog, archived_at=None)
+    write.update_record(write.dog, archived_at=None)
+    refresh_schedule(write)
+    return write.dog
 
 
 def delete_dog(write: DogWrite) -> None:

@@ -63,7 +63,9 @@ def test_overlong_key_gets_400(owner_client, dog):
 def test_concurrent_requests_with_one_key_create_one_record(owner, dog):
     clients = [UserClient(owner) for _ in range(8)]
 
-    responses = run_concurrently([lambda client=client: post_meal(client, dog, key="a") for client in clients])
+    responses = run_concurrently(
+        [lambda client=client: post_meal(client, dog, key="a") for client in clients]
+    )
 
     assert [response.status_code for response in responses] == [201] * 8
     assert FeedingEntry.objects.count() == 1

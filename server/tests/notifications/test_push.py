@@ -23,7 +23,10 @@ TEMPLATE = PushTemplate(
 @pytest.fixture
 def push_as_caregiver(dog, caregiver):
     def push(dog_name="Bruno"):
-        with TestCase.captureOnCommitCallbacks(execute=True), open_dog_write(dog.id, actor=caregiver) as write:
+        with (
+            TestCase.captureOnCommitCallbacks(execute=True),
+            open_dog_write(dog.id, actor=caregiver) as write,
+        ):
             queue_push(write, TEMPLATE, values={"dog": dog_name})
 
     return push

@@ -44,7 +44,9 @@ def test_delta_has_only_the_changed_record(owner_client, dog):
 
     records = pull_dog(owner_client, dog, cursor)["records"]
 
-    assert {name: [item["label"] for item in items] for name, items in records.items()} == {"feedings": ["after"]}
+    assert {name: [item["label"] for item in items] for name, items in records.items()} == {
+        "feedings": ["after"]
+    }
 
 
 def test_delta_lists_a_deleted_id(owner_client, dog, cursor):
