@@ -6078,6 +6078,11 @@ components:
           type: string
           format: uuid
           nullable: true
+        task_id:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
       required:
       - document_id
       - dog_id
@@ -6085,6 +6090,7 @@ components:
       - given_on
       - id
       - name
+      - task_id
     VaccinationRequest:
       type: object
       properties:

@@ -7,6 +7,7 @@ from django.utils import timezone
 from rudel.accounts.models import User
 from rudel.common.limits import MAX_NOTE_LENGTH
 from rudel.dogs.models import DogRecord
+from rudel.schedule.models import Task
 
 
 class Document(DogRecord):
@@ -30,8 +31,15 @@ class Vaccination(DogRecord):
 
     name = models.CharField(max_length=80)
     given_on = models.DateField()
-    due_on = models.DateField(null=True, blank=True, db_index=True)
+    due_on = models.DateField(null=True, blank=True)
     document = models.ForeignKey(Document, on_delete=models.SET_NULL, null=True, related_name="vaccinations")
+    # The prevention task, from 14 days before `due_on`.
+    task = models.OneToOneField(Task, on_delete=models.SET_NULL, null=True, related_name="+")
+    # True when the dog has a later vaccination of the same name. The job selects by it.
+    is_superseded = models.BooleanField(default=False)
+
+    class Meta:
+        indexes = [models.Index(fields=["is_superseded", "task", "due_on"])]
 
 
 class VetVisit(DogRecord):

@@ -8,10 +8,11 @@ from rudel.health.models import Document, Symptom, Vaccination, VetVisit, Weight
 
 class VaccinationSerializer(RecordSerializer[Vaccination]):
     document_id = IdField(required=False, allow_null=True)
+    task_id = serializers.UUIDField(read_only=True, allow_null=True)
 
     class Meta:
         model = Vaccination
-        fields = ["id", "dog_id", "name", "given_on", "due_on", "document_id"]
+        fields = ["id", "dog_id", "name", "given_on", "due_on", "document_id", "task_id"]
         extra_kwargs = {"given_on": {"validators": [validate_log_date]}}
 
 
