@@ -6,3 +6,4 @@ export * from './motion';
 export * from './overlays';
 export * from './screens';
 export * from './theme';
+export * from './ui-provider';

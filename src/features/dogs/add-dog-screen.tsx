@@ -1,9 +1,9 @@
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { useCurrentUser } from '@/core/auth';
 import { useTranslation } from '@/core/i18n';
+import { createId } from '@/core/id';
 import { useSubmitWrites } from '@/core/sync';
 import { FormScreen, useZodForm } from '@/ui';
 
@@ -18,7 +18,7 @@ export function AddDogScreen(): ReactElement {
   const submitWrites = useSubmitWrites();
   const form = useZodForm(dogFormSchema, getDogFormDefaults());
   // Chosen before saving, so that the form shows the portrait that the dog keeps.
-  const [dogId] = useState(() => randomUUID());
+  const [dogId] = useState(createId);
 
   return (
     <FormScreen

@@ -13,9 +13,21 @@ export function DogAvatar({ dog, ...props }: DogAvatarProps): ReactElement {
   return <DogImage {...props} seed={dog.id} uri={useDogPhoto(dog)?.uri} />;
 }
 
-export function DogImage({ uri, seed, size, radius = size / 2 }: DogPortraitProps & { uri?: string }): ReactElement {
+export function DogImage({
+  uri,
+  seed,
+  size,
+  radius = size / 2,
+}: DogPortraitProps & { uri?: string }): ReactElement {
   if (uri === undefined) {
     return <DogPortrait seed={seed} size={size} radius={radius} />;
   }
-  return <Image source={{ uri }} alt="" recyclingKey={seed} style={{ width: size, height: size, borderRadius: radius }} />;
+  return (
+    <Image
+      source={{ uri }}
+      alt=""
+      recyclingKey={seed}
+      style={{ width: size, height: size, borderRadius: radius }}
+    />
+  );
 }

@@ -36,6 +36,7 @@ export function formatChipNumber(chipNumber: string): string {
 
 function countCompletedMonths(start: PlainDate, end: PlainDate): number {
   const [startDate, endDate] = [toDate(start), toDate(end)];
-  const monthCount = (endDate.getFullYear() - startDate.getFullYear()) * 12 + endDate.getMonth() - startDate.getMonth();
+  const monthCount =
+    (endDate.getFullYear() - startDate.getFullYear()) * 12 + endDate.getMonth() - startDate.getMonth();
   return addMonths(start, monthCount) > end ? monthCount - 1 : monthCount;
 }

@@ -33,9 +33,15 @@ export function DogSelector({ value, onChange }: SelectorProps<string[]>): React
 export function SingleDogSelector(props: SelectorProps<string>): ReactElement | null {
   const { t } = useTranslation('dogs');
   const options = useDogOptions();
-  return options.length < 2 ? null : <ChoiceField isLabelHidden label={t('dog')} options={options} {...props} />;
+  return options.length < 2 ? null : (
+    <ChoiceField isLabelHidden label={t('dog')} options={options} {...props} />
+  );
 }
 
 function useDogOptions(): Option<string>[] {
-  return useDogs().map((dog) => ({ value: dog.id, label: dog.name, leading: <DogAvatar dog={dog} size={32} /> }));
+  return useDogs().map((dog) => ({
+    value: dog.id,
+    label: dog.name,
+    leading: <DogAvatar dog={dog} size={32} />,
+  }));
 }

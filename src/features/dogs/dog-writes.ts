@@ -14,7 +14,11 @@ import { diffTextLists } from './form/text-list';
 
 const LIST_FIELDS = ['allergies', 'conditions'] as const;
 
-export function buildCreateDogWrites(dogId: string, ownerId: string, { photo, ...fields }: DogFormValues): WriteInput[] {
+export function buildCreateDogWrites(
+  dogId: string,
+  ownerId: string,
+  { photo, ...fields }: DogFormValues,
+): WriteInput[] {
   const dog: Dog = {
     ...fields,
     id: dogId,
@@ -87,6 +91,9 @@ function buildPhotoWrites(dog: Dog, photo: DogFormValues['photo']): WriteInput[]
   return [photo === 'removed' ? { ...write, method: 'delete' } : { ...write, method: 'put', file: photo }];
 }
 
-function getLabel(kind: 'profile' | 'photo' | 'archive' | 'restore' | 'delete', { name }: Pick<Dog, 'name'>): string {
+function getLabel(
+  kind: 'profile' | 'photo' | 'archive' | 'restore' | 'delete',
+  { name }: Pick<Dog, 'name'>,
+): string {
   return getTranslator('dogs')(`writeLabels.${kind}`, { name });
 }

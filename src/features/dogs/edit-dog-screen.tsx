@@ -32,7 +32,13 @@ function EditDogForm({ dog }: { dog: Dog }): ReactElement {
   }
 
   return (
-    <FormScreen title={t('form.editTitle')} subtitle={dog.name} fallbackHref={`/dogs/${dog.id}`} form={form} onSubmit={saveDog}>
+    <FormScreen
+      title={t('form.editTitle')}
+      subtitle={dog.name}
+      fallbackHref={`/dogs/${dog.id}`}
+      form={form}
+      onSubmit={saveDog}
+    >
       <PhotoField dogId={dog.id} savedPhotoUri={photo?.uri} />
       <DogFields form={form} />
       {isOwner && <OwnerRows dog={dog} />}
@@ -47,9 +53,20 @@ function OwnerRows({ dog }: { dog: Dog }): ReactElement {
   return (
     <RowGroup>
       {dog.archived_at === null ? (
-        <Row icon={ArchiveIcon} tone="other" title={t('archive.action', { name })} subtitle={t('archive.hint')} onPress={archiveDog} />
+        <Row
+          icon={ArchiveIcon}
+          tone="other"
+          title={t('archive.action', { name })}
+          subtitle={t('archive.hint')}
+          onPress={archiveDog}
+        />
       ) : (
-        <Row icon={ArrowCounterClockwiseIcon} title={t('archive.restoreAction', { name })} subtitle={t('archive.restoreHint')} onPress={restoreDog} />
+        <Row
+          icon={ArrowCounterClockwiseIcon}
+          title={t('archive.restoreAction', { name })}
+          subtitle={t('archive.restoreHint')}
+          onPress={restoreDog}
+        />
       )}
       <Row isDestructive icon={TrashIcon} title={t('delete.action', { name })} onPress={deleteDog} />
     </RowGroup>

@@ -65,7 +65,9 @@ test('TimeField reports 02:30 on a day on which that time does not exist', () =>
 });
 
 test('DateTimeField keeps the time when the date changes', () => {
-  renderField(<DateTimeField label="When" value={new Date('2027-01-15T08:00:00+01:00')} onChange={onChange} />);
+  renderField(
+    <DateTimeField label="When" value={new Date('2027-01-15T08:00:00+01:00')} onChange={onChange} />,
+  );
 
   pressButton('Date, Today');
   pickValue('2026-07-01');

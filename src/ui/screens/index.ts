@@ -6,3 +6,5 @@ export * from './screen-list';
 export * from './stack-header';
 export * from './stack-screen';
 export * from './tab-screen';
+export * from './fallback-screens';
+export * from './nested-stack';

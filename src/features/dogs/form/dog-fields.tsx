@@ -4,7 +4,15 @@ import { useState, type ReactElement } from 'react';
 
 import { getDeviceTimeZone, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
-import { FormChoiceField, FormDateField, FormPickerField, FormSwitchField, FormTextField, Section, type Form } from '@/ui';
+import {
+  FormChoiceField,
+  FormDateField,
+  FormPickerField,
+  FormSwitchField,
+  FormTextField,
+  Section,
+  type Form,
+} from '@/ui';
 
 import type { DogFormInput, DogFormValues } from './dog-form-schema';
 import { TextListField } from './text-list-field';
@@ -14,11 +22,19 @@ export function DogFields({ form }: { form: Form<DogFormInput, DogFormValues> })
   const { t } = useTranslation('dogs');
   const today = useToday();
   const { control } = form;
-  const [timeZoneOptions] = useState(() => getTimeZoneOptions([form.getValues('time_zone'), getDeviceTimeZone()]));
+  const [timeZoneOptions] = useState(() =>
+    getTimeZoneOptions([form.getValues('time_zone'), getDeviceTimeZone()]),
+  );
 
   return (
     <>
-      <FormTextField control={control} name="name" label={t('form.name')} autoCapitalize="words" autoCorrect={false} />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('form.name')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
       <FormChoiceField
         control={control}
         name="sex"
@@ -30,8 +46,20 @@ export function DogFields({ form }: { form: Form<DogFormInput, DogFormValues> })
         ]}
       />
       <FormSwitchField control={control} name="neutered" label={t('form.neutered')} />
-      <FormTextField control={control} name="breed" label={t('form.breed')} isOptional autoCapitalize="words" />
-      <FormDateField control={control} name="birth_date" label={t('form.birthDate')} isOptional maximumDate={today} />
+      <FormTextField
+        control={control}
+        name="breed"
+        label={t('form.breed')}
+        isOptional
+        autoCapitalize="words"
+      />
+      <FormDateField
+        control={control}
+        name="birth_date"
+        label={t('form.birthDate')}
+        isOptional
+        maximumDate={today}
+      />
 
       <Section title={t('form.everydaySection')}>
         <FormTextField
@@ -42,11 +70,23 @@ export function DogFields({ form }: { form: Form<DogFormInput, DogFormValues> })
           inputMode="numeric"
           selectTextOnFocus
         />
-        <FormPickerField control={control} name="time_zone" label={t('form.timeZone')} hint={t('form.timeZoneHint')} options={timeZoneOptions} />
+        <FormPickerField
+          control={control}
+          name="time_zone"
+          label={t('form.timeZone')}
+          hint={t('form.timeZoneHint')}
+          options={timeZoneOptions}
+        />
       </Section>
 
       <Section title={t('form.passSection')} detail={t('form.optionalSection')}>
-        <FormTextField control={control} name="chip_number" label={t('form.chipNumber')} hint={t('form.chipNumberHint')} inputMode="numeric" />
+        <FormTextField
+          control={control}
+          name="chip_number"
+          label={t('form.chipNumber')}
+          hint={t('form.chipNumberHint')}
+          inputMode="numeric"
+        />
         <TextListField name="allergies" tone="danger" />
         <TextListField name="conditions" tone="appointment" />
         <FormTextField

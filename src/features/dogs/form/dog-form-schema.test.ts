@@ -6,12 +6,19 @@ function parseForm(overrides) {
 }
 
 test('empty optional fields become null', () => {
-  expect(parseForm({ breed: '  ' }).data).toMatchObject({ breed: null, chip_number: null, emergency_contact: null });
+  expect(parseForm({ breed: '  ' }).data).toMatchObject({
+    breed: null,
+    chip_number: null,
+    emergency_contact: null,
+  });
 });
 
-test.each(['276 098 100 123 456', '276-098-100-123-456', ' 276098100123456\n'])('the chip number %j is accepted', (text) => {
-  expect(parseForm({ chip_number: text }).data.chip_number).toBe('276098100123456');
-});
+test.each(['276 098 100 123 456', '276-098-100-123-456', ' 276098100123456\n'])(
+  'the chip number %j is accepted',
+  (text) => {
+    expect(parseForm({ chip_number: text }).data.chip_number).toBe('276098100123456');
+  },
+);
 
 test('a name of 40 emoji is accepted unchanged', () => {
   expect(parseForm({ name: '🐶'.repeat(40) }).data.name).toBe('🐶'.repeat(40));

@@ -25,7 +25,9 @@ const emptyToNull = (text: string): string | null => text || null;
 const chipNumberSchema = z
   .string()
   .transform((text) => text.replace(/[\s.\-\u2010-\u2015]/g, ''))
-  .refine((digits) => /^(\d{15})?$/.test(digits), { error: () => getTranslator('dogs')('form.chipNumberInvalid') })
+  .refine((digits) => /^(\d{15})?$/.test(digits), {
+    error: () => getTranslator('dogs')('form.chipNumberInvalid'),
+  })
   .transform(emptyToNull);
 
 const textListSchema = z

@@ -23,7 +23,10 @@ export function PhotoField({ dogId, savedPhotoUri }: PhotoFieldProps): ReactElem
   const { t } = useTranslation('dogs');
   const { field } = useController<DogFormInput, 'photo'>({ name: 'photo' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const uri = typeof field.value === 'object' ? field.value.uri : { unchanged: savedPhotoUri, removed: undefined }[field.value];
+  const uri =
+    typeof field.value === 'object'
+      ? field.value.uri
+      : { unchanged: savedPhotoUri, removed: undefined }[field.value];
 
   function selectPhoto(photo: DogFormInput['photo']): void {
     field.onChange(photo);

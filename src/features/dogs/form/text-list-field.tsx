@@ -17,7 +17,10 @@ interface TextListFieldProps {
 
 export function TextListField({ name, tone }: TextListFieldProps): ReactElement {
   const { t } = useTranslation('dogs');
-  const { field: { ref, value, onChange }, fieldState } = useController<DogFormInput, typeof name>({ name });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController<DogFormInput, typeof name>({ name });
   const label = t(`form.${name}`);
   const addDraft = (): void => onChange({ items: mergeDraft(value), draft: '' });
 
@@ -35,7 +38,12 @@ export function TextListField({ name, tone }: TextListFieldProps): ReactElement 
         trailing={
           value.draft.trim() !== '' && (
             <View style={styles.addButton}>
-              <IconButton icon={PlusIcon} tone="primary" accessibilityLabel={t('form.addItem', { list: label })} onPress={addDraft} />
+              <IconButton
+                icon={PlusIcon}
+                tone="primary"
+                accessibilityLabel={t('form.addItem', { list: label })}
+                onPress={addDraft}
+              />
             </View>
           )
         }

@@ -17,7 +17,10 @@ export function mergeDraft({ items, draft }: TextList): string[] {
   return mergedItems;
 }
 
-export function diffTextLists(before: string[], after: string[]): { additions: string[]; removals: string[] } {
+export function diffTextLists(
+  before: string[],
+  after: string[],
+): { additions: string[]; removals: string[] } {
   return {
     additions: after.filter((item) => !before.includes(item)),
     removals: before.filter((item) => !after.includes(item)),

@@ -40,7 +40,12 @@ export function CameraModal({ onPhoto, onError, onClose }: CameraModalProps): Re
         </View>
         <View style={styles.viewfinder}>
           {photo ? (
-            <Image source={{ uri: photo.uri }} accessibilityLabel={t('photo.preview')} contentFit="contain" style={StyleSheet.absoluteFill} />
+            <Image
+              source={{ uri: photo.uri }}
+              accessibilityLabel={t('photo.preview')}
+              contentFit="contain"
+              style={StyleSheet.absoluteFill}
+            />
           ) : (
             <Preview ref={previewRef} onReady={() => setCanCapture(true)} />
           )}
@@ -48,11 +53,22 @@ export function CameraModal({ onPhoto, onError, onClose }: CameraModalProps): Re
         <View style={styles.controls}>
           {photo ? (
             <>
-              <Button variant="secondary" label={t('photo.retake')} onPress={() => setPhoto(null)} style={styles.choice} />
+              <Button
+                variant="secondary"
+                label={t('photo.retake')}
+                onPress={() => setPhoto(null)}
+                style={styles.choice}
+              />
               <Button label={t('photo.use')} onPress={() => onPhoto(photo)} style={styles.choice} />
             </>
           ) : (
-            <PressableScale aria-label={t('photo.shutter')} disabled={!canCapture} haptic="light" onPress={capturePhoto} style={styles.shutter}>
+            <PressableScale
+              aria-label={t('photo.shutter')}
+              disabled={!canCapture}
+              haptic="light"
+              onPress={capturePhoto}
+              style={styles.shutter}
+            >
               <View style={styles.shutterCenter} />
             </PressableScale>
           )}

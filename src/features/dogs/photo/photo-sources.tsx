@@ -40,7 +40,11 @@ export function PhotoSources({ onPhoto, children }: PhotoSourcesProps): ReactEle
     <>
       <RowGroup>
         <Row icon={CameraIcon} title={t('photo.take')} onPress={() => setIsCameraRequested(true)} />
-        <Row icon={ImagesIcon} title={t('photo.choose')} onPress={() => void mediaPicker.pickPhoto().then(acceptPhoto, reportFailure)} />
+        <Row
+          icon={ImagesIcon}
+          title={t('photo.choose')}
+          onPress={() => void mediaPicker.pickPhoto().then(acceptPhoto, reportFailure)}
+        />
         {children}
       </RowGroup>
       {hasFailed && <Banner tone="danger" icon={WarningIcon} message={t('photo.failed')} />}
@@ -53,10 +57,18 @@ export function PhotoSources({ onPhoto, children }: PhotoSourcesProps): ReactEle
         />
       )}
       {isCameraRequested && status === 'denied' && (
-        <PermissionNotice icon={CameraIcon} title={t('photo.deniedTitle')} message={t('photo.deniedMessage')} />
+        <PermissionNotice
+          icon={CameraIcon}
+          title={t('photo.deniedTitle')}
+          message={t('photo.deniedMessage')}
+        />
       )}
       {isCameraRequested && status === 'granted' && (
-        <CameraModal onPhoto={acceptPhoto} onError={reportFailure} onClose={() => setIsCameraRequested(false)} />
+        <CameraModal
+          onPhoto={acceptPhoto}
+          onError={reportFailure}
+          onClose={() => setIsCameraRequested(false)}
+        />
       )}
     </>
   );

@@ -1,3 +1,49 @@
 import type { Translation } from '../translation';
 
-export const dashboard: Translation<'dashboard'> = {};
+export const dashboard: Translation<'dashboard'> = {
+  list: {
+    title: 'Hunde',
+    add: 'Hund hinzufügen oder beitreten',
+    addTitle: 'Noch ein Hund',
+    addDog: 'Hund hinzufügen',
+    addDogHint: 'Profil anlegen und dein Rudel einladen',
+    join: 'Ich habe einen Einladungscode',
+    joinHint: 'Bei einem anderen Hund mithelfen',
+    emptyTitle: 'Füge deinen ersten Hund hinzu',
+    emptyMessage: 'Futter, Gassi und Medikamente an einem Ort – für alle, die mithelfen.',
+    firstSyncFailed: 'Deine Hunde erscheinen, sobald Rudel wieder erreichbar ist.',
+    archived: 'Archiviert',
+    archivedOn: 'Seit {{date}}',
+    openDog: '{{name}} öffnen',
+    weeklyGoal: 'Wochenziel von {{name}}',
+    moreTasks_one: 'Noch {{count}} weitere heute',
+    moreTasks_other: 'Noch {{count}} weitere heute',
+    allDone: 'Für heute alles erledigt',
+  },
+  pass: 'Pass',
+  openPass: 'Klinikpass von {{name}}',
+  edit: 'Profil bearbeiten',
+  members: 'Rudel: {{names}}',
+  quick: {
+    meal: 'Mahlzeit',
+    snack: 'Leckerli',
+    water: 'Wasser',
+    walk: 'Gassi',
+    medGiven: 'Medizin',
+    symptom: 'Symptom',
+  },
+  today: {
+    title: 'Heute',
+    openCount_one: '{{count}} offen',
+    openCount_other: '{{count}} offen',
+    allDone: 'Alles erledigt',
+    emptyTitle: 'Noch nichts eingetragen',
+    emptyMessage: 'Mahlzeiten, Spaziergänge und Aufgaben sieht hier das ganze Rudel.',
+  },
+  routinePrompt: {
+    title: 'Plane den Tag für {{name}}',
+    message: 'Wähle Mahlzeiten, Gassi und Pflege, dann sehen alle, was noch offen ist.',
+    action: 'Routinen wählen',
+  },
+  tiles: { health: 'Gesundheit', routines: 'Routinen', feeding: 'Futter', pack: 'Rudel' },
+};

@@ -75,7 +75,8 @@ export const dogs = {
     action: 'Archive {{name}}',
     hint: 'Stops tasks and reminders, keeps the history',
     title: 'Archive {{name}}?',
-    message: 'Tasks and reminders stop for the whole pack. The history stays, and you can restore it any time.',
+    message:
+      'Tasks and reminders stop for the whole pack. The history stays, and you can restore it any time.',
     confirm: 'Archive',
     done: '{{name}} is archived',
     notice: '{{name}} is archived. Tasks and reminders are off.',
@@ -87,7 +88,8 @@ export const dogs = {
   delete: {
     action: 'Delete {{name}}',
     title: 'Delete {{name}}?',
-    message: 'All entries, health records and documents are deleted for the whole pack. This can’t be undone.',
+    message:
+      'All entries, health records and documents are deleted for the whole pack. This can’t be undone.',
     done: '{{name}} was deleted',
   },
   errors: { dog_limit_reached: 'You can have at most {{limit}} dogs.' },

@@ -1,0 +1,1 @@
+export { DogListScreen as default } from '@/features/dashboard';

@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { formatList, useToday } from '@/core/format';
+import { useTranslation } from '@/core/i18n';
+import { useRecords, type Dog } from '@/core/sync';
+import { describeDog } from '@/features/dogs';
+import { Avatar, BackButton, brandColors, IconButton, PressableScale, sizes, spacing, Text } from '@/ui';
+
+import { DogCover } from '../dog-cover';
+import { PassButton } from '../pass-button';
+
+export const HERO_HEIGHT = 222;
+/** How far the first card lies over the hero. */
+export const HERO_OVERLAP = 28;
+const MAX_AVATAR_COUNT = 3;
+
+export function DashboardHero({ dog, hasToolbar }: { dog: Dog; hasToolbar: boolean }): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const today = useToday();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  return (
+    <View style={[styles.hero, { minHeight: insets.top + HERO_HEIGHT, paddingTop: insets.top + spacing.sm }]}>
+      <DogCover
+        dog={dog}
+        hasTopScrim
+        drawing={{ size: Math.min(width * 0.4, 156), right: 62, bottom: HERO_OVERLAP - 2 }}
+      />
+      <View style={styles.toolbar}>
+        {hasToolbar && (
+          <>
+            <BackButton />
+            <View style={styles.spacer} />
+            <PassButton dog={dog} />
+            <IconButton
+              icon={PencilSimpleIcon}
+              accessibilityLabel={t('edit')}
+              onPress={() => router.push(`/dogs/${dog.id}/edit`)}
+            />
+          </>
+        )}
+      </View>
+      <View style={styles.summary}>
+        <View style={styles.spacer}>
+          <Text role="heading" variant="title" numberOfLines={2} style={styles.text}>
+            {dog.name}
+          </Text>
+          <Text variant="caption" style={styles.text}>
+            {describeDog(dog, today)}
+          </Text>
+        </View>
+        <MemberAvatars dogId={dog.id} />
+      </View>
+    </View>
+  );
+}
+
+function MemberAvatars({ dogId }: { dogId: string }): ReactElement | null {
+  const { t } = useTranslation('dashboard');
+  const members = useRecords('members', dogId)
+    .filter((member) => !member.is_former)
+    .sort((first, second) => first.joined_at.localeCompare(second.joined_at));
+  if (members.length < 2) {
+    return null;
+  }
+  return (
+    <PressableScale
+      aria-label={t('members', { names: formatList(members.map((member) => member.display_name)) })}
+      onPress={() => router.push(`/dogs/${dogId}/pack`)}
+      style={styles.avatars}
+    >
+      {members.slice(0, MAX_AVATAR_COUNT).map((member) => (
+        <Avatar key={member.id} name={member.display_name} seed={member.user_id} size={30} />
+      ))}
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    justifyContent: 'space-between',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.page,
+    paddingBottom: HERO_OVERLAP + 14,
+  },
+  toolbar: { height: sizes.touchTarget, flexDirection: 'row', gap: spacing.sm },
+  spacer: { flex: 1 },
+  summary: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  text: { color: brandColors.onForest },
+  avatars: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
+});

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useToday } from '@/core/format';
+import { useTranslation } from '@/core/i18n';
+import type { Dog } from '@/core/sync';
+import { describeDog } from '@/features/dogs';
+import { brandColors, FadeInView, RowGroup, spacing, Text } from '@/ui';
+
+import { DogCover } from '../dog-cover';
+import { PassButton } from '../pass-button';
+
+export const COVER_HEIGHT = 158;
+
+export function DogCard({ dog }: { dog: Dog }): ReactElement {
+  return (
+    <FadeInView role="group" aria-label={dog.name}>
+      <RowGroup>
+        <CardCover dog={dog} />
+      </RowGroup>
+    </FadeInView>
+  );
+}
+
+function CardCover({ dog }: { dog: Dog }): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const today = useToday();
+  const { width } = useWindowDimensions();
+  return (
+    <View style={styles.cover}>
+      <Pressable
+        role="button"
+        aria-label={t('list.openDog', { name: dog.name })}
+        onPress={() => router.push(`/dogs/${dog.id}`)}
+        style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
+      >
+        <DogCover dog={dog} drawing={{ size: Math.min(width * 0.36, 140), right: 66, bottom: 0 }} />
+      </Pressable>
+      <View style={styles.passButton}>
+        <PassButton dog={dog} />
+      </View>
+      <View style={styles.summary}>
+        <View style={styles.texts}>
+          <Text role="heading" aria-level={2} variant="subtitle" numberOfLines={2} style={styles.name}>
+            {dog.name}
+          </Text>
+          <Text variant="caption" numberOfLines={2} style={styles.status}>
+            {describeDog(dog, today)}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { minHeight: COVER_HEIGHT, justifyContent: 'space-between' },
+  pressed: { opacity: 0.85 },
+  passButton: { alignSelf: 'flex-end', margin: 10 },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: 14,
+    paddingBottom: spacing.md,
+    pointerEvents: 'none',
+  },
+  texts: { flex: 1 },
+  name: { fontSize: 26, lineHeight: 31, color: brandColors.onForest },
+  status: { color: brandColors.onForest },
+});

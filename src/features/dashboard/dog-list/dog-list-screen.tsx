@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import type { ReactElement } from 'react';
+
+import { formatDate, useToday } from '@/core/format';
+import { useTranslation } from '@/core/i18n';
+import { useAllDogs, useHasSynced, useIsOffline, usePull, type Dog } from '@/core/sync';
+import { DogAvatar } from '@/features/dogs';
+import { SyncBanner } from '@/features/sync-status';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  radii,
+  Row,
+  RowGroup,
+  Section,
+  Skeleton,
+  SkeletonRows,
+  sizes,
+  TabScreen,
+} from '@/ui';
+
+import { AddDogButton } from './add-dog-button';
+import { COVER_HEIGHT, DogCard } from './dog-card';
+
+export function DogListScreen(): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const today = useToday();
+  const dogs = useAllDogs();
+  const hasDogs = dogs.length > 0;
+  const activeDogs = dogs.filter((dog) => dog.archived_at === null);
+
+  return (
+    <TabScreen
+      title={t('list.title')}
+      overline={formatDate(today, 'weekdayDayMonth')}
+      actions={hasDogs && <AddDogButton />}
+      banner={<SyncBanner />}
+    >
+      {!hasDogs && <NoDogsState />}
+      {activeDogs.map((dog) => (
+        <DogCard key={dog.id} dog={dog} />
+      ))}
+      <ArchivedDogs dogs={dogs.filter((dog) => dog.archived_at !== null)} />
+    </TabScreen>
+  );
+}
+
+function NoDogsState(): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const hasSynced = useHasSynced();
+  const isOffline = useIsOffline();
+  const pull = usePull();
+
+  if (hasSynced) {
+    return (
+      <EmptyState title={t('list.emptyTitle')} message={t('list.emptyMessage')}>
+        <Button icon={PlusIcon} label={t('list.addDog')} onPress={() => router.push('/dogs/new')} />
+        <Button variant="secondary" label={t('list.join')} onPress={() => router.push('/join')} />
+      </EmptyState>
+    );
+  }
+  if (isOffline) {
+    return <ErrorState icon={CloudSlashIcon} message={t('list.firstSyncFailed')} onRetry={pull} />;
+  }
+  return (
+    <>
+      <Skeleton height={COVER_HEIGHT} radius={radii.card} />
+      <SkeletonRows rowCount={2} />
+    </>
+  );
+}
+
+function ArchivedDogs({ dogs }: { dogs: Dog[] }): ReactElement | null {
+  const { t } = useTranslation('dashboard');
+  if (dogs.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('list.archived')}>
+      <RowGroup>
+        {dogs.map((dog) => (
+          <Row
+            key={dog.id}
+            leading={<DogAvatar dog={dog} size={sizes.tile} />}
+            title={dog.name}
+            subtitle={dog.archived_at && t('list.archivedOn', { date: formatDate(dog.archived_at) })}
+            onPress={() => router.push(`/dogs/${dog.id}`)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

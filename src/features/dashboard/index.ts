@@ -1,0 +1,2 @@
+export { DashboardScreen } from './dog-dashboard/dashboard-screen';
+export { DogListScreen } from './dog-list/dog-list-screen';
