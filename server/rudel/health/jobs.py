@@ -9,7 +9,7 @@ from django.utils import timezone
 from rudel.dogs.access import DogNotFoundError
 from rudel.dogs.writes import open_dog_write
 from rudel.health.models import Vaccination
-from rudel.health.vaccination_tasks import REMINDER_LEAD, refresh_vaccination_tasks
+from rudel.health.vaccination_tasks import REMINDER_LEAD, is_due_soon, refresh_vaccination_tasks
 
 logger = logging.getLogger(__name__)
 
@@ -26,7 +26,7 @@ def create_due_vaccination_tasks() -> None:
     dog_ids = set()
     for dog_id, time_zone, due_on in candidates.values_list("dog_id", "dog__time_zone", "due_on"):
         local_now = now.astimezone(ZoneInfo(time_zone))
-        if local_now.hour >= EARLIEST_REMINDER_HOUR and due_on <= local_now.date() + REMINDER_LEAD:
+        if local_now.hour >= EARLIEST_REMINDER_HOUR and is_due_soon(due_on, today=local_now.date()):
             dog_ids.add(dog_id)
     for dog_id in dog_ids:
         refresh_dog_or_log(dog_id)

@@ -65,9 +65,13 @@ def refresh_task(write: DogWrite, vaccination: Vaccination) -> None:
 
 def get_task_date(write: DogWrite, vaccination: Vaccination) -> date | None:
     """Returns None when `vaccination` should have no task today."""
-    if write.dog.archived_at or vaccination.is_superseded or vaccination.due_on is None:
+    if write.dog.archived_at or vaccination.is_superseded:
         return None
-    return vaccination.due_on if vaccination.due_on <= write.today + REMINDER_LEAD else None
+    return vaccination.due_on if is_due_soon(vaccination.due_on, today=write.today) else None
+
+
+def is_due_soon(due_on: date | None, *, today: date) -> bool:
+    return due_on is not None and due_on <= today + REMINDER_LEAD
 
 
 def save_task(write: DogWrite, task_id: UUID, *, title: str, due_on: date) -> Task:

@@ -39,13 +39,12 @@ def run_upload(request: Request, dog_id: UUID, handler: Callable[[], Response]) 
     return handler()
 
 
-def read_upload(file: UploadedFile) -> bytes:
+def read_upload(file: "UploadedFile[bytes]") -> bytes:
     if not file.size:
         raise InvalidFileError("file_empty", "The file has 0 bytes.")
     if file.size > MAX_FILE_BYTES:
         raise ApiError(413, "file_too_large", f"Max 10 MB: the file has {file.size} bytes.")
-    content: bytes = file.read()
-    return content
+    return file.read()
 
 
 @contextmanager
