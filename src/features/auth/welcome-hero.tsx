@@ -1,0 +1,58 @@
+import { PawPrintIcon } from 'phosphor-react-native/src/icons/PawPrint';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslation } from '@/core/i18n';
+import { brandColors, COATS, DogDrawing, spacing, Text } from '@/ui';
+
+export function WelcomeHero(): ReactElement {
+  const { t } = useTranslation('auth');
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  // The drawing shrinks on a short screen, so that the form stays in view.
+  const dogSize = Math.min(width * 0.54, (height - 420) * 0.5, 260);
+  const haloSize = dogSize * 2.1;
+  return (
+    <View style={[styles.hero, { paddingTop: insets.top + spacing.xl }]}>
+      <View style={styles.texts}>
+        <View style={styles.brand}>
+          <PawPrintIcon color={brandColors.onForest} size={24} weight="fill" />
+          <Text variant="subtitle" style={styles.text}>
+            Rudel
+          </Text>
+        </View>
+        <Text role="heading" variant="title" style={styles.text}>
+          {t('welcome.headline')}
+        </Text>
+      </View>
+      <View style={[styles.scene, { height: dogSize * 1.14 }]}>
+        <View style={[styles.halo, { width: haloSize, height: haloSize, borderRadius: haloSize / 2 }]} />
+        <View style={styles.dogs}>
+          <DogDrawing coat={COATS.golden} size={dogSize} />
+          <View style={{ marginLeft: -dogSize * 0.14 }}>
+            <DogDrawing coat={COATS.chocolate} size={dogSize * 0.76} />
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.lg,
+    borderBottomLeftRadius: 36,
+    borderBottomRightRadius: 36,
+    backgroundColor: brandColors.forest,
+    overflow: 'hidden',
+  },
+  texts: { gap: spacing.lg, paddingHorizontal: spacing.page },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { color: brandColors.onForest },
+  scene: { alignItems: 'center', justifyContent: 'flex-end' },
+  halo: { position: 'absolute', top: 0, backgroundColor: brandColors.forestLight },
+  dogs: { flexDirection: 'row', alignItems: 'flex-end' },
+});
