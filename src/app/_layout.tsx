@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 
 import { useSession } from '@/core/auth';
+import { AccountHost, useIsSignedIn } from '@/features/auth';
 import { WriteNoticeHost } from '@/features/sync-status';
 import { UiProvider, useAppFonts } from '@/ui';
 
@@ -17,7 +18,7 @@ export default function RootLayout(): ReactElement | null {
   const areFontsReady = useAppFonts();
   const { status } = useSession();
   const isReady = areFontsReady && status !== 'loading';
-  const isSignedIn = status === 'signedIn';
+  const isSignedIn = useIsSignedIn();
 
   useEffect(() => {
     if (isReady) {
@@ -34,12 +35,14 @@ export default function RootLayout(): ReactElement | null {
         <Stack.Protected guard={isSignedIn}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="dogs" />
+          <Stack.Screen name="sign-in" />
           <Stack.Screen name="unsaved-changes" />
         </Stack.Protected>
         <Stack.Protected guard={!isSignedIn}>
           <Stack.Screen name="welcome" />
         </Stack.Protected>
       </Stack>
+      {isSignedIn && <AccountHost />}
       {isSignedIn && <WriteNoticeHost />}
     </UiProvider>
   );
