@@ -32,6 +32,10 @@ export interface ApiClient {
   getDownloadSource: (path: string) => { url: string; headers: Record<string, string> };
 }
 
+interface UntypedRouteOptions extends Pick<ApiRequest, 'query' | 'body' | 'signal'> {
+  path?: Record<string, string>;
+}
+
 interface ApiClientOptions {
   transport: ApiTransport;
   getToken: () => string | null;
@@ -77,8 +81,10 @@ export function createApiClient({ transport, getToken, onUnauthorized }: ApiClie
   }
 
   function createCaller<Method extends HttpMethod>(method: Method): RouteCaller<Method> {
-    return (route, { path, ...options } = {}) =>
-      sendRequest({ ...options, method, path: fillRoute(route, path) });
+    function callRoute(route: string, options: UntypedRouteOptions = {}): Promise<unknown> {
+      return sendRequest({ ...options, method, path: fillRoute(route, options.path) });
+    }
+    return callRoute as unknown as RouteCaller<Method>;
   }
 
   return {
@@ -96,9 +102,9 @@ function getAuthorizationHeader(token: string | null): Record<string, string> {
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
-function fillRoute(route: string, pathParams: unknown): string {
+function fillRoute(route: string, pathParams: Record<string, string> = {}): string {
   return route.replace(/{(\w+)}/g, (_placeholder, name: string) =>
-    encodeURIComponent(String((pathParams as Record<string, unknown>)[name])),
+    encodeURIComponent(pathParams[name] ?? ''),
   );
 }
 

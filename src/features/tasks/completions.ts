@@ -1,0 +1,67 @@
+import { compareInstants } from '@/core/format';
+import type { Effect, RecordOf, WriteInput } from '@/core/sync';
+
+export type Task = RecordOf<'tasks'>;
+export type Completion = Task['completions'][number];
+
+/** Predicts the task's state until the server, which decides it, has been pulled. */
+export function summarizeCompletions(
+  completions: Completion[],
+): Pick<Task, 'state' | 'done_by_id' | 'done_at'> {
+  const sorted = [...completions].sort((first, second) => compareInstants(first.done_at, second.done_at));
+  const winner = sorted.find(({ state }) => state === 'done') ?? sorted[0];
+  return {
+    state: winner?.state ?? 'open',
+    done_by_id: winner?.user_id ?? null,
+    done_at: winner?.done_at ?? null,
+  };
+}
+
+/** Adds `completion` to the task on screen, in place of one with the same id. */
+export function buildCompletionEffects(task: Task, completion: Completion): Effect[] {
+  const target = { collection: 'tasks', id: task.id } as const;
+  const otherCompletions = task.completions.filter(({ id }) => id !== completion.id);
+  return [
+    { ...target, type: 'removeFromList', field: 'completions', keys: [completion.id] },
+    { ...target, type: 'addToList', field: 'completions', items: [completion] },
+    { ...target, type: 'patch', changes: summarizeCompletions([...otherCompletions, completion]) },
+  ];
+}
+
+export function buildReopenEffects(task: Task, completionIds: string[]): Effect[] {
+  const target = { collection: 'tasks', id: task.id } as const;
+  const remainingCompletions = task.completions.filter(({ id }) => !completionIds.includes(id));
+  // An extra dose exists only as its completion.
+  if (task.origin === 'extra_dose' && remainingCompletions.length === 0) {
+    return [{ ...target, type: 'remove' }];
+  }
+  return [
+    { ...target, type: 'removeFromList', field: 'completions', keys: completionIds },
+    { ...target, type: 'patch', changes: summarizeCompletions(remainingCompletions) },
+  ];
+}
+
+/** Marks `task` as done or skipped, according to `completion.state`. */
+export function buildCompletionWrite(task: Task, completion: Completion): WriteInput {
+  const { id, state, done_at, dose } = completion;
+  return {
+    dogId: task.dog_id,
+    label: task.title,
+    method: 'post',
+    path: `/dogs/${task.dog_id}/tasks/${task.id}/${state === 'done' ? 'complete' : 'skip'}`,
+    body: state === 'done' ? { id, done_at, dose } : { id, done_at },
+    effects: buildCompletionEffects(task, completion),
+  };
+}
+
+/** Names the completions that it removes, so that it never erases one that this phone has not seen. */
+export function buildReopenWrite(task: Task, completionIds: string[]): WriteInput {
+  return {
+    dogId: task.dog_id,
+    label: task.title,
+    method: 'post',
+    path: `/dogs/${task.dog_id}/tasks/${task.id}/reopen`,
+    body: { completion_ids: completionIds },
+    effects: buildReopenEffects(task, completionIds),
+  };
+}
