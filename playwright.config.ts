@@ -6,7 +6,7 @@ import { getLaunchOptions } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: path.join(__dirname, 'e2e'),
-  testIgnore: 'screenshots/**',
+  testIgnore: ['production/**', 'screenshots/**'],
   outputDir: path.join(__dirname, 'test-results'),
   globalSetup: path.join(__dirname, 'e2e/support/app-export.ts'),
   // Each worker has its own server and database.

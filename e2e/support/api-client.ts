@@ -57,11 +57,31 @@ export class ApiClient {
     return this.create('/dogs', { name: 'Bruno', sex: 'male', time_zone: 'Europe/Berlin', ...fields });
   }
 
+  /** Creates a one-off task. */
+  createTask(dogId: string, fields: Partial<Schemas['TaskRequest']> = {}): Promise<Schemas['Task']> {
+    const defaults = { title: 'Dinner', category: 'feeding', due_at: new Date().toISOString() };
+    return this.create(`/dogs/${dogId}/tasks`, { ...defaults, ...fields });
+  }
+
+  completeTask(task: Schemas['Task']): Promise<Schemas['Task']> {
+    return this.create(`/dogs/${task.dog_id}/tasks/${task.id}/complete`, {
+      done_at: new Date().toISOString(),
+    });
+  }
+
+  pull(cursors: Record<string, string> = {}): Promise<Schemas['SyncResponse']> {
+    return this.request('POST', '/sync', { cursors });
+  }
+
   /** Invites the user of `caregiver`, who accepts. */
   async shareDog(dogId: string, caregiver: ApiClient): Promise<void> {
     const { code } = await this.create<{ code: string }>(`/dogs/${dogId}/invites`, {});
     await caregiver.request('POST', '/invites/accept', { code });
   }
+}
+
+export function getCursors({ dogs }: Schemas['SyncResponse']): Record<string, string> {
+  return Object.fromEntries(dogs.map((dog) => [dog.id, dog.cursor]));
 }
 
 export function generateEmail(name: string): string {

@@ -27,6 +27,8 @@ export class ProductionStack extends ServerStack {
     REDIS_URL: `redis://127.0.0.1:${this.redisPort}`,
     SECRET_KEY: randomBytes(48).toString('base64url'),
     WEB_CONCURRENCY: '2',
+    // Celery warns at length when CI runs it as root.
+    PYTHONWARNINGS: 'ignore',
   };
   private proxy: Proxy | null = null;
 
@@ -43,7 +45,9 @@ export class ProductionStack extends ServerStack {
   }
 
   override async tearDown(): Promise<void> {
-    await Promise.all(PROCESS_NAMES.map((name) => this.kill(name)));
+    for (const name of [...PROCESS_NAMES].reverse()) {
+      await this.kill(name);
+    }
     this.proxy?.stop();
     await super.tearDown();
   }

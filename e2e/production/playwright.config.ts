@@ -1,0 +1,11 @@
+import { defineConfig } from '@playwright/test';
+
+import baseConfig from '../../playwright.config';
+
+export default defineConfig({
+  ...baseConfig,
+  testDir: __dirname,
+  testIgnore: [],
+  globalSetup: [],
+  workers: 1,
+});
