@@ -39,7 +39,8 @@ test('a write through gunicorn signals a socket of the ASGI process', async () =
 
   await caregiver.completeTask(task);
 
-  expect(JSON.parse(String(await signal))).toEqual({ type: 'changed' });
+  const [message] = await signal;
+  expect(JSON.parse(String(message))).toEqual({ type: 'changed' });
   socket.close();
 });
 

@@ -98,6 +98,7 @@ CELERY_BEAT_SCHEDULE = {
         "rudel.notifications.jobs.send_push_messages": timedelta(seconds=10),
         "rudel.dogs.jobs.flag_ended_memberships": timedelta(minutes=1),
         "rudel.schedule.jobs.extend_task_horizon": crontab(minute=1),
+        "rudel.health.jobs.create_due_vaccination_tasks": crontab(minute=15),
         "rudel.accounts.jobs.prune_sign_in_data": crontab(hour=2, minute=40),
         "rudel.dogs.jobs.prune_invites": crontab(hour=2, minute=50),
         "rudel.notifications.jobs.prune_notifications": crontab(hour=3, minute=0),

@@ -1,5 +1,6 @@
 """Changes to a dog that other apps react to."""
 
+from datetime import datetime
 from typing import Any
 
 from rudel.accounts.models import User
@@ -11,6 +12,7 @@ from rudel.dogs.members import update_access_ends
 from rudel.dogs.models import Dog, DogRevision, Membership
 from rudel.dogs.serializers import MAX_LIST_LENGTH
 from rudel.dogs.writes import DogWrite, open_dog_write
+from rudel.health.vaccination_tasks import refresh_vaccination_tasks
 from rudel.schedule.routines import refresh_schedule
 
 TEXT_LIST_FIELDS = ("allergies", "conditions")
@@ -66,14 +68,17 @@ def edit_text_list(items: list[str], *, additions: list[str], removals: list[str
 
 
 def archive_dog(write: DogWrite) -> Dog:
-    write.update_record(write.dog, archived_at=write.dog.archived_at or write.now)
-    refresh_schedule(write)
-    return write.dog
+    return set_archived_at(write, write.dog.archived_at or write.now)
 
 
 def restore_dog(write: DogWrite) -> Dog:
-    write.update_record(write.dog, archived_at=None)
+    return set_archived_at(write, None)
+
+
+def set_archived_at(write: DogWrite, archived_at: datetime | None) -> Dog:
+    write.update_record(write.dog, archived_at=archived_at)
     refresh_schedule(write)
+    refresh_vaccination_tasks(write)
     return write.dog
 
 
