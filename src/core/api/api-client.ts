@@ -5,7 +5,8 @@ import type { ApiTransport } from '@/core/services';
 import { ApiError, toApiError } from './api-error';
 import type { HttpMethod, RouteCaller } from './route-types';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const HTTP_METHODS: HttpMethod[] = ['get', 'post', 'put', 'patch', 'delete'];
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface ApiRequest {
   method: HttpMethod;
@@ -80,22 +81,24 @@ export function createApiClient({ transport, getToken, onUnauthorized }: ApiClie
     }
   }
 
-  function createCaller<Method extends HttpMethod>(method: Method): RouteCaller<Method> {
-    function callRoute(route: string, options: UntypedRouteOptions = {}): Promise<unknown> {
-      return sendRequest({ ...options, method, path: fillRoute(route, options.path) });
-    }
-    return callRoute as unknown as RouteCaller<Method>;
-  }
+  const routeCallers = Object.fromEntries(
+    HTTP_METHODS.map((method) => [
+      method,
+      (route: string, options: UntypedRouteOptions = {}) =>
+        sendRequest({ ...options, method, path: fillRoute(route, options.path) }),
+    ]),
+  );
 
-  return {
-    get: createCaller('get'),
-    post: createCaller('post'),
-    put: createCaller('put'),
-    patch: createCaller('patch'),
-    delete: createCaller('delete'),
+  const client = {
+    ...routeCallers,
     sendRequest,
-    getDownloadSource: (path) => ({ url: baseUrl + path, headers: getAuthorizationHeader(getToken()) }),
+    getDownloadSource: (path: string) => ({
+      url: baseUrl + path,
+      headers: getAuthorizationHeader(getToken()),
+    }),
   };
+  // Checking the callers against every route of the schema exceeds the type checker's union limit.
+  return client as unknown as ApiClient;
 }
 
 function getAuthorizationHeader(token: string | null): Record<string, string> {

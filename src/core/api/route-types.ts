@@ -9,7 +9,9 @@ export type Route<Method extends HttpMethod> = {
   [Path in keyof paths]: paths[Path][Method] extends undefined ? never : Path;
 }[keyof paths];
 
-type Operation<Method extends HttpMethod, R extends string> = paths[R & keyof paths][Method];
+type Operation<Method extends HttpMethod, R extends string> = R extends keyof paths
+  ? paths[R][Method]
+  : never;
 
 type JsonContent<T> = T extends { content: { 'application/json': infer Json } } ? Json : undefined;
 

@@ -65,3 +65,7 @@ export function buildReopenWrite(task: Task, completionIds: string[]): WriteInpu
     effects: buildReopenEffects(task, completionIds),
   };
 }
+
+export function countDoneCompletions(task: Task): number {
+  return task.completions.filter(({ state }) => state === 'done').length;
+}

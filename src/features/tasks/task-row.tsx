@@ -1,0 +1,116 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+
+import { formatDate, formatTime, joinDetails, toPlainDate, useNow } from '@/core/format';
+import { useTranslation } from '@/core/i18n';
+import { useDog, useIsPending, useMemberNames } from '@/core/sync';
+import { DogAvatar } from '@/features/dogs';
+import { CheckButton, Row, Text } from '@/ui';
+
+import { CATEGORY_ICONS } from './categories';
+import { countDoneCompletions, type Task } from './completions';
+import { getTaskDate, getTaskStatus, isAllDay } from './task-schedule';
+import { formatCompletedBy, formatCompletionTime, formatHomeTime, formatTaskTitle } from './task-text';
+import { useTaskActions } from './use-task-actions';
+
+export interface TaskRowProps {
+  task: Task;
+  /** `timeline` has the time in the title; `compact` has it in the caption. */
+  variant?: 'timeline' | 'compact';
+  /** Adds the dog's name and picture, for a list of several dogs. */
+  showsDog?: boolean;
+  /** Appended to the caption. */
+  detail?: string;
+}
+
+export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactElement {
+  const { task, variant = 'timeline', showsDog = false } = props;
+  const dog = useDog(task.dog_id);
+  const { completeTask, undoCompletion } = useTaskActions(task);
+
+  function openTask(): void {
+    router.push(`/dogs/${task.dog_id}/tasks/${task.id}`);
+  }
+
+  function toggleTask(): void {
+    const [completion, ...otherCompletions] = task.completions;
+    if (!completion) {
+      void completeTask();
+    } else if (otherCompletions.length === 0) {
+      void undoCompletion(completion);
+    } else {
+      openTask();
+    }
+  }
+
+  return (
+    <Row
+      icon={CATEGORY_ICONS[task.category]}
+      tone={task.category}
+      title={variant === 'compact' ? task.title : formatTaskTitle(task)}
+      subtitle={<TaskCaption {...props} dogName={showsDog ? dog?.name : undefined} />}
+      onPress={openTask}
+      trailing={
+        <>
+          {showsDog && dog && <DogAvatar dog={dog} size={28} />}
+          <CheckButton
+            state={task.state}
+            accessibilityLabel={joinDetails([formatTaskTitle(task), dog?.name])}
+            onPress={toggleTask}
+          />
+        </>
+      }
+    />
+  );
+});
+
+function TaskCaption({ task, variant, detail, dogName }: TaskRowProps & { dogName?: string }): ReactElement {
+  const { t } = useTranslation(['tasks', 'common']);
+  const now = useNow();
+  const getMemberName = useMemberNames(task.dog_id);
+  const isPending = useIsPending(task.id);
+  const status = getTaskStatus(task, now);
+
+  function describeAlert(): string | null {
+    const count = countDoneCompletions(task);
+    if (count > 1 && task.category === 'medication') {
+      return t('doseCount', { count });
+    }
+    return status === 'overdue' || status === 'missed' ? t(`statuses.${status}`) : null;
+  }
+
+  function describeTiming(): string | null {
+    if (task.state !== 'open' && task.done_at) {
+      const completedBy = formatCompletedBy(task.state, getMemberName(task.done_by_id));
+      return joinDetails([completedBy, formatCompletionTime(task, task.done_at, now)]);
+    }
+    if (status === 'overdue' && getTaskDate(task) < toPlainDate(now)) {
+      return formatDate(getTaskDate(task), 'dayMonthShort');
+    }
+    if (isAllDay(task)) {
+      return t('allDay');
+    }
+    return variant === 'compact' ? formatTime(task.due_at) : null;
+  }
+
+  const alert = describeAlert();
+  const details = joinDetails([
+    describeTiming(),
+    task.dose,
+    formatHomeTime(task),
+    detail,
+    isPending && t('common:pending'),
+  ]);
+  if (!alert) {
+    return <>{joinDetails([dogName, details]) || t('statuses.open')}</>;
+  }
+  return (
+    <>
+      {dogName && `${dogName} · `}
+      <Text variant="captionStrong" color={status === 'missed' ? 'muted' : 'danger'}>
+        {alert}
+      </Text>
+      {details && ` · ${details}`}
+    </>
+  );
+}
