@@ -38,7 +38,6 @@ def delete_routine(write: DogWrite, routine: Routine) -> None:
 
 def refresh_schedule(write: DogWrite) -> None:
     """Call it after the dog's `time_zone` or `archived_at` has changed."""
-    write.today = write.dog.get_local_date(write.now)
     routines = Routine.objects.filter(dog=write.dog, is_deleted=False).select_related("medication")
     save_routines(write, list(routines))
     realign_one_off_tasks(write)

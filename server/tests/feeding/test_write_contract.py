@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.schedule import ScheduleClient
 from tests.support.write_contract import (
     WriteRequest,
     assert_delta_matches_snapshot,
@@ -9,17 +10,20 @@ from tests.support.write_contract import (
 )
 
 
-def build_meal():
-    return {"id": str(uuid4()), "kind": "meal", "at": "2027-02-01T05:30:00+01:00"}
+def build_meal(task):
+    return {"id": str(uuid4()), "kind": "meal", "at": "2027-02-01T05:30:00+01:00", "task_id": task["id"]}
 
 
 @pytest.fixture(params=["create", "update", "delete"])
 def write_request(request, owner_client, dog):
     path = f"/dogs/{dog.id}/feedings"
-    meal_id = owner_client.post(path, build_meal()).json()["id"]
+    task = ScheduleClient(owner_client, dog).create_task(category="feeding", due_on="2027-02-01")
+    meal_id = owner_client.post(path, build_meal(task)).json()["id"]
     return {
-        "create": WriteRequest("POST", path, build_meal()),
-        "update": WriteRequest("PATCH", f"{path}/{meal_id}", {"amount": 180}),
+        "create": WriteRequest("POST", path, build_meal(task)),
+        "update": WriteRequest(
+            "PATCH", f"{path}/{meal_id}", {"amount": 180, "at": "2027-02-01T05:00:00+01:00"}
+        ),
         "delete": WriteRequest("DELETE", f"{path}/{meal_id}"),
     }[request.param]
 

@@ -1,0 +1,85 @@
+import pytest
+
+
+@pytest.fixture
+def insulin(anna, ben):
+    return anna.create_medication(name="Insulin", dose="8 IU", times=["07:00", "19:00"])
+
+
+def list_states(member, due_on):
+    return [task["state"] for task in member.list_tasks(due_on)]
+
+
+def test_dose_completes_the_task_nearest_to_the_entered_time(anna, insulin, set_clock):
+    set_clock("2027-02-10T06:50+01:00")
+
+    task = anna.give_dose(insulin, "2027-02-09T19:10+01:00").json()
+
+    assert (task["due_at"], task["state"]) == ("2027-02-09T18:00:00Z", "done")
+    assert list_states(anna, "2027-02-10") == ["open", "open"]
+
+
+def test_dose_near_a_done_task_is_its_second_completion(anna, ben, insulin, set_clock):
+    set_clock("2027-02-01T07:20+01:00")
+    anna.give_dose(insulin, "2027-02-01T07:00+01:00")
+
+    task = ben.give_dose(insulin, "2027-02-01T07:20+01:00").json()
+
+    assert (len(task["completions"]), list_states(anna, "2027-02-01")) == (2, ["done", "open"])
+
+
+def test_dose_pushes_who_gave_what(ben, owner, insulin, sent_pushes):
+    ben.give_dose(insulin, "2027-02-01T06:00+01:00")
+
+    assert [(push.user_id, push.title, push.body) for push in sent_pushes] == [
+        (owner.id, "Bruno: Insulin", "Ben gave 8 IU.")
+    ]
+
+
+def test_second_completion_warns_both_members(anna, ben, owner, caregiver, insulin, sent_pushes):
+    task = anna.list_tasks()[0]
+    anna.complete(task)
+    sent_pushes.clear()
+
+    ben.complete(task)
+
+    assert {push.user_id for push in sent_pushes} == {owner.id, caregiver.id}
+    assert {(push.title, push.body) for push in sent_pushes} == {
+        (
+            "Bruno: possible double dose",
+            "Insulin was marked as given 2 times: Anna, Ben. Please check what was given.",
+        )
+    }
+
+
+@pytest.mark.parametrize(("time", "expected_origin"), [("11:00", "routine"), ("11:01", "extra_dose")])
+def test_dose_is_extra_beyond_four_hours_from_any_task(anna, insulin, set_clock, time, expected_origin):
+    set_clock("2027-02-01T12:00+01:00")
+
+    task = anna.give_dose(insulin, f"2027-02-01T{time}+01:00").json()
+
+    assert (task["origin"], task["state"], task["dose"]) == (expected_origin, "done", "8 IU")
+
+
+def test_undone_extra_dose_leaves_no_open_task(anna):
+    task = anna.give_dose(anna.create_medication(times=[]), "2027-02-01T05:00+01:00").json()
+
+    anna.reopen(task)
+
+    assert anna.list_tasks() == []
+
+
+def test_dose_that_matched_a_task_is_undone_by_its_own_id(anna, insulin):
+    task = anna.give_dose(insulin, "2027-02-01T06:00+01:00").json()
+
+    anna.reopen({**task, "id": task["completions"][0]["id"]})
+
+    assert list_states(anna, "2027-02-01") == ["open", "open"]
+
+
+def test_offline_dose_of_a_deleted_medication_is_kept(anna, ben, insulin):
+    anna.delete("medications", insulin)
+
+    ben.give_dose(insulin, "2027-02-01T06:00+01:00")
+
+    assert [(task["title"], task["state"]) for task in anna.list_tasks()] == [("Insulin", "done")]
