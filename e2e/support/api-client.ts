@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
 
 import type { components } from '../../src/core/api/schema';
 
 import type { Mailbox } from './mailbox';
 
 export type Schemas = components['schemas'];
+
+/** Reports the requests of all clients, for the benchmarks. */
+export const requestEvents = new EventEmitter<{
+  success: [{ method: string; path: string; durationMs: number }];
+}>();
 
 /** Calls the API as one user, to arrange a test or to inspect its result. Paths start after /api/v1. */
 export class ApiClient {
@@ -35,12 +41,23 @@ export class ApiClient {
 
   /** Returns the parsed body, and throws unless the status is 2xx. */
   async request<Body = { id: string }>(method: string, path: string, body?: unknown): Promise<Body> {
+    const content = await this.readResponse(method, path, body);
+    return content.length > 0 ? JSON.parse(content.toString()) : (undefined as Body);
+  }
+
+  download(path: string): Promise<Buffer> {
+    return this.readResponse('GET', path);
+  }
+
+  private async readResponse(method: string, path: string, body?: unknown): Promise<Buffer> {
+    const startTime = performance.now();
     const response = await this.send(method, path, body);
-    const text = await response.text();
+    const content = Buffer.from(await response.arrayBuffer());
     if (!response.ok) {
-      throw new Error(`${method} ${path} returned ${response.status}: ${text}`);
+      throw new Error(`${method} ${path} returned ${response.status}: ${content}`);
     }
-    return text ? JSON.parse(text) : (undefined as Body);
+    requestEvents.emit('success', { method, path, durationMs: performance.now() - startTime });
+    return content;
   }
 
   /** Posts `fields` with a new id. */

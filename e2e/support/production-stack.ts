@@ -40,14 +40,11 @@ export class ProductionStack extends ServerStack {
     await super.setUp();
     const { port, apiPort, socketPort } = this;
     this.proxy = await startProxy({ port, apiPort, socketPort, headers: { 'x-forwarded-proto': 'https' } });
-    await this.start('redis');
-    await Promise.all(PROCESS_NAMES.map((name) => this.start(name)));
+    await this.startAll();
   }
 
   override async tearDown(): Promise<void> {
-    for (const name of [...PROCESS_NAMES].reverse()) {
-      await this.kill(name);
-    }
+    await this.killAll();
     this.proxy?.stop();
     await super.tearDown();
   }
@@ -67,6 +64,23 @@ export class ProductionStack extends ServerStack {
   async kill(name: ProcessName): Promise<void> {
     await this.processes.get(name)?.stop();
     this.processes.delete(name);
+  }
+
+  /** Applies a changed environment. */
+  async restart(): Promise<void> {
+    await this.killAll();
+    await this.startAll();
+  }
+
+  private async startAll(): Promise<void> {
+    await this.start('redis');
+    await Promise.all(PROCESS_NAMES.map((name) => this.start(name)));
+  }
+
+  private async killAll(): Promise<void> {
+    for (const name of [...PROCESS_NAMES].reverse()) {
+      await this.kill(name);
+    }
   }
 
   private getCommand(name: ProcessName): { executable: string; args: string[]; port?: number } {
