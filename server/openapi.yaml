@@ -199,6 +199,79 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /clinics:
+    get:
+      operationId: clinics_retrieve
+      parameters:
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        required: true
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        required: true
+      - in: query
+        name: only_emergency
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: only_open
+        schema:
+          type: boolean
+          default: false
+      tags:
+      - clinics
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClinicList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /clinics/{id}/hours:
+    get:
+      operationId: clinics_hours_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - clinics
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OpeningWeek'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /dogs:
     get:
       operationId: dogs_list
@@ -3656,6 +3729,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /places:
+    get:
+      operationId: places_retrieve
+      parameters:
+      - in: query
+        name: query
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 100
+        required: true
+      tags:
+      - places
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlaceList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sync:
     post:
       operationId: sync_create
@@ -4002,6 +4103,87 @@ components:
       required:
       - code
       - id
+    Clinic:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+          nullable: true
+        address:
+          type: string
+          nullable: true
+        phones:
+          type: array
+          items:
+            type: string
+        emergency_phones:
+          type: array
+          items:
+            type: string
+        website:
+          type: string
+          nullable: true
+        is_emergency:
+          type: boolean
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        distance_km:
+          type: number
+          format: double
+        opening_hours:
+          type: string
+          nullable: true
+          description: The text as mapped.
+        status:
+          enum:
+          - open
+          - closed
+          - unknown
+          type: string
+          x-spec-enum-id: 7078314e57566019
+        next_change_at:
+          type: string
+          format: date-time
+          nullable: true
+          description: With the clinic's UTC offset. Null if the status holds for
+            a week.
+        status_comment:
+          type: string
+          nullable: true
+        is_holiday:
+          type: boolean
+          description: Today is a holiday for which no hours are known.
+      required:
+      - address
+      - distance_km
+      - emergency_phones
+      - id
+      - is_emergency
+      - is_holiday
+      - lat
+      - lng
+      - name
+      - next_change_at
+      - opening_hours
+      - phones
+      - status
+      - status_comment
+      - website
+    ClinicList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Clinic'
+      required:
+      - results
     CompleteRequest:
       type: object
       properties:
@@ -4835,6 +5017,57 @@ components:
       required:
       - next
       - results
+    OpeningDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        is_holiday:
+          type: boolean
+        periods:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpeningPeriod'
+          description: Without the closed periods.
+      required:
+      - date
+      - is_holiday
+      - periods
+    OpeningPeriod:
+      type: object
+      properties:
+        start:
+          type: string
+          format: time
+        end:
+          type: string
+          format: time
+          description: 00:00:00 is the end of the day.
+        status:
+          enum:
+          - open
+          - closed
+          - unknown
+          type: string
+          x-spec-enum-id: 7078314e57566019
+        comment:
+          type: string
+          nullable: true
+      required:
+      - comment
+      - end
+      - start
+      - status
+    OpeningWeek:
+      type: object
+      properties:
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/OpeningDay'
+      required:
+      - days
     PaginatedActivityList:
       type: object
       properties:
@@ -5529,6 +5762,37 @@ components:
           format: double
           maximum: 120
           minimum: 0.5
+    Place:
+      type: object
+      properties:
+        name:
+          type: string
+        nearby_city:
+          type: string
+          nullable: true
+        country_code:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+      required:
+      - country_code
+      - lat
+      - lng
+      - name
+      - nearby_city
+    PlaceList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Place'
+      required:
+      - results
     PushTokenRequest:
       type: object
       properties:
