@@ -1,56 +1,55 @@
 import { router } from 'expo-router';
 
 import { useTranslation } from '@/core/i18n';
-import { useSubmitWrites, type Dog, type WriteInput } from '@/core/sync';
-import { requestConfirmation, showToast } from '@/ui';
+import type { Dog, WriteInput } from '@/core/sync';
+import { useUndoableWrites } from '@/features/sync-status';
+import { requestConfirmation, type ConfirmOptions } from '@/ui';
 
 import { buildArchiveStateWrite, buildDeleteDogWrite } from './dog-writes';
 
-export type OwnerActions = Record<'archiveDog' | 'restoreDog' | 'deleteDog', () => Promise<void>>;
+export type OwnerActions = Record<'archiveDog' | 'restoreDog' | 'deleteDog', () => Promise<unknown>>;
 
 export function useOwnerActions(dog: Dog): OwnerActions {
   const { t } = useTranslation(['dogs', 'common']);
-  const submitWrites = useSubmitWrites();
+  const runWrites = useUndoableWrites();
   const { name } = dog;
 
-  /** The outbox tells the user when the write could not be stored. */
-  function trySubmitWrite(write: WriteInput): Promise<boolean> {
-    return submitWrites(write).then(
-      () => true,
-      () => false,
-    );
+  async function confirmAndLeave(
+    question: ConfirmOptions,
+    write: WriteInput,
+    message: string,
+  ): Promise<void> {
+    if ((await requestConfirmation(question)) && (await runWrites({ writes: [write], message }))) {
+      router.dismissTo('/');
+    }
   }
 
   return {
-    async archiveDog() {
-      const isConfirmed = await requestConfirmation({
-        title: t('archive.title', { name }),
-        message: t('archive.message'),
-        confirmLabel: t('archive.confirm'),
-      });
-      if (isConfirmed && (await trySubmitWrite(buildArchiveStateWrite(dog, 'archive')))) {
-        showToast({ message: t('archive.done', { name }) });
-        router.dismissTo('/');
-      }
-    },
-
-    async restoreDog() {
-      if (await trySubmitWrite(buildArchiveStateWrite(dog, 'restore'))) {
-        showToast({ message: t('archive.restored', { name }) });
-      }
-    },
-
-    async deleteDog() {
-      const isConfirmed = await requestConfirmation({
-        title: t('delete.title', { name }),
-        message: t('delete.message'),
-        confirmLabel: t('common:delete'),
-        isDestructive: true,
-      });
-      if (isConfirmed && (await trySubmitWrite(buildDeleteDogWrite(dog)))) {
-        showToast({ message: t('delete.done', { name }) });
-        router.dismissTo('/');
-      }
-    },
+    archiveDog: () =>
+      confirmAndLeave(
+        {
+          title: t('archive.title', { name }),
+          message: t('archive.message'),
+          confirmLabel: t('archive.confirm'),
+        },
+        buildArchiveStateWrite(dog, 'archive'),
+        t('archive.done', { name }),
+      ),
+    restoreDog: () =>
+      runWrites({
+        writes: [buildArchiveStateWrite(dog, 'restore')],
+        message: t('archive.restored', { name }),
+      }),
+    deleteDog: () =>
+      confirmAndLeave(
+        {
+          title: t('delete.title', { name }),
+          message: t('delete.message'),
+          confirmLabel: t('common:delete'),
+          isDestructive: true,
+        },
+        buildDeleteDogWrite(dog),
+        t('delete.done', { name }),
+      ),
   };
 }

@@ -4,7 +4,9 @@ import { View } from 'react-native';
 
 import { Text, type Icon } from '../components';
 import { PressableScale } from '../motion';
-import { createStyles, radii, shadows, sizes, spacing, useTheme } from '../theme';
+import { createStyles, radii, shadows, sizes, spacing, useScaledWidth, useTheme } from '../theme';
+
+const MIN_EQUAL_WIDTHS_WIDTH = 375;
 
 export interface TabItem {
   routeName: string;
@@ -20,6 +22,7 @@ export function FloatingTabBar({
 }: BottomTabBarProps & { tabs: TabItem[] }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const hasEqualWidths = useScaledWidth() >= MIN_EQUAL_WIDTHS_WIDTH;
   const focusedRouteName = state.routes[state.index]?.name;
   return (
     <View role="tablist" style={[styles.bar, { bottom: Math.max(insets.bottom, spacing.md) }]}>
@@ -33,7 +36,7 @@ export function FloatingTabBar({
             aria-selected={isSelected}
             haptic="selection"
             onPress={() => navigation.navigate(routeName)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
+            style={[styles.tab, hasEqualWidths && styles.equalWidthTab, isSelected && styles.selectedTab]}
           >
             <TabIcon
               color={isSelected ? colors.onPrimary : colors.muted}
@@ -80,5 +83,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: 6,
     borderRadius: radii.pill,
   },
+  equalWidthTab: { flexBasis: 0, paddingHorizontal: 0 },
   selectedTab: { backgroundColor: colors.primary },
 }));

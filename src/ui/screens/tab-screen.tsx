@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.page,
     paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
+    paddingBottom: 2,
   },
   titles: { flex: 1 },
 });

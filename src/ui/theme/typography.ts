@@ -9,7 +9,7 @@ export const fonts = {
 } as const;
 
 export const typography = {
-  title: { fontFamily: fonts.display, fontSize: 32, lineHeight: 38, letterSpacing: -0.8 },
+  title: { fontFamily: fonts.display, fontSize: 32, lineHeight: 41, letterSpacing: -0.8 },
   figure: { fontFamily: fonts.display, fontSize: 30, lineHeight: 34, letterSpacing: -0.5 },
   subtitle: { fontFamily: fonts.display, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
   heading: { fontFamily: fonts.display, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },

@@ -10,7 +10,7 @@ import { useRecords, type Dog } from '@/core/sync';
 import { describeDog } from '@/features/dogs';
 import { Avatar, BackButton, brandColors, IconButton, PressableScale, sizes, spacing, Text } from '@/ui';
 
-import { DogCover } from '../dog-cover';
+import { DogCover, useCoverTextStyle } from '../dog-cover';
 import { PassButton } from '../pass-button';
 
 export const HERO_HEIGHT = 222;
@@ -23,6 +23,7 @@ export function DashboardHero({ dog, hasToolbar }: { dog: Dog; hasToolbar: boole
   const today = useToday();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const textStyle = useCoverTextStyle(dog);
   return (
     <View style={[styles.hero, { minHeight: insets.top + HERO_HEIGHT, paddingTop: insets.top + spacing.sm }]}>
       <DogCover
@@ -45,7 +46,7 @@ export function DashboardHero({ dog, hasToolbar }: { dog: Dog; hasToolbar: boole
         )}
       </View>
       <View style={styles.summary}>
-        <View style={styles.spacer}>
+        <View style={textStyle}>
           <Text role="heading" variant="title" numberOfLines={2} style={styles.text}>
             {dog.name}
           </Text>
@@ -89,7 +90,7 @@ const styles = StyleSheet.create({
   },
   toolbar: { height: sizes.touchTarget, flexDirection: 'row', gap: spacing.sm },
   spacer: { flex: 1 },
-  summary: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  summary: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', gap: spacing.md },
   text: { color: brandColors.onForest },
   avatars: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
 });

@@ -8,7 +8,7 @@ import type { Dog } from '@/core/sync';
 import { describeDog } from '@/features/dogs';
 import { brandColors, FadeInView, RowGroup, spacing, Text } from '@/ui';
 
-import { DogCover } from '../dog-cover';
+import { DogCover, useCoverTextStyle } from '../dog-cover';
 import { PassButton } from '../pass-button';
 
 export const COVER_HEIGHT = 158;
@@ -27,6 +27,7 @@ function CardCover({ dog }: { dog: Dog }): ReactElement {
   const { t } = useTranslation('dashboard');
   const today = useToday();
   const { width } = useWindowDimensions();
+  const textStyle = useCoverTextStyle(dog);
   return (
     <View style={styles.cover}>
       <Pressable
@@ -35,13 +36,13 @@ function CardCover({ dog }: { dog: Dog }): ReactElement {
         onPress={() => router.push(`/dogs/${dog.id}`)}
         style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
       >
-        <DogCover dog={dog} drawing={{ size: Math.min(width * 0.36, 140), right: 66, bottom: 0 }} />
+        <DogCover dog={dog} drawing={{ size: Math.min(width * 0.33, 132), right: 56, bottom: 0 }} />
       </Pressable>
       <View style={styles.passButton}>
         <PassButton dog={dog} />
       </View>
       <View style={styles.summary}>
-        <View style={styles.texts}>
+        <View style={textStyle}>
           <Text role="heading" aria-level={2} variant="subtitle" numberOfLines={2} style={styles.name}>
             {dog.name}
           </Text>
@@ -61,13 +62,13 @@ const styles = StyleSheet.create({
   summary: {
     flexDirection: 'row',
     alignItems: 'flex-end',
+    justifyContent: 'space-between',
     gap: spacing.md,
     paddingLeft: spacing.lg,
     paddingRight: 14,
     paddingBottom: spacing.md,
     pointerEvents: 'none',
   },
-  texts: { flex: 1 },
-  name: { fontSize: 26, lineHeight: 31, color: brandColors.onForest },
+  name: { fontSize: 26, lineHeight: 34, color: brandColors.onForest },
   status: { color: brandColors.onForest },
 });
