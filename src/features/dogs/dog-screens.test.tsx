@@ -6,7 +6,7 @@ import { advanceTime, renderApp } from '../../../test/render';
 const EDIT_URL = `/dogs/${BRUNO.id}/edit`;
 
 async function pressControl(name, role = 'button') {
-  await act(async () => fireEvent.press(screen.getByRole(role, { name })));
+  fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime();
 }
 
