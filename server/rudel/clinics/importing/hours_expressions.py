@@ -11,7 +11,7 @@ from rudel.clinics.models import HOURS_PER_WEEK, MAX_HOURS_LENGTH
 from rudel.clinics.search import get_hour_index
 
 DAY = r"(?:Mo|Tu|We|Th|Fr|Sa|Su|PH|SH)"
-SPACING_CORRECTIONS = [
+TEXT_CORRECTIONS = [
     # The parser reads ", " as the end of a rule: "Mo, Tu 09:00-12:00" would be open all of Monday.
     (rf"(\b{DAY}|\]) ?([,-]) ?(?={DAY})", r"\1\2"),
     (r"(?<=:\d\d) ?, (?=\d?\d:)", ","),
@@ -19,6 +19,8 @@ SPACING_CORRECTIONS = [
     (rf"(?<=:\d\d),(?={DAY})", ", "),
     (rf"({DAY})(?=\d)", r"\1 "),
     (r" ?\|\| ?", " || "),
+    # The canonical output omits a range of 24 hours, and the rule would look like one without times.
+    (r"\b0?0:00 ?- ?24:00", "00:00-12:00,12:00-24:00"),
 ]
 
 # Matches one rule of the parser's canonical output, where ", " and "; " occur only between rules.
@@ -42,7 +44,7 @@ def build_hours_expression(text: str | None, now: datetime) -> str | None:
     """Returns None when `text` says nothing that can be evaluated."""
     if text is None or len(text) > MAX_HOURS_LENGTH:
         return None
-    for pattern, replacement in SPACING_CORRECTIONS:
+    for pattern, replacement in TEXT_CORRECTIONS:
         text = re.sub(pattern, replacement, text)
     # The library has no calendar of school holidays (SH).
     if not validate(text) or re.search(r"\bSH\b", text):
