@@ -97,13 +97,29 @@ describe('scheduling', () => {
     expect(expo.cancelScheduledNotificationAsync.mock.calls).toEqual([['task-2']]);
   });
 
-  test('a date that has just passed moves two seconds ahead', async () => {
-    jest.setSystemTime(new Date('2027-01-15T18:00:01Z'));
+  test('a date that has passed is not scheduled', async () => {
+    jest.setSystemTime(new Date('2027-01-15T18:05:00Z'));
 
     await createNotifications().replaceScheduledNotifications([REMINDER]);
 
-    expect(expo.scheduleNotificationAsync.mock.lastCall?.[0].trigger).toMatchObject({
-      date: Date.parse('2027-01-15T18:00:03Z'),
+    expect(expo.scheduleNotificationAsync).not.toHaveBeenCalled();
+  });
+
+  test('a late request that is still pending is not cancelled', async () => {
+    jest.setSystemTime(new Date('2027-01-15T18:05:00Z'));
+    expo.getAllScheduledNotificationsAsync.mockResolvedValue([{ identifier: 'task-1' }] as never);
+
+    await createNotifications().replaceScheduledNotifications([REMINDER]);
+
+    expect(expo.cancelScheduledNotificationAsync).not.toHaveBeenCalled();
+  });
+
+  test('a silent notification is passive and has no sound', async () => {
+    await createNotifications().presentNotification({ ...REMINDER, isSilent: true });
+
+    expect(expo.scheduleNotificationAsync.mock.lastCall?.[0].content).toMatchObject({
+      sound: false,
+      interruptionLevel: 'passive',
     });
   });
 

@@ -31,9 +31,9 @@ async function createChannels(): Promise<void> {
 }
 
 function toContentInput(content: NotificationContent): ExpoNotifications.NotificationContentInput {
-  const { title, body, path, channel } = content;
-  const interruptionLevel = channel === 'medication' ? 'timeSensitive' : 'active';
-  return { title, body, data: { path }, sound: true, interruptionLevel };
+  const { title, body, path, channel, isSilent = false } = content;
+  const audibleLevel = channel === 'medication' ? 'timeSensitive' : 'active';
+  return { title, body, data: { path }, sound: !isSilent, interruptionLevel: isSilent ? 'passive' : audibleLevel };
 }
 
 async function presentNotification(content: NotificationContent): Promise<void> {
@@ -56,12 +56,15 @@ async function replaceScheduledNotifications(notifications: ScheduledNotificatio
     }
   }
   for (const notification of notifications) {
+    if (notification.fireAt.getTime() < Date.now() + MIN_DELAY_MS) {
+      continue;
+    }
     await ExpoNotifications.scheduleNotificationAsync({
       identifier: notification.id,
       content: toContentInput(notification),
       trigger: {
         type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
-        date: Math.max(notification.fireAt.getTime(), Date.now() + MIN_DELAY_MS),
+        date: notification.fireAt.getTime(),
         channelId: notification.channel,
       },
     });

@@ -20,7 +20,9 @@ export function createFakeNotifications(device: FakeDevice): Notifications {
       }
     },
 
-    async replaceScheduledNotifications(scheduledNotifications) {
+    async replaceScheduledNotifications(notifications) {
+      const pendingIds = new Set(device.state.scheduledNotifications.map(({ id }) => id));
+      const scheduledNotifications = notifications.filter(({ id, fireAt }) => fireAt > new Date() || pendingIds.has(id));
       device.store.setState({ scheduledNotifications });
     },
 

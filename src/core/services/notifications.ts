@@ -11,6 +11,8 @@ export interface NotificationContent {
   body: string;
   /** The route that a tap opens. */
   path: string;
+  /** Lists the notification without a sound. */
+  isSilent?: boolean;
 }
 
 export interface ScheduledNotification extends NotificationContent {
@@ -23,7 +25,10 @@ export interface Notifications extends PermissionGate {
   /** Opens the system switch without which reminders can be an hour late. Null where there is no such switch. */
   openExactAlarmSettings: (() => Promise<void>) | null;
   presentNotification: (content: NotificationContent) => Promise<void>;
-  /** Makes `notifications` the complete set of pending notifications. */
+  /**
+   * Makes `notifications` the complete set of pending notifications. One whose `fireAt` has passed is not
+   * scheduled, but stays if it is still pending, since Android can deliver late.
+   */
   replaceScheduledNotifications: (notifications: ScheduledNotification[]) => Promise<void>;
   /** Also reports the tap that launched the app. Returns the function that unsubscribes `listener`. */
   subscribeToTaps: (listener: (path: string) => void) => () => void;

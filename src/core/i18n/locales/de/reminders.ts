@@ -2,4 +2,42 @@ import type { Translation } from '../translation';
 
 export const reminders: Translation<'reminders'> = {
   channels: { medication: 'Medikamente', tasks: 'Weitere Erinnerungen', pack: 'Neues aus deinem Rudel' },
+  bodies: {
+    allDay: 'Heute fällig. Schau nach, ob es schon jemand erledigt hat.',
+    appointment: 'Heute um {{time}}. Schau nach, ob sich etwas geändert hat.',
+    dose: 'Fällig um {{time}}. Schau erst nach, ob schon jemand die Dosis gegeben hat.',
+    doseFollowUp: 'Die Dosis von {{time}} ist vielleicht noch offen. Schau nach, ob sie jemand gegeben hat.',
+    task: 'Fällig um {{time}}. Schau nach, ob es schon jemand erledigt hat.',
+  },
+  overflow: { title: 'Eine Aufgabe ist fällig', body: 'Öffne Rudel, um sie zu sehen und weiter erinnert zu werden.' },
+  prompt: {
+    title: 'Nichts mehr vergessen',
+    message: 'Rudel erinnert dich, wenn etwas fällig ist, und sagt dir, wenn es jemand anderes erledigt hat.',
+    allow: 'Erinnere mich',
+    dismiss: 'Nicht jetzt',
+  },
+  denied: {
+    title: 'Mitteilungen sind aus',
+    message: 'Erlaube sie in den Einstellungen deines Handys, damit Rudel dich an Futter und Medikamente erinnern kann.',
+  },
+  settings: {
+    title: 'Mitteilungen',
+    reminders: 'Erinnerungen',
+    appointmentHint: 'Eine Stunde vorher',
+    medicationHint: 'Erneut nach 30 Minuten',
+    exactAlarms: 'Pünktliche Erinnerungen',
+    exactAlarmsHint: 'Erlaube Rudel „Wecker und Erinnerungen“, sonst können sie bis zu einer Stunde später kommen.',
+    pack: 'Rudel',
+    taskDone: 'Von anderen erledigt',
+    taskDoneHint: 'Eine mögliche doppelte Dosis wird immer gemeldet',
+  },
+  quietHours: {
+    title: 'Ruhezeit',
+    isEnabled: 'Erinnerungen pausieren',
+    isEnabledHint: 'Sie werden danach nachgeholt, außer die vom Vortag',
+    start: 'Von',
+    end: 'Bis',
+    emptyRange: 'Wähle ein Ende, das sich vom Beginn unterscheidet.',
+    isMedicationExempt: 'Trotzdem an Medikamente erinnern',
+  },
 };

@@ -1,0 +1,6 @@
+export { NotificationSettingsScreen } from './notification-settings-screen';
+export { presentPush } from './push-presenter';
+export { startPushTokenRegistration } from './push-token';
+export { ReminderPromptCard } from './reminder-prompt-card';
+export { startReminderScheduler } from './reminder-scheduler';
+export { RemindersHost } from './reminders-host';

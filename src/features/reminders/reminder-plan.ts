@@ -1,0 +1,90 @@
+import { DAY_MS, formatTime, HOUR_MS, joinDetails } from '@/core/format';
+import { getTranslator } from '@/core/i18n';
+import type { ScheduledNotification } from '@/core/services';
+import type { Dog, RecordOf } from '@/core/sync';
+
+import { getTaskPath } from './notification-paths';
+import type { ReminderSettings } from './reminder-settings';
+import { getTaskReminders, type Reminder } from './task-reminders';
+
+export interface DogTasks {
+  dog: Pick<Dog, 'name'>;
+  tasks: readonly RecordOf<'tasks'>[];
+}
+
+type DogReminder = Reminder & { dogName: string };
+
+// iOS keeps at most 64 pending notifications.
+const MAX_PENDING_COUNT = 64;
+// Android delivers an inexact alarm up to an hour late; a plan without it would cancel it.
+const MAX_DELIVERY_DELAY_MS = HOUR_MS;
+// Medication comes first within each window. With no windows, a month of doses would displace tonight's dinner.
+const WINDOW_ENDS_MS = [2 * DAY_MS, 7 * DAY_MS];
+
+function compareFireTimes(first: { fireAt: Date }, second: { fireAt: Date }): number {
+  return first.fireAt.getTime() - second.fireAt.getTime();
+}
+
+function sortByPriority(reminders: DogReminder[], now: Date): DogReminder[] {
+  const getWindowIndex = ({ fireAt }: Reminder): number =>
+    WINDOW_ENDS_MS.filter((endMs) => fireAt.getTime() - now.getTime() >= endMs).length;
+  const getRank = ({ kind, channel }: Reminder): number => {
+    if (channel !== 'medication') {
+      return 2;
+    }
+    return kind === 'doseFollowUp' ? 1 : 0;
+  };
+  return [...reminders].sort(
+    (first, second) =>
+      getWindowIndex(first) - getWindowIndex(second) ||
+      getRank(first) - getRank(second) ||
+      compareFireTimes(first, second),
+  );
+}
+
+function toNotification({ kind, channel, fireAt, task, dogName }: DogReminder): ScheduledNotification {
+  const t = getTranslator('reminders');
+  return {
+    // With `fireAt` in the id, a task that moves into the past loses its pending notification.
+    id: `${task.id}:${fireAt.getTime()}`,
+    channel,
+    title: `${dogName}: ${joinDetails([task.title, task.dose])}`,
+    body: t(`bodies.${kind}`, { time: formatTime(task.due_at) }),
+    path: getTaskPath(task.dog_id, task.id),
+    fireAt,
+  };
+}
+
+/** Takes the place of the earliest reminder that does not fit. */
+function toOverflowNotification({ channel, fireAt }: Reminder): ScheduledNotification {
+  const t = getTranslator('reminders');
+  return {
+    id: `overflow:${fireAt.getTime()}`,
+    channel,
+    title: t('overflow.title'),
+    body: t('overflow.body'),
+    path: '/',
+    fireAt,
+  };
+}
+
+/** The notifications that should be pending at `now`, earliest first. */
+export function planReminders(dogs: DogTasks[], settings: ReminderSettings, now: Date): ScheduledNotification[] {
+  const reminders = dogs.flatMap(({ dog, tasks }) =>
+    tasks
+      .flatMap((task) => getTaskReminders(task, settings))
+      .filter(({ fireAt }) => now.getTime() - fireAt.getTime() < MAX_DELIVERY_DELAY_MS)
+      .map((reminder) => ({ ...reminder, dogName: dog.name })),
+  );
+  const prioritized = sortByPriority(reminders, now);
+  const keptCount = reminders.length > MAX_PENDING_COUNT ? MAX_PENDING_COUNT - 1 : reminders.length;
+  const notifications = prioritized.slice(0, keptCount).map(toNotification);
+  const firstOmitted = prioritized
+    .slice(keptCount)
+    .sort(compareFireTimes)
+    .find(({ fireAt }) => fireAt > now);
+  if (firstOmitted) {
+    notifications.push(toOverflowNotification(firstOmitted));
+  }
+  return notifications.sort(compareFireTimes);
+}
