@@ -4,23 +4,25 @@ import { createId } from '@/core/id';
 import { createRuntime, type Runtime } from '@/core/runtime';
 import type { Services } from '@/core/services';
 import { systemClock } from '@/core/sync/engine-context';
+import { presentPush, startPushTokenRegistration, startReminderScheduler } from '@/features/reminders';
 
 /** Starts everything that also runs when the system launches the background task with no React tree. */
 export function startRuntime(services: Services): Runtime {
-  const runtime = createRuntime({
+  const runtime: Runtime = createRuntime({
     services,
     storage: AsyncStorage,
     clock: systemClock,
     createId,
-    presentNotification: ({ id, dog_id, title, body }) =>
-      services.notifications.presentNotification({
-        id,
-        channel: 'pack',
-        title,
-        body,
-        path: `/dogs/${dog_id}`,
-      }),
+    presentNotification: (notification) =>
+      presentPush(notification, runtime.sync.store.getState(), services.notifications),
   });
-  services.backgroundTasks.registerPeriodicTask(runtime.synchronize);
+  const { updateReminders } = startReminderScheduler(runtime, services);
+  startPushTokenRegistration(runtime, services.notifications);
+
+  services.backgroundTasks.registerPeriodicTask(async () => {
+    await runtime.synchronize();
+    // The system may suspend the process as soon as this task resolves.
+    await updateReminders();
+  });
   return runtime;
 }
