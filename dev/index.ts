@@ -2,14 +2,13 @@ import '@expo/metro-runtime';
 
 import { Platform } from 'react-native';
 
+import type { ApiTransport } from '@/core/services';
 import { mountApp } from '@/mount-app';
 import { createApiTransport } from '@/platform/api-transport';
 
+import { createDemoApi } from './fakes/api';
 import { createBrowserServices } from './fakes/browser';
 import type { DeviceServices } from './fakes/memory';
-
-// The test harness serves the exported bundle from the origin of the API.
-const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? window.location.origin;
 
 function createDeviceServices(): DeviceServices {
   if (Platform.OS === 'web') {
@@ -20,7 +19,12 @@ function createDeviceServices(): DeviceServices {
   return createExpoGoServices();
 }
 
-mountApp({
-  ...createDeviceServices(),
-  api: createApiTransport(serverUrl),
-});
+function createTransport(): ApiTransport {
+  if (process.env.EXPO_PUBLIC_API_FAKE === '1') {
+    return createDemoApi().transport;
+  }
+  // The test harness serves the exported bundle from the origin of the API.
+  return createApiTransport(process.env.EXPO_PUBLIC_SERVER_URL ?? window.location.origin);
+}
+
+mountApp({ ...createDeviceServices(), api: createTransport() });

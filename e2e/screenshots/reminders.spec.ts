@@ -1,0 +1,30 @@
+import { expect, test } from './fixtures';
+
+test('notification settings', async ({ openSignedInPhone, capture, localize }) => {
+  const { page } = await openSignedInPhone();
+  await page.goto('/settings/notifications');
+  const quietHoursSwitch = page.getByRole('switch', { name: localize('Pause reminders', 'Erinnerungen pausieren') });
+  await quietHoursSwitch.waitFor();
+  await capture(page, 'reminders-settings');
+
+  await quietHoursSwitch.click();
+  await page.getByRole('switch').last().scrollIntoViewIfNeeded();
+  await capture(page, 'reminders-quiet-hours');
+});
+
+test('denied permission', async ({ openSignedInPhone, capture, localize }) => {
+  const { page } = await openSignedInPhone({ device: { permissions: { notifications: 'denied' } } });
+  await page.goto('/settings/notifications');
+  await expect(page.getByText(localize('Notifications are off', 'Mitteilungen sind aus'))).toBeVisible();
+  await capture(page, 'reminders-settings-denied');
+});
+
+test('permission prompt', async ({ openSignedInPhone, capture, localize }) => {
+  const { api, page } = await openSignedInPhone({ device: { permissions: { notifications: 'undetermined' } } });
+  const dog = await api.createDog();
+  const task = { title: localize('Dinner', 'Abendessen'), category: 'feeding', due_at: '2027-01-15T19:00:00+01:00' };
+  await api.create(`/dogs/${dog.id}/tasks`, task);
+  await page.goto(`/dogs/${dog.id}`);
+  await page.getByRole('button', { name: localize('Not now', 'Nicht jetzt') }).scrollIntoViewIfNeeded();
+  await capture(page, 'reminders-prompt');
+});
