@@ -1,4 +1,3 @@
-import { Platform } from 'react-native';
 
 import { camera } from '@/platform/camera';
 import { createConnectivity } from '@/platform/connectivity';
@@ -11,6 +10,7 @@ import { mediaPicker } from '@/platform/media-picker';
 import { createNotifications } from '@/platform/notifications';
 import { secureStorage } from '@/platform/secure-storage';
 import { sharing } from '@/platform/sharing';
+import { Platform } from 'react-native';
 
 import { FakeDevice } from './fakes/device';
 import { createMemoryServices, type DeviceServices } from './fakes/memory';

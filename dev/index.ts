@@ -1,10 +1,10 @@
 import '@expo/metro-runtime';
 
-import { Platform } from 'react-native';
 
 import type { ApiTransport } from '@/core/services';
 import { mountApp } from '@/mount-app';
 import { createApiTransport } from '@/platform/api-transport';
+import { Platform } from 'react-native';
 
 import { createDemoApi } from './fakes/api';
 import { createBrowserServices } from './fakes/browser';

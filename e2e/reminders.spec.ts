@@ -45,7 +45,9 @@ test('a reminder fires without a network, and a tap opens its task', async ({ op
 });
 
 test('the Dashboard asks for the permission once there is a task', async ({ openSignedInPhone }) => {
-  const { api, page } = await openSignedInPhone({ device: { permissions: { notifications: 'undetermined' } } });
+  const { api, page } = await openSignedInPhone({
+    device: { permissions: { notifications: 'undetermined' } },
+  });
   const { dogId } = await createDinner(api);
   await page.goto(`/dogs/${dogId}`);
 

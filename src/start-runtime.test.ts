@@ -8,7 +8,14 @@ import { advanceTime, createAppEnvironment, type EnvironmentOptions } from '../t
 import { startRuntime } from './start-runtime';
 
 const DINNER = buildTask({ due_at: '2027-01-15T19:00:00+01:00' });
-const PUSH = { id: 'push-1', dog_id: BRUNO.id, kind: 'task_done', record_id: DINNER.id, title: 'Bruno', body: 'Done' };
+const PUSH = {
+  id: 'push-1',
+  dog_id: BRUNO.id,
+  kind: 'task_done',
+  record_id: DINNER.id,
+  title: 'Bruno',
+  body: 'Done',
+};
 
 async function startApp(options: EnvironmentOptions = {}) {
   const environment = await createAppEnvironment({ records: { tasks: [DINNER] }, ...options });
@@ -28,7 +35,12 @@ describe('reminders', () => {
     const { api, runtime, getReminderTitles } = await startApp();
     api.isReachable = false;
 
-    const write = buildUpdateWrite({ collection: 'tasks', record: DINNER, changes: { state: 'done' }, label: 'Dinner' });
+    const write = buildUpdateWrite({
+      collection: 'tasks',
+      record: DINNER,
+      changes: { state: 'done' },
+      label: 'Dinner',
+    });
     await runtime.sync.getEngine().submitWrites(write);
     await advanceTime();
 
@@ -74,7 +86,9 @@ describe('reminders', () => {
 
   test('a permission granted in the system settings applies on the return to the app', async () => {
     const addEventListener = jest.spyOn(AppState, 'addEventListener').mockClear();
-    const { device, getReminderTitles } = await startApp({ device: { permissions: { notifications: 'denied' } } });
+    const { device, getReminderTitles } = await startApp({
+      device: { permissions: { notifications: 'denied' } },
+    });
 
     device.configure({ permissions: { notifications: 'granted' } });
     addEventListener.mock.calls.forEach(([, listener]) => listener('active'));
@@ -127,12 +141,16 @@ describe('device token', () => {
 
     await device.runBackgroundTask();
 
-    expect(api.requests.filter(({ path }) => path === '/me/push-token').map(({ body }) => body)).toEqual(expected);
+    expect(api.requests.filter(({ path }) => path === '/me/push-token').map(({ body }) => body)).toEqual(
+      expected,
+    );
   });
 
   test('an unavailable server is tried again after the next pull', async () => {
     const handle = jest.fn(() => ({ status: 503 }));
-    const { device } = await startApp({ configureApi: (api) => api.addRoute('put', '/me/push-token', handle) });
+    const { device } = await startApp({
+      configureApi: (api) => api.addRoute('put', '/me/push-token', handle),
+    });
 
     await device.runBackgroundTask();
     await advanceTime();

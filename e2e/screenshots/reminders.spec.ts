@@ -3,7 +3,9 @@ import { expect, test } from './fixtures';
 test('notification settings', async ({ openSignedInPhone, capture, localize }) => {
   const { page } = await openSignedInPhone();
   await page.goto('/settings/notifications');
-  const quietHoursSwitch = page.getByRole('switch', { name: localize('Pause reminders', 'Erinnerungen pausieren') });
+  const quietHoursSwitch = page.getByRole('switch', {
+    name: localize('Pause reminders', 'Erinnerungen pausieren'),
+  });
   await quietHoursSwitch.waitFor();
   await capture(page, 'reminders-settings');
 
@@ -20,9 +22,15 @@ test('denied permission', async ({ openSignedInPhone, capture, localize }) => {
 });
 
 test('permission prompt', async ({ openSignedInPhone, capture, localize }) => {
-  const { api, page } = await openSignedInPhone({ device: { permissions: { notifications: 'undetermined' } } });
+  const { api, page } = await openSignedInPhone({
+    device: { permissions: { notifications: 'undetermined' } },
+  });
   const dog = await api.createDog();
-  const task = { title: localize('Dinner', 'Abendessen'), category: 'feeding', due_at: '2027-01-15T19:00:00+01:00' };
+  const task = {
+    title: localize('Dinner', 'Abendessen'),
+    category: 'feeding',
+    due_at: '2027-01-15T19:00:00+01:00',
+  };
   await api.create(`/dogs/${dog.id}/tasks`, task);
   await page.goto(`/dogs/${dog.id}`);
   await page.getByRole('button', { name: localize('Not now', 'Nicht jetzt') }).scrollIntoViewIfNeeded();

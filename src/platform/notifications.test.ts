@@ -2,6 +2,7 @@ import * as ExpoNotifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 import { setLocale } from '../../test/locale';
+
 import { createNotifications } from './notifications';
 
 jest.mock('expo-notifications', () => ({

@@ -33,7 +33,13 @@ async function createChannels(): Promise<void> {
 function toContentInput(content: NotificationContent): ExpoNotifications.NotificationContentInput {
   const { title, body, path, channel, isSilent = false } = content;
   const audibleLevel = channel === 'medication' ? 'timeSensitive' : 'active';
-  return { title, body, data: { path }, sound: !isSilent, interruptionLevel: isSilent ? 'passive' : audibleLevel };
+  return {
+    title,
+    body,
+    data: { path },
+    sound: !isSilent,
+    interruptionLevel: isSilent ? 'passive' : audibleLevel,
+  };
 }
 
 async function presentNotification(content: NotificationContent): Promise<void> {

@@ -1,6 +1,6 @@
+import type { CameraPreviewProps, LocalFile } from '@/core/services';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 
-import type { CameraPreviewProps, LocalFile } from '@/core/services';
 
 import { toLocalFile } from './media-picker';
 

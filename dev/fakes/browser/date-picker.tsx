@@ -1,7 +1,7 @@
+import type { DatePickerProps } from '@/core/services';
 import type { ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 
-import type { DatePickerProps } from '@/core/services';
 
 import { formatPickerValue, parsePickerValue } from '../memory/picker-value';
 

@@ -1,6 +1,7 @@
 import { FakeDevice } from '../device';
 import { createMemoryServices, type DeviceServices } from '../memory';
 import { createFakeSharing } from '../memory/sharing';
+
 import { DrawnCameraPreview } from './camera-preview';
 import { BrowserDatePicker } from './date-picker';
 import { createBrowserFileStore } from './files';

@@ -1,6 +1,6 @@
+import type { CameraPreviewProps } from '@/core/services';
 import { useEffect, useImperativeHandle } from 'react';
 
-import type { CameraPreviewProps } from '@/core/services';
 
 const PHOTO = {
   uri: 'file:///cache/photo.jpg',

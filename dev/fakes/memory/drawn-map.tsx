@@ -1,8 +1,8 @@
+import type { Coordinates, MapViewProps } from '@/core/services';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, useColorScheme, View, type DimensionValue } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import type { Coordinates, MapViewProps } from '@/core/services';
 
 const PALETTES = {
   light: { land: '#e8eee3', road: '#ffffff', water: '#c6ddf0', pin: '#1d5a43', emergency: '#a8412f' },

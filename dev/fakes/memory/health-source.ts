@@ -1,8 +1,9 @@
+import { HealthPermissionError, type DailySteps, type HealthSource, type Workout } from '@/core/services';
 import dayjs from 'dayjs';
 
-import { HealthPermissionError, type DailySteps, type HealthSource, type Workout } from '@/core/services';
 
 import type { FakeDevice } from '../device';
+
 import { createPermissionGate, getPermissionStatus } from './permission-gate';
 
 const STEP_COUNTS_BY_WEEKDAY = [11_240, 7_310, 8_920, 6_480, 9_150, 7_760, 13_030];

@@ -1,6 +1,7 @@
 import type { SecureStorage, Services } from '@/core/services';
 
 import type { FakeDevice } from '../device';
+
 import { createFakeBilling } from './billing';
 import { BlankCameraPreview } from './camera-preview';
 import { TextDatePicker } from './date-picker';

@@ -1,6 +1,7 @@
 import type { Location } from '@/core/services';
 
 import type { FakeDevice } from '../device';
+
 import { createPermissionGate } from './permission-gate';
 
 export function createFakeLocation(device: FakeDevice): Location {

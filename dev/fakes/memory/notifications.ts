@@ -1,6 +1,7 @@
 import type { Notifications } from '@/core/services';
 
 import type { FakeDevice } from '../device';
+
 import { createPermissionGate, getPermissionStatus } from './permission-gate';
 
 export function createFakeNotifications(device: FakeDevice): Notifications {
@@ -22,7 +23,9 @@ export function createFakeNotifications(device: FakeDevice): Notifications {
 
     async replaceScheduledNotifications(notifications) {
       const pendingIds = new Set(device.state.scheduledNotifications.map(({ id }) => id));
-      const scheduledNotifications = notifications.filter(({ id, fireAt }) => fireAt > new Date() || pendingIds.has(id));
+      const scheduledNotifications = notifications.filter(
+        ({ id, fireAt }) => fireAt > new Date() || pendingIds.has(id),
+      );
       device.store.setState({ scheduledNotifications });
     },
 

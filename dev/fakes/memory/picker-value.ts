@@ -1,6 +1,6 @@
+import type { DatePickerProps } from '@/core/services';
 import dayjs from 'dayjs';
 
-import type { DatePickerProps } from '@/core/services';
 
 type Mode = DatePickerProps['mode'];
 

@@ -26,7 +26,10 @@ export function NotificationSettingsScreen(): ReactElement {
 
   function setCategoryEnabled(category: string, isEnabled: boolean): void {
     const otherCategories = settings.mutedCategories.filter((muted) => muted !== category);
-    void setSettings({ ...settings, mutedCategories: isEnabled ? otherCategories : [...otherCategories, category] });
+    void setSettings({
+      ...settings,
+      mutedCategories: isEnabled ? otherCategories : [...otherCategories, category],
+    });
   }
 
   return (
@@ -85,7 +88,9 @@ export function NotificationSettingsScreen(): ReactElement {
 
       <QuietHoursSection
         quietHours={settings.quietHours}
-        onChange={(changes) => void setSettings({ ...settings, quietHours: { ...settings.quietHours, ...changes } })}
+        onChange={(changes) =>
+          void setSettings({ ...settings, quietHours: { ...settings.quietHours, ...changes } })
+        }
       />
     </StackScreen>
   );

@@ -2,11 +2,22 @@ import { getPushContent } from './push-content';
 import { REMINDER_SETTINGS } from './reminder-settings';
 
 const DEFAULTS = REMINDER_SETTINGS.defaultValue;
-const MUTED = { ...DEFAULTS, isTaskDoneEnabled: false, quietHours: { ...DEFAULTS.quietHours, isEnabled: true } };
+const MUTED = {
+  ...DEFAULTS,
+  isTaskDoneEnabled: false,
+  quietHours: { ...DEFAULTS.quietHours, isEnabled: true },
+};
 const NIGHT = new Date('2027-01-16T03:00:00+01:00');
 
 function createPush(kind: string) {
-  return { id: 'push-1', kind, dog_id: 'bruno', record_id: 'record-1', title: 'Bruno', body: 'Ben did Dinner' };
+  return {
+    id: 'push-1',
+    kind,
+    dog_id: 'bruno',
+    record_id: 'record-1',
+    title: 'Bruno',
+    body: 'Ben did Dinner',
+  };
 }
 
 test.each([

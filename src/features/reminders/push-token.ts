@@ -3,7 +3,10 @@ import type { Runtime } from '@/core/runtime';
 import type { Notifications } from '@/core/services';
 
 /** Registers the device token once per launch and sign-in, after a pull has shown that the server is reachable. */
-export function startPushTokenRegistration({ api, session, sync }: Runtime, notifications: Notifications): void {
+export function startPushTokenRegistration(
+  { api, session, sync }: Runtime,
+  notifications: Notifications,
+): void {
   let registeredSessionToken: string | null = null;
 
   async function registerToken(): Promise<void> {

@@ -29,7 +29,11 @@ export function QuietHoursSection({ quietHours, onChange }: QuietHoursSectionPro
         />
         {isEnabled && (
           <View style={styles.times}>
-            <TimeField label={t('quietHours.start')} value={start} onChange={(value) => onChange({ start: value })} />
+            <TimeField
+              label={t('quietHours.start')}
+              value={start}
+              onChange={(value) => onChange({ start: value })}
+            />
             <TimeField
               label={t('quietHours.end')}
               value={end}

@@ -16,7 +16,11 @@ export function isQuietAt(instant: Date, channel: NotificationChannel, quietHour
 }
 
 /** Defers `fireAt` to the end of the quiet hours. Returns null when they end on the next day. */
-export function applyQuietHours(fireAt: Date, channel: NotificationChannel, quietHours: QuietHours): Date | null {
+export function applyQuietHours(
+  fireAt: Date,
+  channel: NotificationChannel,
+  quietHours: QuietHours,
+): Date | null {
   if (!isQuietAt(fireAt, channel, quietHours)) {
     return fireAt;
   }

@@ -102,7 +102,9 @@ describe('quiet hours', () => {
   test('a range within one day defers to its end', () => {
     const quietHours = { ...QUIET_HOURS, start: '13:00', end: '15:00' };
 
-    expect(getFireTimes([createTask('2027-01-16', '14:00')], { quietHours })).toEqual(['2027-01-16T14:00:00.000Z']);
+    expect(getFireTimes([createTask('2027-01-16', '14:00')], { quietHours })).toEqual([
+      '2027-01-16T14:00:00.000Z',
+    ]);
   });
 
   test('medication is exempt by default', () => {
@@ -129,7 +131,10 @@ describe('the limit of 64', () => {
 
   test('the last slot asks to open the app when the first omitted reminder is due', () => {
     expect(createPlan(createDailyTasks(33, ['12:00', '19:00'])).slice(63)).toMatchObject([
-      { body: 'Open Rudel to see it and to keep your reminders coming.', fireAt: new Date('2027-02-15T18:00:00Z') },
+      {
+        body: 'Open Rudel to see it and to keep your reminders coming.',
+        fireAt: new Date('2027-02-15T18:00:00Z'),
+      },
     ]);
   });
 

@@ -69,7 +69,11 @@ function toOverflowNotification({ channel, fireAt }: Reminder): ScheduledNotific
 }
 
 /** The notifications that should be pending at `now`, earliest first. */
-export function planReminders(dogs: DogTasks[], settings: ReminderSettings, now: Date): ScheduledNotification[] {
+export function planReminders(
+  dogs: DogTasks[],
+  settings: ReminderSettings,
+  now: Date,
+): ScheduledNotification[] {
   const reminders = dogs.flatMap(({ dog, tasks }) =>
     tasks
       .flatMap((task) => getTaskReminders(task, settings))

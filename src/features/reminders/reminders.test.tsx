@@ -34,7 +34,10 @@ describe('ReminderPromptCard', () => {
   test('is hidden for a dog with no task and one member', async () => {
     const members = [buildMember(BRUNO, ANNA)];
 
-    await renderElement(<ReminderPromptCard dogId={BRUNO.id} />, { records: { members }, device: UNDETERMINED });
+    await renderElement(<ReminderPromptCard dogId={BRUNO.id} />, {
+      records: { members },
+      device: UNDETERMINED,
+    });
 
     expect(screen.queryByText('Never miss a meal or a dose')).toBeNull();
   });

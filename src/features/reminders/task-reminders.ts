@@ -1,11 +1,9 @@
 import { combineDateAndTime, HOUR_MS, MINUTE_MS } from '@/core/format';
 import type { NotificationChannel } from '@/core/services';
-import type { RecordOf } from '@/core/sync';
+import { isAllDay, type Task } from '@/features/tasks';
 
 import { applyQuietHours } from './quiet-hours';
 import type { ReminderSettings } from './reminder-settings';
-
-type Task = RecordOf<'tasks'>;
 
 export interface Reminder {
   kind: 'allDay' | 'appointment' | 'dose' | 'doseFollowUp' | 'task';
@@ -19,7 +17,7 @@ const APPOINTMENT_LEAD_MS = HOUR_MS;
 const FOLLOW_UP_DELAY_MS = 30 * MINUTE_MS;
 
 function getReminderTimes(task: Task): Pick<Reminder, 'kind' | 'fireAt'>[] {
-  if (task.due_time === null) {
+  if (isAllDay(task)) {
     return [{ kind: 'allDay', fireAt: combineDateAndTime(task.due_on, ALL_DAY_REMINDER_TIME) }];
   }
   const dueMs = Date.parse(task.due_at);

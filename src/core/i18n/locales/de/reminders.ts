@@ -9,7 +9,10 @@ export const reminders: Translation<'reminders'> = {
     doseFollowUp: 'Die Dosis von {{time}} ist vielleicht noch offen. Schau nach, ob sie jemand gegeben hat.',
     task: 'Fällig um {{time}}. Schau nach, ob es schon jemand erledigt hat.',
   },
-  overflow: { title: 'Eine Aufgabe ist fällig', body: 'Öffne Rudel, um sie zu sehen und weiter erinnert zu werden.' },
+  overflow: {
+    title: 'Eine Aufgabe ist fällig',
+    body: 'Öffne Rudel, um sie zu sehen und weiter erinnert zu werden.',
+  },
   prompt: {
     title: 'Nichts mehr vergessen',
     message: 'Rudel erinnert dich, wenn etwas fällig ist, und sagt dir, wenn es jemand anderes erledigt hat.',
@@ -18,7 +21,8 @@ export const reminders: Translation<'reminders'> = {
   },
   denied: {
     title: 'Mitteilungen sind aus',
-    message: 'Erlaube sie in den Einstellungen deines Handys, damit Rudel dich an Futter und Medikamente erinnern kann.',
+    message:
+      'Erlaube sie in den Einstellungen deines Handys, damit Rudel dich an Futter und Medikamente erinnern kann.',
   },
   settings: {
     title: 'Mitteilungen',
@@ -26,7 +30,8 @@ export const reminders: Translation<'reminders'> = {
     appointmentHint: 'Eine Stunde vorher',
     medicationHint: 'Erneut nach 30 Minuten',
     exactAlarms: 'Pünktliche Erinnerungen',
-    exactAlarmsHint: 'Erlaube Rudel „Wecker und Erinnerungen“, sonst können sie bis zu einer Stunde später kommen.',
+    exactAlarmsHint:
+      'Erlaube Rudel „Wecker und Erinnerungen“, sonst können sie bis zu einer Stunde später kommen.',
     pack: 'Rudel',
     taskDone: 'Von anderen erledigt',
     taskDoneHint: 'Eine mögliche doppelte Dosis wird immer gemeldet',
