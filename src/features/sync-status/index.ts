@@ -1,4 +1,5 @@
 export { FailedWritesScreen } from './failed-writes-screen';
+export { HistoryFooter } from './history-footer';
 export { SyncBanner } from './sync-banner';
 export { useOfflineNote } from './use-offline-note';
 export { useUndoableWrites } from './use-undoable-writes';

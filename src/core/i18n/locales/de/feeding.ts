@@ -1,3 +1,41 @@
 import type { Translation } from '../translation';
 
-export const feeding: Translation<'feeding'> = {};
+export const feeding: Translation<'feeding'> = {
+  title: 'Fütterung',
+  kinds: { meal: 'Mahlzeit', snack: 'Snack', water: 'Wasser' },
+  logTitles: { meal: 'Mahlzeit eintragen', snack: 'Snack eintragen', water: 'Wasser eintragen' },
+  editTitles: { meal: 'Mahlzeit ändern', snack: 'Snack ändern', water: 'Wasser ändern' },
+  saveLabels: { meal: 'Mahlzeit speichern', snack: 'Snack speichern', water: 'Wasser speichern' },
+  loggedToasts: { meal: 'Mahlzeit eingetragen', snack: 'Snack eingetragen', water: 'Wasser eingetragen' },
+  fields: {
+    kind: 'Art',
+    food: 'Futter',
+    amount: 'Menge',
+    amountFor: 'Menge für {{name}}',
+    unit: 'Einheit',
+    time: 'Zeitpunkt',
+  },
+  foodPlaceholders: { meal: 'Trockenfutter, Nassfutter …', snack: 'Kaustange, Keks …' },
+  units: { g: 'g', ml: 'ml', cup: 'Becher', piece: 'Stück' },
+  amounts: {
+    g: '{{amount}} g',
+    ml: '{{amount}} ml',
+    cup_one: '{{amount}} Becher',
+    cup_other: '{{amount}} Becher',
+    piece_one: '{{amount}} Stück',
+    piece_other: '{{amount}} Stück',
+  },
+  completeTasks: '{{tasks}} abhaken',
+  alreadyFed: '{{member}} hat {{dog}} {{timeAgo}} gefüttert, um {{time}}.',
+  alreadyFedAt: '{{member}} hat für {{dog}} eine Mahlzeit um {{time}} eingetragen.',
+  lastMealToday: 'Gefüttert um {{time}} von {{name}}',
+  lastMealYesterday: 'Gefüttert gestern {{time}} von {{name}}',
+  mealCount_one: '{{count}} Mahlzeit',
+  mealCount_other: '{{count}} Mahlzeiten',
+  deletedToast: '{{entry}} gelöscht',
+  confirmDelete: { title: '{{entry}} löschen?', message: 'Dieser Eintrag ist von {{name}}.' },
+  empty: {
+    title: 'Noch nichts eingetragen',
+    message: 'Trag Mahlzeiten, Snacks und Wasser ein, dann weiß das ganze Rudel, was {{dog}} bekommen hat.',
+  },
+};

@@ -12,6 +12,7 @@ export const syncStatus: Translation<'syncStatus'> = {
   failed_one: '{{count}} Änderung wurde nicht gespeichert',
   failed_other: '{{count}} Änderungen wurden nicht gespeichert',
   review: 'Ansehen',
+  olderEntriesFailed: 'Ältere Einträge konnten nicht geladen werden.',
   notice: '{{label}}: {{message}}',
   notSaved: '„{{label}}“ wurde nicht gespeichert. {{message}}',
   failedWrites: {

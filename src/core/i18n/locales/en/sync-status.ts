@@ -10,6 +10,7 @@ export const syncStatus = {
   failed_one: '{{count}} change wasn’t saved',
   failed_other: '{{count}} changes weren’t saved',
   review: 'Review',
+  olderEntriesFailed: 'Older entries couldn’t be loaded.',
   notice: '{{label}}: {{message}}',
   notSaved: '“{{label}}” wasn’t saved. {{message}}',
   failedWrites: {

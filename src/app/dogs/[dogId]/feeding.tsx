@@ -1,0 +1,1 @@
+export { FeedingLogScreen as default } from '@/features/feeding';

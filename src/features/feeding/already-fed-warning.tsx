@@ -1,0 +1,45 @@
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
+import type { ReactElement } from 'react';
+
+import { formatTime, formatTimeAgo, MINUTE_MS, useNow } from '@/core/format';
+import { useTranslation } from '@/core/i18n';
+import { useDog, useMemberNames } from '@/core/sync';
+import { useOfflineNote } from '@/features/sync-status';
+import { Banner } from '@/ui';
+
+import { findCloseMeal } from './feedings';
+import { useMeals } from './use-meals';
+
+interface AlreadyFedWarningProps {
+  dogId: string;
+  /** The time of the meal that is being logged. */
+  time: Date;
+  /** Without a known meal, still says how old the records are while the phone cannot sync. */
+  showsOfflineNote: boolean;
+}
+
+export function AlreadyFedWarning({
+  dogId,
+  time,
+  showsOfflineNote,
+}: AlreadyFedWarningProps): ReactElement | null {
+  const { t } = useTranslation('feeding');
+  const now = useNow();
+  const dog = useDog(dogId);
+  const getMemberName = useMemberNames(dogId);
+  const offlineNote = useOfflineNote();
+  const meal = findCloseMeal(useMeals(dogId), time);
+  if (!meal || !dog) {
+    return showsOfflineNote && offlineNote ? <Banner icon={CloudSlashIcon} message={offlineNote} /> : null;
+  }
+
+  const values = { member: getMemberName(meal.userId), dog: dog.name, time: formatTime(meal.at) };
+  const isPast = Date.parse(meal.at) < now.getTime() + MINUTE_MS;
+  const warning = isPast
+    ? t('alreadyFed', { ...values, timeAgo: formatTimeAgo(meal.at, now) })
+    : t('alreadyFedAt', values);
+  return (
+    <Banner icon={WarningIcon} tone="warning" message={offlineNote ? `${warning} ${offlineNote}` : warning} />
+  );
+}

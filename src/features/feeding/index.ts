@@ -1,0 +1,8 @@
+export { FEEDING_ICONS } from './feeding-icons';
+export { FeedingLogScreen } from './feeding-log-screen';
+export { FeedingRow } from './feeding-row';
+export { FeedingSheet } from './feeding-sheet';
+export { formatPortion } from './feeding-text';
+export { findLastFeeding, type Feeding, type FeedingKind } from './feedings';
+export { useLogWater } from './use-log-feedings';
+export { useLastMealText } from './use-meals';
