@@ -1,17 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from '@/core/i18n';
-import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/core/services';
 
-import { spacing } from '../theme';
-
 import { Button } from './button';
-import { Card } from './card';
 import type { Icon } from './icon';
-import { IconTile } from './icon-tile';
+import { PromptCard } from './prompt-card';
 import type { Action } from './section';
-import { Text } from './text';
 
 export interface PermissionNoticeProps {
   icon: Icon;
@@ -35,22 +30,8 @@ export function PermissionNotice({
     onPress: () => void systemSettings.openAppSettings(),
   };
   return (
-    <Card>
-      <View style={styles.explanation}>
-        <IconTile icon={icon} tone={requestAction ? 'primary' : 'other'} />
-        <View style={styles.texts}>
-          <Text variant="rowTitle">{title}</Text>
-          <Text variant="caption" color="muted">
-            {message}
-          </Text>
-        </View>
-      </View>
+    <PromptCard icon={icon} tone={requestAction ? 'primary' : 'other'} title={title} message={message}>
       <Button variant="secondary" size="small" {...action} />
-    </Card>
+    </PromptCard>
   );
 }
-
-const styles = StyleSheet.create({
-  explanation: { flexDirection: 'row', gap: spacing.md },
-  texts: { flex: 1, gap: 2 },
-});

@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, type Tone } from '../theme';
+
+import { Card } from './card';
+import type { Icon } from './icon';
+import { IconTile } from './icon-tile';
+import { Text } from './text';
+
+export interface PromptCardProps {
+  icon: Icon;
+  tone?: Tone;
+  title: string;
+  message: string;
+  /** Buttons. */
+  children: ReactNode;
+}
+
+/** Suggests a next step and says why. */
+export function PromptCard({ icon, tone, title, message, children }: PromptCardProps): ReactElement {
+  return (
+    <Card>
+      <View style={styles.explanation}>
+        <IconTile icon={icon} tone={tone} />
+        <View style={styles.texts}>
+          <Text variant="rowTitle">{title}</Text>
+          <Text variant="caption" color="muted">
+            {message}
+          </Text>
+        </View>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  explanation: { flexDirection: 'row', gap: spacing.md },
+  texts: { flex: 1, gap: 2 },
+});
