@@ -129,14 +129,14 @@ def notify_completion(
         "dose": completion.dose,
     }
     done_completions = [item for item in completions if item.state == Completion.State.DONE]
-    involved_user_ids = {item.user_id for item in done_completions}
+    involved_user_ids = {item.user_id for item in done_completions if item.user_id}
     member_ids = {membership.user_id for membership in write.memberships}
 
     if len(done_completions) == 1:
         template = pushes.DOSE_GIVEN if completion.dose else pushes.TASK_DONE
         queue_push(write, template, values=values, record_id=task.id)
     elif task.category == Category.MEDICATION:
-        users = User.objects.filter(id__in=involved_user_ids - {None}).order_by("display_name")
+        users = User.objects.filter(id__in=involved_user_ids).order_by("display_name")
         values |= {"count": len(done_completions), "members": ", ".join(user.display_name for user in users)}
         queue_push(write, pushes.DOUBLE_DOSE, values=values, record_id=task.id, user_ids=member_ids)
     elif select_winner(completions) is completion:

@@ -87,7 +87,6 @@ class Task(DogRecord):
         MANUAL = "manual"
         EXTRA_DOSE = "extra_dose"
         VACCINATION = "vaccination"
-        VET_VISIT = "vet_visit"
 
     collection_name = "tasks"
 

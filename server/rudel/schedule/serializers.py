@@ -151,3 +151,6 @@ class ReopenSerializer(Serializer):
 
 class TaskFilterSerializer(Serializer):
     medication_id = IdField(required=False)
+    course_id = IdField(
+        source="medication__course_id", required=False, help_text="Selects the doses of all steps of a taper."
+    )

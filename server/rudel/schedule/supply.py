@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from rudel.dogs.writes import DogWrite
 from rudel.notifications.services import queue_push
+from rudel.schedule.due_times import DueTime
 from rudel.schedule.models import Medication, Task
 from rudel.schedule.pushes import SUPPLY_LOW
 
@@ -40,7 +41,7 @@ def is_supply_low(write: DogWrite, medication: Medication) -> bool:
     upcoming_doses = medication.tasks.filter(
         state=Task.State.OPEN,
         is_deleted=False,
-        due_at__gte=write.now - timedelta(days=1),
-        due_on__range=(write.today, write.today + WARNING_PERIOD),
+        due_at__gte=DueTime.from_date(write.today, write.dog.zone).due_at,
+        due_on__lte=write.today + WARNING_PERIOD,
     )
     return medication.supply_count < upcoming_doses.count()

@@ -180,3 +180,13 @@ def test_task_list_filters_by_medication(anna):
     tasks = anna.list_records("tasks", medication_id=medication["id"])
 
     assert [task["title"] for task in tasks] == ["Prednisolone", "Prednisolone"]
+
+
+def test_task_list_filters_by_course(anna):
+    anna.create_medication(name="Insulin")
+    course_id = anna.create_medication(end_date="2027-02-01")["course_id"]
+    anna.create_medication(course_id=course_id, dose="5 mg", start_date="2027-02-02", end_date="2027-02-02")
+
+    tasks = anna.list_records("tasks", course_id=course_id)
+
+    assert [task["dose"] for task in tasks] == ["10 mg", "5 mg"]

@@ -122,7 +122,6 @@ class Migration(migrations.Migration):
                             ("manual", "Manual"),
                             ("extra_dose", "Extra Dose"),
                             ("vaccination", "Vaccination"),
-                            ("vet_visit", "Vet Visit"),
                         ],
                         max_length=11,
                     ),
