@@ -2609,6 +2609,12 @@ paths:
     get:
       operationId: dogs_tasks_list
       parameters:
+      - in: query
+        name: course_id
+        schema:
+          type: string
+          format: uuid
+        description: Selects the doses of all steps of a taper.
       - name: cursor
         required: false
         in: query
@@ -6169,9 +6175,8 @@ components:
           - manual
           - extra_dose
           - vaccination
-          - vet_visit
           type: string
-          x-spec-enum-id: af99b87c854d0017
+          x-spec-enum-id: f76acd4f736b9dba
           readOnly: true
         routine_id:
           type: string
