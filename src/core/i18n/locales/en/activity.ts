@@ -1,1 +1,149 @@
-export const activity = {} as const;
+export const activity = {
+  title: 'Activity',
+  imported: 'Imported',
+  kinds: { walk: 'Walk', training: 'Training', outing: 'Outing' },
+  week: {
+    current: 'This week',
+    previous: 'Previous week',
+    next: 'Next week',
+    goal: 'Weekly goal',
+    ofGoal: 'of {{goalMin}} min',
+    dayProgress: '{{day}}: {{minutes}} of {{goalMin}} minutes',
+    memberShare: '{{name}}’s share of the week',
+    emptyCurrent: {
+      title: 'A fresh week',
+      message: 'Start a walk, or add an earlier one with the plus button.',
+    },
+    emptyPast: {
+      title: 'Nothing logged that week',
+      message: 'You can still add a walk with the plus button.',
+    },
+  },
+  streak: {
+    days_one: 'Goal met on {{count}} day',
+    days_other: '{{count}} days in a row',
+    none: 'Reach the daily goal to start a streak',
+  },
+  entry: {
+    addTitle: 'Log an activity',
+    editTitle: 'Edit activity',
+    kind: 'Type',
+    duration: 'Duration',
+    durationOfDog: 'Duration for {{name}}',
+    distance: 'Distance',
+    distanceOfDog: 'Distance for {{name}}',
+    minuteUnit: 'min',
+    optional: 'Optional',
+    start: 'Start',
+    note: 'Note',
+    saved: { walk: 'Walk saved', training: 'Training saved', outing: 'Outing saved' },
+    deleted: 'Activity deleted',
+    confirmDelete: {
+      title: 'Delete this activity?',
+      message: '{{name}} logged it. It will be deleted for the whole pack.',
+    },
+  },
+  timer: {
+    dailyGoal: 'Today’s goal',
+    remaining: '{{duration}} to go',
+    goalMet: 'Goal reached!',
+    dogs: 'Dogs on this walk',
+    start: 'Start walk',
+    startNow: 'Start a walk now',
+    since: 'Walking since {{time}}',
+    walkingWith: 'Out with {{names}}',
+    finish: 'Finish walk',
+    finishShort: 'Finish',
+    saved: 'Walk of {{duration}} saved',
+    discard: 'Discard walk',
+    confirmDiscard: {
+      title: 'Discard this walk?',
+      message: 'The timer stops and nothing is logged.',
+      keep: 'Keep walking',
+    },
+    endTime: {
+      title: 'When did the walk end?',
+      message: 'The timer has been running for over 6 hours. Start: {{start}}.',
+      label: 'End',
+      duration: 'That makes {{duration}}.',
+      save: 'Save walk',
+      beforeStart: 'Choose a time after the start.',
+      inFuture: 'Choose a time that has already passed.',
+      tooLong: 'A walk can last 24 hours at most.',
+    },
+  },
+  health: {
+    title: 'Health data',
+    connect: 'Connect',
+    disconnect: 'Disconnect',
+    statuses: {
+      unavailable: 'Not available',
+      disconnected: 'Not connected',
+      denied: 'No access',
+      failed: 'Can’t be read',
+      connected: 'Connected',
+    },
+    notices: {
+      unavailable: {
+        title: 'No health data on this device',
+        message:
+          'Rudel reads steps and workouts from Apple Health or Health Connect. Neither is available here.',
+      },
+      disconnected: {
+        title: 'Bring your workouts along',
+        message:
+          'See your steps beside your dog’s week, and turn workouts into walks. Nothing leaves this phone until you assign it to a dog.',
+      },
+      denied: {
+        title: 'No access to health data',
+        message:
+          'Allow Rudel to read steps and workouts in your phone’s settings. Everything else works without it.',
+      },
+      failed: {
+        title: 'Health data couldn’t be read',
+        message: 'Your phone didn’t answer. Please try again.',
+      },
+      connected: {
+        title: 'Connected',
+        message:
+          'Your steps and workouts show on each dog’s Activity screen. Assigned workouts stay if you disconnect.',
+      },
+    },
+    steps: 'Your steps: {{total}}',
+    import: 'Import workouts',
+    importHint: 'From your phone or watch',
+    workouts: 'Your workouts',
+    workoutCount_one: '{{count}} workout on your phone',
+    workoutCount_other: '{{count}} workouts on your phone',
+    assignHint_one: 'Assign it to a dog',
+    assignHint_other: 'Assign them to a dog',
+    workoutKinds: {
+      walking: 'Walking',
+      running: 'Running',
+      hiking: 'Hiking',
+      cycling: 'Cycling',
+      other: 'Workout',
+    },
+    overlaps: {
+      walk: 'Overlaps the walk at {{time}}',
+      training: 'Overlaps the training at {{time}}',
+      outing: 'Overlaps the outing at {{time}}',
+    },
+    privacy: 'Only the workouts that you assign are shared with the pack.',
+    choose: 'Choose workouts',
+    assign_one: 'Assign {{count}} workout',
+    assign_other: 'Assign {{count}} workouts',
+    assigned_one: 'Workout assigned',
+    assigned_other: '{{count}} workouts assigned',
+    noWorkouts: {
+      title: 'No new workouts',
+      allAssigned: 'Every workout of the last {{dayCount}} days is assigned.',
+      noneFound:
+        'Rudel found none in the last {{dayCount}} days. If you recorded one, check that Rudel may read workouts.',
+    },
+  },
+  errors: {
+    too_fast: 'That’s too far for this duration.',
+    sample_already_imported: 'This workout is already assigned to this dog.',
+  },
+} as const;

@@ -1,0 +1,67 @@
+import { useEffect, useEffectEvent, useState, useSyncExternalStore, type ReactElement } from 'react';
+import { AppState } from 'react-native';
+import { z } from 'zod';
+
+import { useAllDogs, usePreference, useRecordsOfDogs, type Preference } from '@/core/sync';
+
+import { BadgeCelebration } from './badge-celebration';
+import { BADGE_CODES, type Badge } from './badge-symbols';
+
+const SEEN_CODES_BY_DOG_ID: Preference<Record<string, string[]>> = {
+  key: 'seen-badges',
+  schema: z.record(z.string(), z.array(z.string())),
+  defaultValue: {},
+};
+
+/** Celebrates each badge once on this phone, one after another. Mount it once, above the screens. */
+export function BadgeCelebrationHost(): ReactElement | null {
+  const dogs = useAllDogs();
+  const badges = useRecordsOfDogs(
+    'badges',
+    dogs.map((dog) => dog.id),
+  );
+  const [seenCodesByDogId, setSeenCodesByDogId] = usePreference(SEEN_CODES_BY_DOG_ID);
+  const [shownBadge, setShownBadge] = useState<Badge | null>(null);
+  const isForeground = useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState !== 'background',
+  );
+
+  // The badges that a dog has when it arrives on this phone, after a sign-in or an invite, are not new.
+  const arrivedDogId = dogs.find((dog) => !(dog.id in seenCodesByDogId))?.id;
+  const markArrivedBadges = useEffectEvent((dogId: string) => {
+    const codes = badges.filter((badge) => badge.dog_id === dogId).map((badge) => badge.code);
+    void setSeenCodesByDogId((current) => ({ ...current, [dogId]: codes }));
+  });
+  useEffect(() => {
+    if (arrivedDogId) {
+      markArrivedBadges(arrivedDogId);
+    }
+  }, [arrivedDogId]);
+
+  function markShown(badge: Badge): void {
+    setShownBadge(badge);
+    void setSeenCodesByDogId((current) => ({
+      ...current,
+      [badge.dog_id]: [...(current[badge.dog_id] ?? []), badge.code],
+    }));
+  }
+
+  const nextBadge = badges.find(
+    ({ dog_id, code }) => BADGE_CODES.includes(code) && seenCodesByDogId[dog_id]?.includes(code) === false,
+  );
+  const badge = shownBadge ?? (isForeground ? nextBadge : undefined);
+  return badge ? (
+    <BadgeCelebration
+      key={badge.id}
+      badge={badge}
+      onShown={() => markShown(badge)}
+      onEnd={() => setShownBadge(null)}
+    />
+  ) : null;
+}
+
+function subscribeToAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}

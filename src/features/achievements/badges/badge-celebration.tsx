@@ -1,0 +1,83 @@
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslation } from '@/core/i18n';
+import { useDog } from '@/core/sync';
+import { createStyles, FadeInView, IconButton, playHaptic, radii, shadows, spacing, Text } from '@/ui';
+
+import { BadgeMedal } from './badge-medal';
+import { BADGE_SYMBOLS, type Badge } from './badge-symbols';
+import { Confetti } from './confetti';
+
+const DURATION_MS = 5000;
+// Leaves a screen's header, and so its Back button, uncovered.
+const HEADER_HEIGHT = 60;
+
+interface BadgeCelebrationProps {
+  badge: Badge;
+  onShown: () => void;
+  onEnd: () => void;
+}
+
+/** It blocks nothing and ends by itself, since it may arrive while the user is busy or at the vet. */
+export function BadgeCelebration({ badge, onShown, onEnd }: BadgeCelebrationProps): ReactElement {
+  const { t } = useTranslation(['achievements', 'common']);
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const heading = t('badges.celebration', { name: useDog(badge.dog_id)?.name ?? '' });
+  const name = t(`badgeTexts.${badge.code}.name`);
+  const entrance = useSharedValue(0);
+  const medalStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: entrance.get() }, { rotate: `${(1 - entrance.get()) * -60}deg` }],
+  }));
+
+  const handleStart = useEffectEvent(() => {
+    onShown();
+    playHaptic('success');
+    AccessibilityInfo.announceForAccessibility(`${heading}: ${name}`);
+    entrance.set(withSpring(1, { damping: 9, stiffness: 120, mass: 1 }));
+  });
+  const handleEnd = useEffectEvent(onEnd);
+  useEffect(() => {
+    handleStart();
+    const timeout = setTimeout(() => handleEnd(), DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.layer, { paddingTop: insets.top + HEADER_HEIGHT }]}>
+      <FadeInView role="status" aria-label={heading} style={styles.card}>
+        <Animated.View style={medalStyle}>
+          <BadgeMedal code={badge.code} isEarned size={72} />
+        </Animated.View>
+        <View style={styles.texts}>
+          <Text variant="captionStrong" color={BADGE_SYMBOLS[badge.code].tone}>
+            {heading}
+          </Text>
+          <Text variant="subtitle">{name}</Text>
+        </View>
+        <IconButton icon={XIcon} accessibilityLabel={t('common:close')} onPress={onEnd} />
+      </FadeInView>
+      <Confetti />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  layer: { paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  texts: { flex: 1 },
+}));

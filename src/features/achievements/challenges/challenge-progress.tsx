@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconTile, ProgressBar, sizes, spacing, Text } from '@/ui';
+import { TrophyIcon } from 'phosphor-react-native/src/icons/Trophy';
+
+import type { ChallengeState } from './challenge-state';
+import { describeChallengeState, getChallengeTitle, METRIC_SYMBOLS } from './challenge-text';
+
+export function ChallengeProgress({ state }: { state: ChallengeState }): ReactElement {
+  const { attempt, status, value } = state;
+  const title = getChallengeTitle(attempt);
+  const isCompleted = status === 'completed';
+  return (
+    <View style={styles.row}>
+      {isCompleted ? <IconTile icon={TrophyIcon} /> : <IconTile {...METRIC_SYMBOLS[attempt.metric]} />}
+      <View style={styles.details}>
+        <View style={styles.labels}>
+          <Text variant="rowTitle">{title}</Text>
+          <Text variant={isCompleted ? 'captionStrong' : 'caption'} color={isCompleted ? 'primary' : 'muted'}>
+            {describeChallengeState(state)}
+          </Text>
+        </View>
+        <ProgressBar
+          progress={value / attempt.target}
+          tone={status === 'expired' ? 'other' : 'primary'}
+          accessibilityLabel={title}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.row, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 14 },
+  details: { flex: 1, gap: 6 },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

@@ -1,0 +1,54 @@
+import type { Schemas } from '@/core/api';
+import { compareInstants, DAY_MS } from '@/core/format';
+import type { RecordOf } from '@/core/sync';
+
+export type Challenge = Schemas['Challenge'];
+export type Attempt = RecordOf<'challenges'>;
+
+export interface ChallengeState {
+  attempt: Attempt;
+  status: 'upcoming' | 'running' | 'completed' | 'expired';
+  value: number;
+  /** Today included; 0 once the period is over. */
+  daysLeft: number;
+}
+
+/** The latest attempt at each challenge, in the order in which they were started. */
+export function selectChallengeStates(
+  attempts: readonly Attempt[],
+  context: { now: Date; streakDays: number },
+): ChallengeState[] {
+  const sortedAttempts = [...attempts].sort((first, second) =>
+    compareInstants(first.started_at, second.started_at),
+  );
+  const latestAttempts = new Map(sortedAttempts.map((attempt) => [attempt.code, attempt]));
+  return sortedAttempts
+    .filter((attempt) => latestAttempts.get(attempt.code) === attempt)
+    .map((attempt) => {
+      const status = getStatus(attempt, context.now);
+      const remainingDays = Math.ceil((Date.parse(attempt.period_end_at) - context.now.getTime()) / DAY_MS);
+      // A streak ends without a write, so the stored value can be that of one that has expired since.
+      const isStreakLost =
+        attempt.metric === 'streak_days' && status === 'running' && context.streakDays === 0;
+      return {
+        attempt,
+        status,
+        value: isStreakLost ? 0 : attempt.value,
+        daysLeft: Math.min(Math.max(remainingDays, 0), attempt.period_days),
+      };
+    });
+}
+
+export function isOpen({ status }: ChallengeState): boolean {
+  return status === 'upcoming' || status === 'running';
+}
+
+function getStatus(attempt: Attempt, now: Date): ChallengeState['status'] {
+  if (attempt.completed_at) {
+    return 'completed';
+  }
+  if (now < new Date(attempt.period_start_at)) {
+    return 'upcoming';
+  }
+  return now < new Date(attempt.period_end_at) ? 'running' : 'expired';
+}

@@ -1,0 +1,67 @@
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { useState, type ReactElement } from 'react';
+
+import { addDays, getWeekStart, useToday } from '@/core/format';
+import { useTranslation } from '@/core/i18n';
+import type { Dog } from '@/core/sync';
+import { ArchivedBanner, DogGuard } from '@/features/dogs';
+import { SyncBanner } from '@/features/sync-status';
+import { IconButton, RowGroup, StackScreen } from '@/ui';
+
+import { WalkSheet } from './entry/walk-sheet';
+import { useHealthConnection } from './health/use-health-connection';
+import { WorkoutsRow } from './health/workouts-row';
+import { StreakRow } from './streak-row';
+import { WalkTimerCard } from './timer/walk-timer-card';
+import { useWeek } from './week/use-weekly-progress';
+import { WeekLog } from './week/week-log';
+import { WeekOverview } from './week/week-overview';
+import { DAYS_PER_WEEK } from './week/weekly-progress';
+
+export function ActivityScreen(): ReactElement {
+  return <DogGuard>{(dog) => <DogActivity dog={dog} />}</DogGuard>;
+}
+
+function DogActivity({ dog }: { dog: Dog }): ReactElement {
+  const { t } = useTranslation('activity');
+  const [weekOffset, setWeekOffset] = useState(0);
+  const [isAdding, setIsAdding] = useState(false);
+  const weekStart = addDays(getWeekStart(useToday()), weekOffset * DAYS_PER_WEEK);
+  const week = useWeek(dog.id, weekStart);
+  const healthConnection = useHealthConnection();
+  const isActive = dog.archived_at === null;
+
+  return (
+    <StackScreen
+      title={t('title')}
+      subtitle={dog.name}
+      fallbackHref={`/dogs/${dog.id}`}
+      banner={<SyncBanner />}
+      actions={
+        isActive && (
+          <IconButton
+            icon={PlusIcon}
+            accessibilityLabel={t('entry.addTitle')}
+            onPress={() => setIsAdding(true)}
+          />
+        )
+      }
+    >
+      {isActive ? <WalkTimerCard dog={dog} /> : <ArchivedBanner dog={dog} />}
+      <WeekOverview
+        dogId={dog.id}
+        weekStart={weekStart}
+        week={week}
+        onStep={(weekCount) => setWeekOffset(weekOffset + weekCount)}
+      />
+      <RowGroup>
+        <StreakRow dogId={dog.id} />
+        {isActive && healthConnection.status !== 'unavailable' && (
+          <WorkoutsRow dogId={dog.id} connection={healthConnection} />
+        )}
+      </RowGroup>
+      {!week.isLoading && !week.error && <WeekLog days={week.progress.days} />}
+      {isAdding && <WalkSheet dogId={dog.id} offersTimer={false} onClose={() => setIsAdding(false)} />}
+    </StackScreen>
+  );
+}
