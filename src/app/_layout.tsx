@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 
 import { useSession } from '@/core/auth';
 import { AccountHost, useIsSignedIn } from '@/features/auth';
+import { RemindersHost } from '@/features/reminders';
 import { WriteNoticeHost } from '@/features/sync-status';
 import { UiProvider, useAppFonts } from '@/ui';
 
@@ -35,6 +36,7 @@ export default function RootLayout(): ReactElement | null {
         <Stack.Protected guard={isSignedIn}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="dogs" />
+          <Stack.Screen name="settings" />
           <Stack.Screen name="sign-in" />
           <Stack.Screen name="unsaved-changes" />
         </Stack.Protected>
@@ -42,8 +44,13 @@ export default function RootLayout(): ReactElement | null {
           <Stack.Screen name="welcome" />
         </Stack.Protected>
       </Stack>
-      {isSignedIn && <AccountHost />}
-      {isSignedIn && <WriteNoticeHost />}
+      {isSignedIn && (
+        <>
+          <AccountHost />
+          <RemindersHost />
+          <WriteNoticeHost />
+        </>
+      )}
     </UiProvider>
   );
 }

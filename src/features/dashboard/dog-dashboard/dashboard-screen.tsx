@@ -2,21 +2,29 @@ import type { ReactElement } from 'react';
 
 import type { Dog } from '@/core/sync';
 import { ArchivedBanner, DogGuard } from '@/features/dogs';
+import { ReminderPromptCard } from '@/features/reminders';
 import { SyncBanner } from '@/features/sync-status';
 
 import { CollapsingLayout } from './collapsing-layout';
 import { NavigationTiles } from './navigation-tiles';
+import { QuickActions } from './quick-actions';
+import { RoutinePrompt } from './routine-prompt';
+import { TodaySection } from './today-section';
 
 export function DashboardScreen(): ReactElement {
   return <DogGuard>{(dog) => <Dashboard dog={dog} />}</DogGuard>;
 }
 
 function Dashboard({ dog }: { dog: Dog }): ReactElement {
+  const isActive = dog.archived_at === null;
   return (
     <CollapsingLayout dog={dog}>
-      {dog.archived_at !== null && <ArchivedBanner dog={dog} />}
+      {isActive ? <QuickActions dogId={dog.id} /> : <ArchivedBanner dog={dog} />}
       <SyncBanner />
+      {isActive && <RoutinePrompt dog={dog} />}
+      {isActive && <TodaySection dogId={dog.id} />}
       <NavigationTiles dogId={dog.id} />
+      {isActive && <ReminderPromptCard dogId={dog.id} />}
     </CollapsingLayout>
   );
 }

@@ -6,18 +6,24 @@ import { useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import type { Dog } from '@/core/sync';
 import { describeDog } from '@/features/dogs';
+import { useLastMealText } from '@/features/feeding';
+import { useTodayTasks } from '@/features/tasks';
 import { brandColors, FadeInView, RowGroup, spacing, Text } from '@/ui';
 
 import { DogCover, useCoverTextStyle } from '../dog-cover';
 import { PassButton } from '../pass-button';
 
+import { OpenTasks } from './open-tasks';
+
 export const COVER_HEIGHT = 158;
 
-export function DogCard({ dog }: { dog: Dog }): ReactElement {
+export function DogCard({ dog, maxTaskCount }: { dog: Dog; maxTaskCount: number }): ReactElement {
+  const tasks = useTodayTasks(dog.id);
   return (
     <FadeInView role="group" aria-label={dog.name}>
       <RowGroup>
         <CardCover dog={dog} />
+        {tasks.length > 0 && <OpenTasks tasks={tasks} maxRowCount={maxTaskCount} />}
       </RowGroup>
     </FadeInView>
   );
@@ -26,6 +32,7 @@ export function DogCard({ dog }: { dog: Dog }): ReactElement {
 function CardCover({ dog }: { dog: Dog }): ReactElement {
   const { t } = useTranslation('dashboard');
   const today = useToday();
+  const lastMealText = useLastMealText(dog.id);
   const { width } = useWindowDimensions();
   const textStyle = useCoverTextStyle(dog);
   return (
@@ -47,7 +54,7 @@ function CardCover({ dog }: { dog: Dog }): ReactElement {
             {dog.name}
           </Text>
           <Text variant="caption" numberOfLines={2} style={styles.status}>
-            {describeDog(dog, today)}
+            {lastMealText ?? describeDog(dog, today)}
           </Text>
         </View>
       </View>

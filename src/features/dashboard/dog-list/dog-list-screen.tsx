@@ -25,6 +25,10 @@ import {
 import { AddDogButton } from './add-dog-button';
 import { COVER_HEIGHT, DogCard } from './dog-card';
 
+// Two dogs fit on one screen with two tasks each.
+const MAX_TASKS_PER_DOG = 2;
+const MAX_TASKS_OF_ONLY_DOG = 6;
+
 export function DogListScreen(): ReactElement {
   const { t } = useTranslation('dashboard');
   const today = useToday();
@@ -41,7 +45,11 @@ export function DogListScreen(): ReactElement {
     >
       {!hasDogs && <NoDogsState />}
       {activeDogs.map((dog) => (
-        <DogCard key={dog.id} dog={dog} />
+        <DogCard
+          key={dog.id}
+          dog={dog}
+          maxTaskCount={activeDogs.length === 1 ? MAX_TASKS_OF_ONLY_DOG : MAX_TASKS_PER_DOG}
+        />
       ))}
       <ArchivedDogs dogs={dogs.filter((dog) => dog.archived_at !== null)} />
     </TabScreen>

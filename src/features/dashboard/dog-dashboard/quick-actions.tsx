@@ -1,0 +1,67 @@
+import { BoneIcon } from 'phosphor-react-native/src/icons/Bone';
+import { BowlFoodIcon } from 'phosphor-react-native/src/icons/BowlFood';
+import { DropIcon } from 'phosphor-react-native/src/icons/Drop';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useTranslation } from '@/core/i18n';
+import { FeedingSheet, useLogWater } from '@/features/feeding';
+import { Card, PressableScale, radii, spacing, Text, useScaledWidth, useTheme } from '@/ui';
+
+const ACTIONS = [
+  { name: 'meal', icon: BowlFoodIcon, tone: 'feeding' },
+  { name: 'snack', icon: BoneIcon, tone: 'feeding' },
+  { name: 'water', icon: DropIcon, tone: 'appointment' },
+] as const;
+
+type SheetName = Exclude<(typeof ACTIONS)[number]['name'], 'water'>;
+
+const MIN_INLINE_LABEL_WIDTH = 385;
+const MIN_THREE_COLUMN_WIDTH = 300;
+
+export function QuickActions({ dogId }: { dogId: string }): ReactElement {
+  const { t } = useTranslation('dashboard');
+  const { tones } = useTheme();
+  const logWater = useLogWater(dogId);
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  const width = useScaledWidth();
+  const buttonLayout = {
+    flexDirection: width >= MIN_INLINE_LABEL_WIDTH ? 'row' : 'column',
+    flexBasis: width >= MIN_THREE_COLUMN_WIDTH ? '30%' : '45%',
+  } as const;
+  const sheetProps = { dogId, onClose: () => setSheetName(null) };
+
+  return (
+    <>
+      <Card style={styles.grid}>
+        {ACTIONS.map(({ name, icon: ActionIcon, tone }) => (
+          <PressableScale
+            key={name}
+            haptic="light"
+            onPress={() => (name === 'water' ? logWater() : setSheetName(name))}
+            style={[styles.button, buttonLayout, { backgroundColor: tones[tone].soft }]}
+          >
+            <ActionIcon color={tones[tone].strong} size={20} weight="duotone" />
+            <Text variant="captionStrong" color={tone} align="center">
+              {t(`quick.${name}`)}
+            </Text>
+          </PressableScale>
+        ))}
+      </Card>
+      {(sheetName === 'meal' || sheetName === 'snack') && <FeedingSheet kind={sheetName} {...sheetProps} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 7, padding: 10 },
+  button: {
+    flexGrow: 1,
+    minHeight: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 6,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.field,
+  },
+});
