@@ -40,7 +40,12 @@ async function prepareServer(): Promise<void> {
   if (!existsSync(getServerExecutable('python'))) {
     exitWithMessage("The server's packages are missing. Run: poetry -C server install");
   }
-  const commands = ['prepare_database', 'seed', ...(process.env.REDIS_URL ? [] : ['run_periodic_jobs'])];
+  const commands = [
+    'prepare_database',
+    'seed',
+    'seed_clinics',
+    ...(process.env.REDIS_URL ? [] : ['run_periodic_jobs']),
+  ];
   for (const command of commands) {
     await runManageCommand([command], serverEnvironment).catch((error: { stderr: string }) =>
       exitWithMessage(error.stderr),

@@ -24,7 +24,7 @@ async function createSharedTask() {
 }
 
 test('the settings pass check --deploy', async () => {
-  await server.seedHousehold({ dogCount: 1, historyDays: 7 });
+  await server.runCommand(['seed_clinics']);
   const environment = { ...server.environment, ...server.productionEnvironment };
 
   const output = await runManageCommand(['check', '--deploy', '--fail-level', 'WARNING'], environment);
