@@ -45,7 +45,10 @@ test('acceptance 11: only the owner has the delete option', async ({ openSignedI
   await expect(caregiver.page.getByRole('button', { name: /Delete/ })).toHaveCount(0);
 });
 
-test('an allergy added offline joins one that another member added', async ({ openSignedInPhone, server }) => {
+test('an allergy added offline joins one that another member added', async ({
+  openSignedInPhone,
+  server,
+}) => {
   const { page, context, api } = await openSignedInPhone();
   const caregiverApi = await server.createUser('Ben');
   const dog = await api.createDog();
@@ -62,7 +65,9 @@ test('an allergy added offline joins one that another member added', async ({ op
   await expect.poll(() => api.list('/dogs')).toMatchObject([{ allergies: ['Chicken', 'Penicillin'] }]);
 });
 
-test('a photo can be taken after the camera is allowed in the system settings', async ({ openSignedInPhone }) => {
+test('a photo can be taken after the camera is allowed in the system settings', async ({
+  openSignedInPhone,
+}) => {
   const { page, api } = await openSignedInPhone({ device: { permissions: { camera: 'denied' } } });
   await api.createDog();
   await openProfileForm(page);

@@ -29,7 +29,9 @@ test('the first dog', async ({ openSignedInPhone, capture, localize }) => {
   await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Bruno');
   await page.getByRole('radio', { name: localize('Male', 'Rüde'), exact: true }).click();
   await pressButton('Save', 'Speichern');
-  await expect(page.getByRole('button', { name: localize('Choose routines', 'Routinen wählen') })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: localize('Choose routines', 'Routinen wählen') }),
+  ).toBeVisible();
   await capture(page, 'dogs-dashboard-new');
 });
 
@@ -61,7 +63,11 @@ test('a household', async ({ openSignedInPhone, household, capture, localize }) 
   await capture(page, 'dogs-delete');
 });
 
-test('long names, an archived dog and a dog that is gone', async ({ openSignedInPhone, capture, localize }) => {
+test('long names, an archived dog and a dog that is gone', async ({
+  openSignedInPhone,
+  capture,
+  localize,
+}) => {
   const { page, api } = await openSignedInPhone();
   const dog = await api.createDog({
     name: 'Sir Maximilian Wuschel vom Tannenhof',

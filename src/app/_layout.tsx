@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 
 import { useSession } from '@/core/auth';
+import { BadgeCelebrationHost } from '@/features/achievements';
 import { AccountHost, useIsSignedIn } from '@/features/auth';
 import { RemindersHost } from '@/features/reminders';
 import { WriteNoticeHost } from '@/features/sync-status';
@@ -36,6 +37,7 @@ export default function RootLayout(): ReactElement | null {
         <Stack.Protected guard={isSignedIn}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="dogs" />
+          <Stack.Screen name="join" />
           <Stack.Screen name="settings" />
           <Stack.Screen name="sign-in" />
           <Stack.Screen name="unsaved-changes" />
@@ -47,6 +49,7 @@ export default function RootLayout(): ReactElement | null {
       {isSignedIn && (
         <>
           <AccountHost />
+          <BadgeCelebrationHost />
           <RemindersHost />
           <WriteNoticeHost />
         </>

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { Dog } from '@/core/sync';
+import { RecentBadgesCard } from '@/features/achievements';
+import { WalkTimerBanner, WeekCard } from '@/features/activity';
 import { ArchivedBanner, DogGuard } from '@/features/dogs';
 import { ReminderPromptCard } from '@/features/reminders';
 import { SyncBanner } from '@/features/sync-status';
@@ -21,10 +23,13 @@ function Dashboard({ dog }: { dog: Dog }): ReactElement {
     <CollapsingLayout dog={dog}>
       {isActive ? <QuickActions dogId={dog.id} /> : <ArchivedBanner dog={dog} />}
       <SyncBanner />
+      <WalkTimerBanner />
       {isActive && <RoutinePrompt dog={dog} />}
       {isActive && <TodaySection dogId={dog.id} />}
       <NavigationTiles dogId={dog.id} />
       {isActive && <ReminderPromptCard dogId={dog.id} />}
+      <WeekCard dogId={dog.id} />
+      <RecentBadgesCard dogId={dog.id} />
     </CollapsingLayout>
   );
 }

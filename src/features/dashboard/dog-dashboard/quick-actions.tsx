@@ -1,10 +1,12 @@
 import { BoneIcon } from 'phosphor-react-native/src/icons/Bone';
 import { BowlFoodIcon } from 'phosphor-react-native/src/icons/BowlFood';
 import { DropIcon } from 'phosphor-react-native/src/icons/Drop';
+import { PersonSimpleWalkIcon } from 'phosphor-react-native/src/icons/PersonSimpleWalk';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTranslation } from '@/core/i18n';
+import { WalkSheet } from '@/features/activity';
 import { FeedingSheet, useLogWater } from '@/features/feeding';
 import { Card, PressableScale, radii, spacing, Text, useScaledWidth, useTheme } from '@/ui';
 
@@ -12,6 +14,7 @@ const ACTIONS = [
   { name: 'meal', icon: BowlFoodIcon, tone: 'feeding' },
   { name: 'snack', icon: BoneIcon, tone: 'feeding' },
   { name: 'water', icon: DropIcon, tone: 'appointment' },
+  { name: 'walk', icon: PersonSimpleWalkIcon, tone: 'activity' },
 ] as const;
 
 type SheetName = Exclude<(typeof ACTIONS)[number]['name'], 'water'>;
@@ -49,6 +52,7 @@ export function QuickActions({ dogId }: { dogId: string }): ReactElement {
         ))}
       </Card>
       {(sheetName === 'meal' || sheetName === 'snack') && <FeedingSheet kind={sheetName} {...sheetProps} />}
+      {sheetName === 'walk' && <WalkSheet {...sheetProps} />}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useRecords } from '@/core/sync';
+import { ActivityRow } from '@/features/activity';
 import { FeedingRow } from '@/features/feeding';
 import { TaskRow, useTodayTasks } from '@/features/tasks';
 import { Row, RowGroup, Section } from '@/ui';
@@ -49,5 +50,7 @@ function TimelineRow({ entry }: { entry: TimelineEntry }): ReactElement | undefi
       return <TaskRow task={entry.record} />;
     case 'feeding':
       return <FeedingRow feeding={entry.record} />;
+    case 'activity':
+      return <ActivityRow activity={entry.record} />;
   }
 }

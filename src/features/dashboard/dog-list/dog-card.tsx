@@ -2,13 +2,14 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useToday } from '@/core/format';
+import { formatPercent, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import type { Dog } from '@/core/sync';
+import { useWeeklyProgress } from '@/features/activity';
 import { describeDog } from '@/features/dogs';
 import { useLastMealText } from '@/features/feeding';
 import { useTodayTasks } from '@/features/tasks';
-import { brandColors, FadeInView, RowGroup, spacing, Text } from '@/ui';
+import { brandColors, FadeInView, ProgressRing, RowGroup, spacing, Text } from '@/ui';
 
 import { DogCover, useCoverTextStyle } from '../dog-cover';
 import { PassButton } from '../pass-button';
@@ -32,6 +33,7 @@ export function DogCard({ dog, maxTaskCount }: { dog: Dog; maxTaskCount: number 
 function CardCover({ dog }: { dog: Dog }): ReactElement {
   const { t } = useTranslation('dashboard');
   const today = useToday();
+  const { ratio } = useWeeklyProgress(dog.id);
   const lastMealText = useLastMealText(dog.id);
   const { width } = useWindowDimensions();
   const textStyle = useCoverTextStyle(dog);
@@ -57,6 +59,13 @@ function CardCover({ dog }: { dog: Dog }): ReactElement {
             {lastMealText ?? describeDog(dog, today)}
           </Text>
         </View>
+        <ProgressRing
+          isOnDark
+          size={54}
+          progress={ratio}
+          label={formatPercent(ratio)}
+          accessibilityLabel={t('list.weeklyGoal', { name: dog.name })}
+        />
       </View>
     </View>
   );

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { formatDate, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useAllDogs, useHasSynced, useIsOffline, usePull, type Dog } from '@/core/sync';
+import { WalkTimerBanner } from '@/features/activity';
 import { DogAvatar } from '@/features/dogs';
 import { SyncBanner } from '@/features/sync-status';
 import {
@@ -43,6 +44,7 @@ export function DogListScreen(): ReactElement {
       actions={hasDogs && <AddDogButton />}
       banner={<SyncBanner />}
     >
+      <WalkTimerBanner />
       {!hasDogs && <NoDogsState />}
       {activeDogs.map((dog) => (
         <DogCard
