@@ -7,6 +7,7 @@ import { useTranslation } from '@/core/i18n';
 import { Button, playHaptic, showToast, useBackButton } from '@/ui';
 
 import { CODE_LENGTH, CodeField } from './code-field';
+import { showErrorToast } from './error-toast';
 import { StepScreen } from './step-screen';
 import { useSendCode, useVerifyCode, type SentCode } from './use-email-code';
 import { useRemainingSeconds } from './use-remaining-seconds';
@@ -87,7 +88,7 @@ function ResendButton({ sentCode, onResent }: Omit<CodeStepProps, 'onBack'>): Re
   const remainingSeconds = useRemainingSeconds(sentCode.canResendAt);
   const resend = useMutation({
     mutationFn: useSendCode(),
-    onError: (error) => showToast({ kind: 'error', message: getErrorMessage(error) }),
+    onError: showErrorToast,
     onSuccess(newSentCode) {
       showToast({ message: t('code.resent') });
       onResent(newSentCode);

@@ -1,0 +1,85 @@
+import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
+import { useState, type ReactElement } from 'react';
+
+import { useCurrentUser } from '@/core/auth';
+import { useTranslation } from '@/core/i18n';
+import { useIsOwner, useMemberNames, useRecords, type Dog, type Member } from '@/core/sync';
+import { DogGuard } from '@/features/dogs';
+import { SyncBanner } from '@/features/sync-status';
+import { RowGroup, Section, StackScreen, Text } from '@/ui';
+import { ActionRow } from '@/ui/components/action-row';
+
+import { InviteSection } from './invite-section';
+import { MAX_MEMBER_COUNT, selectActiveMembers } from './member-list';
+import { MemberRow } from './member-row';
+import { MemberSheet } from './member-sheet';
+import { useMemberActions } from './use-member-actions';
+
+export function PackScreen(): ReactElement {
+  return <DogGuard>{(dog) => <Pack dog={dog} />}</DogGuard>;
+}
+
+function Pack({ dog }: { dog: Dog }): ReactElement {
+  const { t } = useTranslation('members');
+  const user = useCurrentUser();
+  const isOwner = useIsOwner(dog.id);
+  const getMemberName = useMemberNames(dog.id);
+  const members = selectActiveMembers(useRecords('members', dog.id));
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedMember = members.find(({ id }) => id === selectedId);
+  const ownMember = members.find((member) => member.user_id === user.id);
+
+  return (
+    <StackScreen
+      title={t('title')}
+      subtitle={dog.name}
+      fallbackHref={`/dogs/${dog.id}`}
+      banner={<SyncBanner />}
+    >
+      <Section
+        title={t('members')}
+        detail={t('memberCount', { memberCount: members.length, limit: MAX_MEMBER_COUNT })}
+      >
+        <RowGroup>
+          {members.map((member) => (
+            <MemberRow
+              key={member.id}
+              member={member}
+              onPress={isOwner && member !== ownMember ? () => setSelectedId(member.id) : undefined}
+            />
+          ))}
+        </RowGroup>
+        {!isOwner && (
+          <Text variant="caption" color="muted">
+            {t('invite.ownerOnly', { name: getMemberName(dog.owner_id) })}
+          </Text>
+        )}
+      </Section>
+      {isOwner && (
+        <Section title={t('invite.title')}>
+          <InviteSection dog={dog} memberCount={members.length} />
+        </Section>
+      )}
+      {!isOwner && ownMember && <LeaveRow dog={dog} member={ownMember} />}
+      {isOwner && selectedMember && (
+        <MemberSheet dog={dog} member={selectedMember} onClose={() => setSelectedId(null)} />
+      )}
+    </StackScreen>
+  );
+}
+
+function LeaveRow({ dog, member }: { dog: Dog; member: Member }): ReactElement {
+  const { t } = useTranslation('members');
+  const { pendingAction, runAction } = useMemberActions(dog, member);
+  return (
+    <RowGroup>
+      <ActionRow
+        icon={SignOutIcon}
+        title={t('leave.action')}
+        isDestructive
+        isLoading={pendingAction === 'leave'}
+        onPress={() => void runAction('leave')}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,108 @@
+import { useQuery } from '@tanstack/react-query';
+import { FingerprintIcon } from 'phosphor-react-native/src/icons/Fingerprint';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import type { ReactElement } from 'react';
+
+import { useApi, type Schemas } from '@/core/api';
+import { formatDate } from '@/core/format';
+import { useTranslation } from '@/core/i18n';
+import { useServices } from '@/core/services';
+import { PASSKEYS_QUERY_KEY, useRegisterPasskey, showErrorToast } from '@/features/auth';
+import { Banner, Button, EmptyState, Row, RowGroup, showToast, StackScreen } from '@/ui';
+
+import { QueryContent } from './query-content';
+import { useConfirmedRemoval } from './use-confirmed-removal';
+
+export function PasskeysScreen(): ReactElement {
+  const { t } = useTranslation(['settings', 'auth']);
+  const api = useApi();
+  const query = useQuery({
+    queryKey: PASSKEYS_QUERY_KEY,
+    queryFn: ({ signal }) => api.get('/auth/passkeys', { signal }),
+  });
+  return (
+    <StackScreen
+      title={t('passkeys.title')}
+      fallbackHref="/settings"
+      footer={query.isSuccess && <CreatePasskeyButton />}
+    >
+      <QueryContent query={query}>
+        {(passkeys) =>
+          passkeys.length === 0 ? (
+            <EmptyState
+              icon={FingerprintIcon}
+              title={t('passkeys.empty')}
+              message={t('auth:passkey.message')}
+            />
+          ) : (
+            <RowGroup>
+              {passkeys.map((passkey) => (
+                <PasskeyRow key={passkey.id} passkey={passkey} />
+              ))}
+            </RowGroup>
+          )
+        }
+      </QueryContent>
+    </StackScreen>
+  );
+}
+
+function CreatePasskeyButton(): ReactElement {
+  const { t } = useTranslation(['settings', 'auth']);
+  const { passkeys } = useServices();
+  const registration = useRegisterPasskey();
+  if (!passkeys.isSupported()) {
+    return <Banner icon={InfoIcon} message={t('passkeys.unsupported')} />;
+  }
+  return (
+    <Button
+      icon={PlusIcon}
+      label={t('auth:passkey.create')}
+      isLoading={registration.isPending}
+      onPress={() =>
+        registration.mutate(undefined, {
+          onSuccess: (isCreated) => isCreated && showToast({ message: t('auth:passkey.created') }),
+          onError: showErrorToast,
+        })
+      }
+    />
+  );
+}
+
+function PasskeyRow({ passkey }: { passkey: Schemas['Passkey'] }): ReactElement {
+  const { t } = useTranslation(['settings', 'common']);
+  const api = useApi();
+  const name = passkey.name || t('unnamedDevice');
+  const { isRemoving, startRemoval } = useConfirmedRemoval({
+    confirmation: {
+      title: t('passkeys.removeTitle'),
+      message: t('passkeys.removeMessage'),
+      confirmLabel: t('common:remove'),
+    },
+    sendRequest: () => api.delete('/auth/passkeys/{id}', { path: { id: passkey.id } }),
+    queryKey: PASSKEYS_QUERY_KEY,
+    successMessage: t('passkeys.removed'),
+  });
+  return (
+    <Row
+      icon={FingerprintIcon}
+      title={name}
+      subtitle={
+        passkey.last_used_at
+          ? t('lastUsedOn', { date: formatDate(passkey.last_used_at) })
+          : t('passkeys.createdOn', { date: formatDate(passkey.created_at) })
+      }
+      trailing={
+        <Button
+          variant="danger"
+          size="small"
+          label={t('common:remove')}
+          accessibilityLabel={t('passkeys.removeLabel', { name })}
+          isLoading={isRemoving}
+          onPress={startRemoval}
+        />
+      }
+    />
+  );
+}
