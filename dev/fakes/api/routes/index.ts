@@ -1,14 +1,18 @@
 import type { FakeRoute } from '../route';
 
+import { accountRoutes } from './account';
 import { collectionRoutes } from './collections';
 import { dogRoutes } from './dogs';
+import { memberRoutes } from './members';
 import { syncRoutes } from './sync';
 import { taskRoutes } from './tasks';
 
 /** The first match handles a request, so the generic `collectionRoutes` come last. */
 // prettier-ignore
 export const ROUTES: FakeRoute[] = [
+  ...accountRoutes,
   ...dogRoutes,
+  ...memberRoutes,
   ...syncRoutes,
   ...taskRoutes,
   ...collectionRoutes,
