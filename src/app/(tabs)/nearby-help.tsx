@@ -1,0 +1,1 @@
+export { NearbyHelpScreen as default } from '@/features/nearby-help';

@@ -1,0 +1,38 @@
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { useState, type ReactElement } from 'react';
+
+import { useTranslation } from '@/core/i18n';
+import { useRecords, type Dog } from '@/core/sync';
+import { DogGuard } from '@/features/dogs';
+import { SyncBanner } from '@/features/sync-status';
+import { Button, EmptyState, StackScreen } from '@/ui';
+
+import { ContactList } from './contact-list';
+import { ContactSheet } from './contact-sheet';
+
+export function ContactsScreen(): ReactElement {
+  return <DogGuard>{(dog) => <DogContacts dog={dog} />}</DogGuard>;
+}
+
+function DogContacts({ dog }: { dog: Dog }): ReactElement {
+  const { t } = useTranslation('nearbyHelp');
+  const contacts = useRecords('contacts', dog.id);
+  const [isAdding, setIsAdding] = useState(false);
+
+  return (
+    <StackScreen
+      title={t('contacts.title')}
+      subtitle={dog.name}
+      fallbackHref={`/dogs/${dog.id}`}
+      banner={<SyncBanner />}
+      footer={<Button icon={PlusIcon} label={t('contacts.add')} onPress={() => setIsAdding(true)} />}
+    >
+      {contacts.length > 0 ? (
+        <ContactList contacts={contacts} />
+      ) : (
+        <EmptyState title={t('contacts.emptyTitle')} message={t('contacts.emptyMessage')} />
+      )}
+      {isAdding && <ContactSheet dogId={dog.id} onClose={() => setIsAdding(false)} />}
+    </StackScreen>
+  );
+}

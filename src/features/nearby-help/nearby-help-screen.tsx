@@ -1,0 +1,134 @@
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import { CrosshairIcon } from 'phosphor-react-native/src/icons/Crosshair';
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { useState, type ReactElement } from 'react';
+
+import { useTranslation } from '@/core/i18n';
+import { useServices } from '@/core/services';
+import { useIsOffline } from '@/core/sync';
+import { SyncBanner } from '@/features/sync-status';
+import { Chip, ChipGroup, EmptyState, IconButton, Row, RowGroup, TabScreen, usePermission } from '@/ui';
+
+import { toContactDetails, type Clinic } from './clinics/clinic';
+import { ClinicResults } from './clinics/clinic-results';
+import { ContactSheet } from './contacts/contact-sheet';
+import { EditableContacts, SavedContacts } from './contacts/saved-contacts';
+import { LocationNotice } from './places/location-notice';
+import { PlaceSearch } from './places/place-search';
+import { useDevicePosition } from './places/use-device-position';
+import type { Place } from './places/use-place-search';
+
+const FILTERS = ['all', 'open', 'emergency', 'saved'] as const;
+type Filter = (typeof FILTERS)[number];
+
+export function NearbyHelpScreen(): ReactElement {
+  const { t } = useTranslation('nearbyHelp');
+  const permission = usePermission(useServices().location);
+  const { position, hasFailed } = useDevicePosition(permission.status === 'granted');
+  const isOffline = useIsOffline();
+  const [place, setPlace] = useState<Place | null>(null);
+  const [filter, setFilter] = useState<Filter>('all');
+  // Null while the search is closed. Typing opens it, so that a late position does not remove the field.
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const [clinicToSave, setClinicToSave] = useState<Clinic | null>(null);
+  const origin = place ?? position;
+  const isSearching = searchText !== null;
+
+  function selectPlace(selectedPlace: Place | null): void {
+    setPlace(selectedPlace);
+    setSearchText(null);
+    setFilter((current) => (current === 'saved' ? 'all' : current));
+  }
+
+  function renderLocationOption(): ReactElement {
+    if (isOffline) {
+      return (
+        <EmptyState
+          icon={CloudSlashIcon}
+          tone="other"
+          title={t('offline.title')}
+          message={t('offline.message')}
+        />
+      );
+    }
+    return position ? (
+      <RowGroup>
+        <Row icon={CrosshairIcon} title={t('search.useLocation')} onPress={() => selectPlace(null)} />
+      </RowGroup>
+    ) : (
+      <LocationNotice permission={permission} hasFailed={hasFailed} />
+    );
+  }
+
+  function renderContent(): ReactElement {
+    const filterChips = <FilterChips value={filter} onChange={setFilter} />;
+    if (filter === 'saved' && !isSearching) {
+      return (
+        <>
+          {filterChips}
+          <EditableContacts />
+        </>
+      );
+    }
+    if (filter !== 'saved' && !isSearching && origin) {
+      return <ClinicResults {...{ origin, filter, filterChips }} onSaveClinic={setClinicToSave} />;
+    }
+    return (
+      <PlaceSearch
+        text={searchText ?? ''}
+        onChangeText={setSearchText}
+        onSelect={selectPlace}
+        autoFocus={origin !== null}
+      >
+        {renderLocationOption()}
+        <SavedContacts />
+      </PlaceSearch>
+    );
+  }
+
+  return (
+    <TabScreen
+      title={t('title')}
+      overline={place?.name ?? (position ? t('nearYou') : undefined)}
+      banner={<SyncBanner />}
+      actions={
+        origin && (
+          <IconButton
+            icon={isSearching ? XIcon : MagnifyingGlassIcon}
+            accessibilityLabel={t(isSearching ? 'search.close' : 'search.open')}
+            onPress={() => setSearchText(isSearching ? null : '')}
+          />
+        )
+      }
+    >
+      {renderContent()}
+      {clinicToSave && (
+        <ContactSheet details={toContactDetails(clinicToSave)} onClose={() => setClinicToSave(null)} />
+      )}
+    </TabScreen>
+  );
+}
+
+function FilterChips({
+  value,
+  onChange,
+}: {
+  value: Filter;
+  onChange: (filter: Filter) => void;
+}): ReactElement {
+  const { t } = useTranslation('nearbyHelp');
+  return (
+    <ChipGroup isScrollable role="radiogroup" aria-label={t('filterLabel')}>
+      {FILTERS.map((filter) => (
+        <Chip
+          key={filter}
+          role="radio"
+          label={t(`filters.${filter}`)}
+          isSelected={filter === value}
+          onPress={() => onChange(filter)}
+        />
+      ))}
+    </ChipGroup>
+  );
+}
