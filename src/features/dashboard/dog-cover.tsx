@@ -27,7 +27,7 @@ export function DogCover({ dog, drawing, hasTopScrim = false }: DogCoverProps): 
           <Image
             source={{ uri: photo.uri }}
             alt=""
-            contentPosition={{ top: '35%', left: '50%' }}
+            contentPosition={{ top: '15%', left: '50%' }}
             style={StyleSheet.absoluteFill}
           />
           {hasTopScrim && (

@@ -26,7 +26,7 @@ export const DEFAULT_COAT: Coat = { ...COATS.golden, collar: '#1d5a43' };
 const BACKDROPS: [Backdrop, ...Backdrop[]] = [
   { fill: '#1d5a43', halo: '#337457', soft: '#cfe7d8' },
   { fill: '#244f73', halo: '#38698f', soft: '#d0e3f6' },
-  { fill: '#564380', halo: '#6f5a9c', soft: '#e2d8f5' },
+  { fill: '#45532b', halo: '#5d6e3d', soft: '#e0e9c8' },
   { fill: '#1c5860', halo: '#31737b', soft: '#cde8ea' },
 ];
 

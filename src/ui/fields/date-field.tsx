@@ -42,7 +42,7 @@ export function DateField({
   }
 
   return (
-    <Field {...fieldProps}>
+    <Field {...fieldProps} isExpanded={isOpen}>
       <View style={styles.row}>
         <ValueButton
           label={fieldProps.label}

@@ -47,7 +47,7 @@ export function DateTimeField({
   }
 
   return (
-    <Field {...fieldProps}>
+    <Field {...fieldProps} isExpanded={openMode !== null}>
       <FieldRow>
         <ValueButton
           label={t('date')}

@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTranslation } from '@/core/i18n';
 
 import { Text } from '../components';
+import { ScrollIntoViewContext } from '../scroll-into-view';
 import { createStyles, fonts, radii, sizes, spacing } from '../theme';
 
 export interface FieldProps {
@@ -14,6 +15,14 @@ export interface FieldProps {
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
   style?: StyleProp<ViewStyle>;
+  /** `focus` scrolls the field into view. A form calls it on its first invalid field. */
+  ref?: Ref<{ focus: () => void }>;
+}
+
+interface FieldFrameProps extends FieldProps {
+  /** Keeps the field in view while an inline picker makes it taller. */
+  isExpanded?: boolean;
+  children: ReactNode;
 }
 
 /** The label, hint and error around a control. */
@@ -24,12 +33,22 @@ export function Field({
   isOptional = false,
   isLabelHidden = false,
   style,
+  ref,
+  isExpanded = false,
   children,
-}: FieldProps & { children: ReactNode }): ReactElement {
+}: FieldFrameProps): ReactElement {
   const styles = useFieldStyles();
   const { t } = useTranslation('ui');
+  const viewRef = useRef<View>(null);
+  const scrollIntoView = use(ScrollIntoViewContext);
+  useImperativeHandle(ref, () => ({ focus: () => scrollIntoView(viewRef.current) }), [scrollIntoView]);
+
   return (
-    <View style={[styles.field, style]}>
+    <View
+      ref={viewRef}
+      onLayout={() => isExpanded && scrollIntoView(viewRef.current)}
+      style={[styles.field, style]}
+    >
       {!isLabelHidden && (
         <Text variant="caption" color="muted">
           {isOptional ? `${label} (${t('optional')})` : label}

@@ -47,7 +47,7 @@ export function PickerField<Value extends string | number>({
 
   if (isWheel) {
     return (
-      <Field {...fieldProps}>
+      <Field {...fieldProps} isExpanded={isWheelOpen}>
         <FieldRow>
           <ValueButton
             label={fieldProps.label}

@@ -21,7 +21,7 @@ export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps): R
   const { DatePicker } = useServices();
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <Field {...fieldProps}>
+    <Field {...fieldProps} isExpanded={isOpen}>
       <FieldRow>
         <ValueButton
           label={fieldProps.label}

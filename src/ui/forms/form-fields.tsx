@@ -5,6 +5,7 @@ import {
   type FieldPath,
   type FieldPathValue,
   type FieldValues,
+  type RefCallBack,
 } from 'react-hook-form';
 
 import { RowGroup } from '../components';
@@ -33,7 +34,10 @@ interface Binding<Input extends FieldValues, Output> {
   name: FieldPath<Input>;
 }
 
-type BoundProps<Props, Input extends FieldValues, Output> = Omit<Props, 'value' | 'onChange' | 'error'> &
+type BoundProps<Props, Input extends FieldValues, Output> = Omit<
+  Props,
+  'value' | 'onChange' | 'error' | 'ref'
+> &
   Binding<Input, Output>;
 
 function useBinding<Input extends FieldValues, Output>(
@@ -41,31 +45,20 @@ function useBinding<Input extends FieldValues, Output>(
 ): {
   value: FieldPathValue<Input, FieldPath<Input>>;
   onChange: (value: unknown) => void;
+  ref: RefCallBack;
   error: string | undefined;
 } {
   const { field, fieldState } = useController(binding);
-  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
+  return { ref: field.ref, value: field.value, onChange: field.onChange, error: fieldState.error?.message };
 }
 
 export function FormTextField<Input extends FieldValues, Output>({
   control,
   name,
   ...props
-}: BoundProps<Omit<TextFieldProps, 'onChangeText' | 'onBlur' | 'ref'>, Input, Output>): ReactElement {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name });
-  return (
-    <TextField
-      {...props}
-      ref={ref}
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={fieldState.error?.message}
-    />
-  );
+}: BoundProps<Omit<TextFieldProps, 'onChangeText'>, Input, Output>): ReactElement {
+  const { onChange, ...binding } = useBinding({ control, name });
+  return <TextField {...props} {...binding} onChangeText={onChange} />;
 }
 
 export function FormChoiceField<Input extends FieldValues, Output>({

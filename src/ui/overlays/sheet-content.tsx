@@ -1,5 +1,5 @@
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -14,10 +14,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/core/i18n';
 
 import { IconButton, Text } from '../components';
+import { ScrollIntoViewContext, useScrollContainer } from '../scroll-into-view';
 import { spacing } from '../theme';
 
 export const SHEET_HANDLE_HEIGHT = 24;
-const FOCUSED_FIELD_MARGIN = 32;
 
 export interface SheetContentProps {
   title: string;
@@ -44,18 +44,13 @@ export function SheetContent({
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const scrollViewRef = useRef<ScrollView>(null);
-  const bodyRef = useRef<View>(null);
+  const { scrollViewRef, contentRef, scrollViewProps, scrollIntoView } = useScrollContainer();
 
-  function scrollToFocusedInput({ nativeEvent: { layout: viewport } }: LayoutChangeEvent): void {
-    if (keyboardHeight === 0 || !bodyRef.current) {
-      return;
+  function handleViewportLayout(event: LayoutChangeEvent): void {
+    scrollViewProps.onLayout(event);
+    if (keyboardHeight > 0) {
+      scrollIntoView(TextInput.State.currentlyFocusedInput());
     }
-    TextInput.State.currentlyFocusedInput()?.measureLayout(bodyRef.current, (_x, y, _width, height) =>
-      scrollViewRef.current?.scrollTo({
-        y: Math.max(y + height + FOCUSED_FIELD_MARGIN - viewport.height, 0),
-      }),
-    );
   }
 
   return (
@@ -79,11 +74,12 @@ export function SheetContent({
       <ScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
-        onLayout={scrollToFocusedInput}
+        {...scrollViewProps}
+        onLayout={handleViewportLayout}
         style={styles.scrollView}
       >
-        <View ref={bodyRef} collapsable={false} style={styles.body}>
-          {children}
+        <View ref={contentRef} collapsable={false} style={styles.body}>
+          <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
         </View>
       </ScrollView>
       {Boolean(footer) && <View style={styles.footer}>{footer}</View>}

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -6,7 +7,7 @@ import { Text, type Icon } from '../components';
 import { PressableScale } from '../motion';
 import { createStyles, radii, shadows, sizes, spacing, useScaledWidth, useTheme } from '../theme';
 
-const MIN_EQUAL_WIDTHS_WIDTH = 375;
+const MIN_WIDTH_FOR_EQUAL_TABS = 375;
 
 export interface TabItem {
   routeName: string;
@@ -22,43 +23,52 @@ export function FloatingTabBar({
 }: BottomTabBarProps & { tabs: TabItem[] }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const hasEqualWidths = useScaledWidth() >= MIN_EQUAL_WIDTHS_WIDTH;
+  const hasEqualWidths = useScaledWidth() >= MIN_WIDTH_FOR_EQUAL_TABS;
+  const bottom = Math.max(insets.bottom, spacing.md);
   const focusedRouteName = state.routes[state.index]?.name;
   return (
-    <View role="tablist" style={[styles.bar, { bottom: Math.max(insets.bottom, spacing.md) }]}>
-      {tabs.map(({ routeName, label, icon: TabIcon }) => {
-        const isSelected = routeName === focusedRouteName;
-        return (
-          <PressableScale
-            key={routeName}
-            role="tab"
-            aria-label={label}
-            aria-selected={isSelected}
-            haptic="selection"
-            onPress={() => navigation.navigate(routeName)}
-            style={[styles.tab, hasEqualWidths && styles.equalWidthTab, isSelected && styles.selectedTab]}
-          >
-            <TabIcon
-              color={isSelected ? colors.onPrimary : colors.muted}
-              size={22}
-              weight={isSelected ? 'fill' : 'regular'}
-            />
-            <Text
-              variant="small"
-              color={isSelected ? 'onPrimary' : 'muted'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
+    <>
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.6]}
+        style={[styles.fade, { height: bottom + sizes.tabBar }]}
+      />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {tabs.map(({ routeName, label, icon: TabIcon }) => {
+          const isSelected = routeName === focusedRouteName;
+          return (
+            <PressableScale
+              key={routeName}
+              role="tab"
+              aria-label={label}
+              aria-selected={isSelected}
+              haptic="selection"
+              onPress={() => navigation.navigate(routeName)}
+              style={[styles.tab, hasEqualWidths && styles.equalWidthTab, isSelected && styles.selectedTab]}
             >
-              {label}
-            </Text>
-          </PressableScale>
-        );
-      })}
-    </View>
+              <TabIcon
+                color={isSelected ? colors.onPrimary : colors.muted}
+                size={22}
+                weight={isSelected ? 'fill' : 'regular'}
+              />
+              <Text
+                variant="small"
+                color={isSelected ? 'onPrimary' : 'muted'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.15}
+              >
+                {label}
+              </Text>
+            </PressableScale>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: spacing.lg,

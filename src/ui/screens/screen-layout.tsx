@@ -1,13 +1,17 @@
 import { useFocusEffect } from 'expo-router';
 import { createContext, use, useCallback, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlayStore } from '../overlays/overlay-store';
+import { ScrollIntoViewContext, useScrollContainer } from '../scroll-into-view';
 import { createStyles, sizes, spacing } from '../theme';
 
 const FOOTER_PADDING_TOP = spacing.sm;
-export const FOOTER_HEIGHT = sizes.button + FOOTER_PADDING_TOP;
+const FOOTER_HEIGHT = sizes.button + FOOTER_PADDING_TOP;
+// Room for the rest of a field's box and one line of error text below the caret.
+const FOCUSED_FIELD_MARGIN = 56;
 
 /** The padding that keeps the end of scrolling content clear of the tab bar or the home indicator. */
 const ContentBottomPaddingContext = createContext<number>(spacing.xl);
@@ -39,7 +43,7 @@ export function ScreenLayout({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasFooter = Boolean(footer);
-  useBottomBarHeight(hasFooter ? FOOTER_HEIGHT + spacing.md : floatingBarHeight);
+  useBottomBarHeight(hasFooter ? FOOTER_HEIGHT : floatingBarHeight);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -55,21 +59,34 @@ export function ScreenLayout({
   );
 }
 
-export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
-  return <View style={[useStyles().footer, { paddingBottom }]}>{children}</View>;
+  return (
+    // The keyboard covers the bottom inset, so the footer rises by that much less.
+    <KeyboardStickyView offset={{ opened: paddingBottom - spacing.md }}>
+      <View style={[styles.footer, { paddingBottom }]}>{children}</View>
+    </KeyboardStickyView>
+  );
 }
 
-/** The padded, scrolling column of a screen. */
+/** The padded, scrolling column of a screen. It keeps the focused field above the keyboard and the footer. */
 export function ScreenScrollView({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
+  const padding = useScreenPadding();
+  const { scrollViewRef, contentRef, scrollViewProps, scrollIntoView } = useScrollContainer();
   return (
-    <ScrollView
+    <KeyboardAwareScrollView
+      ref={scrollViewRef}
+      {...scrollViewProps}
+      bottomOffset={FOOTER_HEIGHT + FOCUSED_FIELD_MARGIN}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, useScreenPadding()]}
+      contentContainerStyle={styles.scrollContent}
     >
-      {children}
-    </ScrollView>
+      <View ref={contentRef} collapsable={false} style={[styles.content, padding]}>
+        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+      </View>
+    </KeyboardAwareScrollView>
   );
 }
 
@@ -90,6 +107,7 @@ const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   top: { paddingBottom: spacing.xs },
   banner: { gap: spacing.sm, paddingHorizontal: spacing.page },
+  scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: spacing.lg },
   footer: {
     gap: spacing.sm,
