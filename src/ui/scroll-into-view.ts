@@ -8,16 +8,16 @@ type ScrollIntoView = (view: Pick<HostInstance, 'measureLayout'> | null) => void
 /** Lets a field ask its screen or sheet to show it. */
 export const ScrollIntoViewContext = createContext<ScrollIntoView>(() => undefined);
 
-interface ScrollContainer {
-  scrollViewRef: RefObject<ScrollView | null>;
+interface ScrollContainer<Instance> {
+  scrollViewRef: RefObject<Instance | null>;
   /** For the view that wraps all of the scroll view's content. */
   contentRef: RefObject<View | null>;
   scrollViewProps: Required<Pick<ScrollViewProps, 'onLayout' | 'onScroll' | 'scrollEventThrottle'>>;
   scrollIntoView: ScrollIntoView;
 }
 
-export function useScrollContainer(): ScrollContainer {
-  const scrollViewRef = useRef<ScrollView>(null);
+export function useScrollContainer<Instance extends ScrollView>(): ScrollContainer<Instance> {
+  const scrollViewRef = useRef<Instance>(null);
   const contentRef = useRef<View>(null);
   const viewportRef = useRef({ top: 0, height: 0 });
 

@@ -5,4 +5,5 @@ export { describeDog, formatChipNumber, formatDogAge, formatDogSex } from './dog
 export { DogGuard } from './dog-guard';
 export { DogSelector, SingleDogSelector } from './dog-selector';
 export { EditDogScreen } from './edit-dog-screen';
+export { MemberAvatar, useMemberTones } from './member-avatar';
 export { PhotoSources } from './photo/photo-sources';

@@ -10,7 +10,8 @@ const AVATAR_TONES: [Tone, ...Tone[]] = ['feeding', 'appointment', 'medication',
 export interface AvatarProps {
   name: string;
   /** Selects the colour. Pass the user id, so that a person has one colour on every screen. */
-  seed: string;
+  seed?: string;
+  tone?: Tone;
   size?: number;
 }
 
@@ -18,8 +19,12 @@ export function getAvatarTone(seed: string): Tone {
   return selectVariant(seed, AVATAR_TONES);
 }
 
-export function Avatar({ name, seed, size = sizes.tile }: AvatarProps): ReactElement {
-  const tone = getAvatarTone(seed);
+export function Avatar({
+  name,
+  seed,
+  tone = seed === undefined ? 'primary' : getAvatarTone(seed),
+  size = sizes.tile,
+}: AvatarProps): ReactElement {
   const { soft } = useTheme().tones[tone];
   // Destructuring iterates by code point, so a leading emoji is not split.
   const [initial = ''] = name.trim();

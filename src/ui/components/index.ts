@@ -1,3 +1,4 @@
+export * from './action-row';
 export * from './avatar';
 export * from './banner';
 export * from './button';

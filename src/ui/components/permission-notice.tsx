@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/core/i18n';
 
 import { useServices } from '@/core/services';
+
+import { spacing } from '../theme';
 
 import { Button } from './button';
 import type { Icon } from './icon';
@@ -15,6 +18,7 @@ export interface PermissionNoticeProps {
   message: string;
   /** Requests the permission. Omit it once denied: the button then opens the system settings. */
   requestAction?: Action;
+  dismissAction?: Action;
 }
 
 export function PermissionNotice({
@@ -22,6 +26,7 @@ export function PermissionNotice({
   title,
   message,
   requestAction,
+  dismissAction,
 }: PermissionNoticeProps): ReactElement {
   const { t } = useTranslation('ui');
   const { systemSettings } = useServices();
@@ -31,7 +36,15 @@ export function PermissionNotice({
   };
   return (
     <PromptCard icon={icon} tone={requestAction ? 'primary' : 'other'} title={title} message={message}>
-      <Button variant="secondary" size="small" {...action} />
+      <View style={styles.actions}>
+        {dismissAction && <Button variant="plain" size="small" {...dismissAction} style={styles.action} />}
+        <Button variant="secondary" size="small" {...action} style={styles.action} />
+      </View>
     </PromptCard>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
+  action: { flexGrow: 1 },
+});

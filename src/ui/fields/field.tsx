@@ -16,7 +16,7 @@ export interface FieldProps {
   isLabelHidden?: boolean;
   style?: StyleProp<ViewStyle>;
   /** `focus` scrolls the field into view. A form calls it on its first invalid field. */
-  ref?: Ref<{ focus: () => void }>;
+  focusRef?: Ref<{ focus: () => void }>;
 }
 
 interface FieldFrameProps extends FieldProps {
@@ -33,7 +33,7 @@ export function Field({
   isOptional = false,
   isLabelHidden = false,
   style,
-  ref,
+  focusRef,
   isExpanded = false,
   children,
 }: FieldFrameProps): ReactElement {
@@ -41,7 +41,7 @@ export function Field({
   const { t } = useTranslation('ui');
   const viewRef = useRef<View>(null);
   const scrollIntoView = use(ScrollIntoViewContext);
-  useImperativeHandle(ref, () => ({ focus: () => scrollIntoView(viewRef.current) }), [scrollIntoView]);
+  useImperativeHandle(focusRef, () => ({ focus: () => scrollIntoView(viewRef.current) }), [scrollIntoView]);
 
   return (
     <View

@@ -6,7 +6,7 @@ import { useTheme } from '../theme';
 
 import { Field, useFieldStyles, type FieldProps } from './field';
 
-export interface TextFieldProps extends Omit<FieldProps, 'ref'>, Omit<TextInputProps, 'style'> {
+export interface TextFieldProps extends Omit<FieldProps, 'focusRef'>, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
   icon?: Icon;
   /** A unit after the text, such as "kg". */

@@ -36,7 +36,7 @@ interface Binding<Input extends FieldValues, Output> {
 
 type BoundProps<Props, Input extends FieldValues, Output> = Omit<
   Props,
-  'value' | 'onChange' | 'error' | 'ref'
+  'value' | 'onChange' | 'error' | 'ref' | 'focusRef'
 > &
   Binding<Input, Output>;
 
@@ -45,11 +45,16 @@ function useBinding<Input extends FieldValues, Output>(
 ): {
   value: FieldPathValue<Input, FieldPath<Input>>;
   onChange: (value: unknown) => void;
-  ref: RefCallBack;
+  focusRef: RefCallBack;
   error: string | undefined;
 } {
   const { field, fieldState } = useController(binding);
-  return { ref: field.ref, value: field.value, onChange: field.onChange, error: fieldState.error?.message };
+  return {
+    focusRef: field.ref,
+    value: field.value,
+    onChange: field.onChange,
+    error: fieldState.error?.message,
+  };
 }
 
 export function FormTextField<Input extends FieldValues, Output>({
@@ -57,8 +62,8 @@ export function FormTextField<Input extends FieldValues, Output>({
   name,
   ...props
 }: BoundProps<Omit<TextFieldProps, 'onChangeText'>, Input, Output>): ReactElement {
-  const { onChange, ...binding } = useBinding({ control, name });
-  return <TextField {...props} {...binding} onChangeText={onChange} />;
+  const { focusRef, onChange, ...binding } = useBinding({ control, name });
+  return <TextField {...props} {...binding} ref={focusRef} onChangeText={onChange} />;
 }
 
 export function FormChoiceField<Input extends FieldValues, Output>({

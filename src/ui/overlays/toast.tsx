@@ -3,6 +3,7 @@ import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/core/i18n';
@@ -28,6 +29,7 @@ export function Toast({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isSheetOpen = useOverlayStore((state) => state.openSheetCount > 0);
+  const isKeyboardOpen = useKeyboardState((state) => state.isVisible);
   const bottomBarHeight = useOverlayStore((state) => state.bottomBarHeight);
   const action = onUndo ? { label: t('undo'), onPress: onUndo } : otherAction;
   const durationMs = action || kind !== 'success' ? LONG_DURATION_MS : SHORT_DURATION_MS;
@@ -39,10 +41,11 @@ export function Toast({
     return () => clearTimeout(timer);
   }, [message, durationMs]);
 
-  // At the bottom, the toast would cover an open sheet's main button.
-  const position = isSheetOpen
-    ? { top: insets.top + spacing.sm }
-    : { bottom: insets.bottom + bottomBarHeight + spacing.md };
+  // At the bottom, the toast would cover an open sheet's main button or be hidden by the keyboard.
+  const position =
+    isSheetOpen || isKeyboardOpen
+      ? { top: insets.top + spacing.sm }
+      : { bottom: insets.bottom + bottomBarHeight + spacing.md };
 
   return (
     <FadeInView role="status" style={[styles.toast, position]}>

@@ -1,7 +1,11 @@
 import { useFocusEffect } from 'expo-router';
 import { createContext, use, useCallback, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlayStore } from '../overlays/overlay-store';
@@ -74,7 +78,8 @@ function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
 export function ScreenScrollView({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const padding = useScreenPadding();
-  const { scrollViewRef, contentRef, scrollViewProps, scrollIntoView } = useScrollContainer();
+  const { scrollViewRef, contentRef, scrollViewProps, scrollIntoView } =
+    useScrollContainer<KeyboardAwareScrollViewRef>();
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}

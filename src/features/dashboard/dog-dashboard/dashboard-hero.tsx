@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { formatList, useToday } from '@/core/format';
+import { compareInstants, formatList, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useRecords, type Dog } from '@/core/sync';
-import { describeDog } from '@/features/dogs';
-import { Avatar, BackButton, brandColors, IconButton, PressableScale, sizes, spacing, Text } from '@/ui';
+import { describeDog, MemberAvatar } from '@/features/dogs';
+import { BackButton, brandColors, IconButton, PressableScale, sizes, spacing, Text } from '@/ui';
 
 import { DogCover, useCoverTextStyle } from '../dog-cover';
 import { PassButton } from '../pass-button';
@@ -64,7 +64,7 @@ function MemberAvatars({ dogId }: { dogId: string }): ReactElement | null {
   const { t } = useTranslation('dashboard');
   const members = useRecords('members', dogId)
     .filter((member) => !member.is_former)
-    .sort((first, second) => first.joined_at.localeCompare(second.joined_at));
+    .sort((first, second) => compareInstants(first.joined_at, second.joined_at));
   if (members.length < 2) {
     return null;
   }
@@ -75,7 +75,7 @@ function MemberAvatars({ dogId }: { dogId: string }): ReactElement | null {
       style={styles.avatars}
     >
       {members.slice(0, MAX_AVATAR_COUNT).map((member) => (
-        <Avatar key={member.id} name={member.display_name} seed={member.user_id} size={30} />
+        <MemberAvatar key={member.id} dogId={dogId} userId={member.user_id} size={30} />
       ))}
     </PressableScale>
   );

@@ -4,6 +4,7 @@ import type { Dog } from '@/core/sync';
 import { RecentBadgesCard } from '@/features/achievements';
 import { WalkTimerBanner, WeekCard } from '@/features/activity';
 import { ArchivedBanner, DogGuard } from '@/features/dogs';
+import { WeightCard } from '@/features/health';
 import { ReminderPromptCard } from '@/features/reminders';
 import { SyncBanner } from '@/features/sync-status';
 
@@ -25,10 +26,11 @@ function Dashboard({ dog }: { dog: Dog }): ReactElement {
       <SyncBanner />
       <WalkTimerBanner />
       {isActive && <RoutinePrompt dog={dog} />}
+      {isActive && <ReminderPromptCard dogId={dog.id} />}
       {isActive && <TodaySection dogId={dog.id} />}
       <NavigationTiles dogId={dog.id} />
-      {isActive && <ReminderPromptCard dogId={dog.id} />}
       <WeekCard dogId={dog.id} />
+      <WeightCard dogId={dog.id} />
       <RecentBadgesCard dogId={dog.id} />
     </CollapsingLayout>
   );

@@ -2,12 +2,14 @@ import { BoneIcon } from 'phosphor-react-native/src/icons/Bone';
 import { BowlFoodIcon } from 'phosphor-react-native/src/icons/BowlFood';
 import { DropIcon } from 'phosphor-react-native/src/icons/Drop';
 import { PersonSimpleWalkIcon } from 'phosphor-react-native/src/icons/PersonSimpleWalk';
+import { ThermometerIcon } from 'phosphor-react-native/src/icons/Thermometer';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTranslation } from '@/core/i18n';
 import { WalkSheet } from '@/features/activity';
 import { FeedingSheet, useLogWater } from '@/features/feeding';
+import { SymptomSheet } from '@/features/health';
 import { Card, PressableScale, radii, spacing, Text, useScaledWidth, useTheme } from '@/ui';
 
 const ACTIONS = [
@@ -15,6 +17,7 @@ const ACTIONS = [
   { name: 'snack', icon: BoneIcon, tone: 'feeding' },
   { name: 'water', icon: DropIcon, tone: 'appointment' },
   { name: 'walk', icon: PersonSimpleWalkIcon, tone: 'activity' },
+  { name: 'symptom', icon: ThermometerIcon, tone: 'prevention' },
 ] as const;
 
 type SheetName = Exclude<(typeof ACTIONS)[number]['name'], 'water'>;
@@ -53,6 +56,7 @@ export function QuickActions({ dogId }: { dogId: string }): ReactElement {
       </Card>
       {(sheetName === 'meal' || sheetName === 'snack') && <FeedingSheet kind={sheetName} {...sheetProps} />}
       {sheetName === 'walk' && <WalkSheet {...sheetProps} />}
+      {sheetName === 'symptom' && <SymptomSheet {...sheetProps} />}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from '@/core/i18n';
 import { useRecords } from '@/core/sync';
 import { ActivityRow } from '@/features/activity';
 import { FeedingRow } from '@/features/feeding';
+import { SymptomRow } from '@/features/health';
 import { TaskRow, useTodayTasks } from '@/features/tasks';
 import { Row, RowGroup, Section } from '@/ui';
 
@@ -44,7 +45,7 @@ export function TodaySection({ dogId }: { dogId: string }): ReactElement {
   );
 }
 
-function TimelineRow({ entry }: { entry: TimelineEntry }): ReactElement | undefined {
+function TimelineRow({ entry }: { entry: TimelineEntry }): ReactElement {
   switch (entry.type) {
     case 'task':
       return <TaskRow task={entry.record} />;
@@ -52,5 +53,7 @@ function TimelineRow({ entry }: { entry: TimelineEntry }): ReactElement | undefi
       return <FeedingRow feeding={entry.record} />;
     case 'activity':
       return <ActivityRow activity={entry.record} />;
+    case 'symptom':
+      return <SymptomRow symptom={entry.record} />;
   }
 }
