@@ -68,6 +68,7 @@ export class FakeApi {
       path: config.url ?? '',
       query: config.params ?? {},
       body: parseBody(config.data),
+      idempotencyKey: config.headers['Idempotency-Key'],
     };
     this.requests.push(request);
     const aborted = new Promise<never>((_resolve, reject) => {

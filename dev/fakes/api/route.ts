@@ -8,6 +8,7 @@ export interface FakeRequest {
   path: string;
   query: Record<string, string>;
   body: Record<string, unknown>;
+  idempotencyKey?: string;
 }
 
 export interface FakeResponse {

@@ -90,7 +90,7 @@ export function createWriteSender(
 
   async function recordResponse(write: Write, error: ApiError | null): Promise<void> {
     // A record that is already gone is the result that a DELETE asks for.
-    if (!error || (error.status === 404 && write.method === 'delete')) {
+    if (!error || (error.code === 'not_found' && write.method === 'delete')) {
       outbox.markAcknowledged(write);
       return;
     }

@@ -1,4 +1,4 @@
-import { compareInstants } from '@/core/format';
+import { compareInstants } from '@/core/format/dates';
 import type { Effect, RecordOf, WriteInput } from '@/core/sync';
 
 export type Task = RecordOf<'tasks'>;

@@ -12,6 +12,7 @@ export const errors: Translation<'errors'> = {
     unavailable: 'Rudel ist gerade nicht verfügbar. Bitte versuch es gleich noch einmal.',
     duplicate_record: 'Das wurde schon gespeichert.',
     not_found: 'Das gibt es nicht mehr.',
+    dog_not_found: 'Du bist nicht mehr im Rudel dieses Hundes, oder er wurde gelöscht.',
     owner_only: 'Das darf nur, wem der Hund gehört.',
     throttled: 'Zu viele Versuche. Bitte warte einen Moment.',
     token_expired: 'Bitte melde dich erneut an.',

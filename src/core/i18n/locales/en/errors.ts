@@ -11,6 +11,7 @@ export const errors = {
     unavailable: 'Rudel is unavailable right now. Please try again in a moment.',
     duplicate_record: 'This was already saved.',
     not_found: 'This no longer exists.',
+    dog_not_found: 'You’re no longer in this dog’s pack, or the dog was deleted.',
     owner_only: 'Only the owner can do this.',
     throttled: 'Too many attempts. Please wait a moment.',
     token_expired: 'Please sign in again.',
