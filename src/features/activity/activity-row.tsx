@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { formatDistance, formatDuration, formatTime, joinDetails } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useIsPending, useMemberNames } from '@/core/sync';
-import { Row, Text } from '@/ui';
+import { CheckCircle, Row, Text } from '@/ui';
 
 import { ACTIVITY_ICONS, describeActivity, getNoteText, type Activity } from './activity';
 import { EditActivitySheet } from './entry/edit-activity-sheet';
@@ -14,7 +14,7 @@ export interface ActivityRowProps {
   variant?: 'timeline' | 'log';
   /** Starts the caption, in a list of several dogs. */
   dogName?: string;
-  /** Replaces the chevron. */
+  /** Precedes the check circle of a `timeline` row. */
   trailing?: ReactElement;
 }
 
@@ -47,7 +47,7 @@ export function ActivityRow({
           isLog && activity.source === 'health' && t('imported'),
           isPending && t('common:pending'),
         ])}
-        trailing={trailing}
+        trailing={!isLog && (<>{trailing}<CheckCircle state="done" /></>)}
         onPress={() => setEditedId(activity.id)}
       >
         {isLog && noteText !== '' && (

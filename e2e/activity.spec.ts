@@ -1,0 +1,98 @@
+import type { Page } from '@playwright/test';
+
+import type { Schemas } from './support/api-client';
+import { expect, test } from './support/fixtures';
+
+const WORKOUT = {
+  id: 'sample-1',
+  kind: 'walking',
+  startAt: '2027-01-14T15:00:00+01:00',
+  endAt: '2027-01-14T15:38:00+01:00',
+  distanceKm: 3.1,
+} as const;
+
+async function connectHealthStore(page: Page) {
+  await page.getByRole('button', { name: 'Import workouts' }).click();
+  await page.getByRole('button', { name: 'Connect', exact: true }).click();
+}
+
+test('acceptance 6: seven days of 45-minute walks show 100% and earn the 7-day streak once', async ({
+  openSignedInPhone,
+}) => {
+  const { api, page } = await openSignedInPhone({ time: new Date('2027-01-10T19:00:00+01:00') });
+  const dog = await api.createDog({ daily_activity_goal_min: 45 });
+  await page.goto(`/dogs/${dog.id}/activity`);
+
+  for (const day of ['04', '05', '06', '07', '08', '09', '10']) {
+    await page.getByRole('button', { name: 'Log an activity' }).click();
+    await page.getByRole('textbox', { name: 'Duration' }).fill('45');
+    await page.getByRole('button', { name: 'Date, Today' }).click();
+    await page.getByTestId('date-picker').fill(`2027-01-${day}`);
+    await page.getByRole('button', { name: 'Save' }).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+
+  await expect(page.getByRole('progressbar', { name: 'Weekly goal' })).toHaveText('100%');
+  await page.getByRole('button', { name: '7 days in a row' }).click();
+  await expect(page.getByRole('button', { name: '7-day streak, earned' })).toHaveCount(1);
+  const badges = await api.list<Schemas['Badge']>(`/dogs/${dog.id}/badges`);
+  expect(badges.filter(({ code }) => code === 'streak_7')).toHaveLength(1);
+});
+
+test('the walk timer survives a killed app', async ({ openSignedInPhone }) => {
+  const { api, context, page } = await openSignedInPhone({ time: new Date('2027-01-14T16:55:00+01:00') });
+  const dog = await api.createDog();
+  await page.goto(`/dogs/${dog.id}`);
+  await page.getByRole('button', { name: 'Walk', exact: true }).click();
+  await context.clock.setFixedTime(new Date('2027-01-14T17:00:00+01:00'));
+  await page.getByRole('button', { name: 'Start a walk now' }).click();
+  await expect(page.getByRole('timer')).toHaveText('00:00');
+
+  await page.goto('about:blank');
+  await context.clock.setSystemTime(new Date('2027-01-14T17:42:00+01:00'));
+  await page.goto('/');
+  await expect(page.getByRole('timer')).toContainText('42:');
+  await page.getByRole('button', { name: 'Finish walk' }).click();
+
+  await expect
+    .poll(() => api.list(`/dogs/${dog.id}/activities`))
+    .toMatchObject([{ start_at: '2027-01-14T16:00:00Z', duration_min: 42, source: 'timer' }]);
+});
+
+test('an assigned workout is not offered again after a reinstall', async ({ openSignedInPhone }) => {
+  const device = { workouts: [WORKOUT] };
+  const { api, email, page } = await openSignedInPhone({ device });
+  const dog = await api.createDog();
+  await page.goto(`/dogs/${dog.id}/activity`);
+  await connectHealthStore(page);
+  await page.getByRole('checkbox', { name: 'Walking · 38 min' }).click();
+  await page.getByRole('button', { name: 'Assign 1 workout' }).click();
+  await expect
+    .poll(() => api.list(`/dogs/${dog.id}/activities`))
+    .toMatchObject([{ duration_min: 38, distance_km: 3.1, note: '[health:sample-1]' }]);
+
+  const reinstalled = await openSignedInPhone({ email, device });
+  await reinstalled.page.goto(`/dogs/${dog.id}/activity`);
+  await connectHealthStore(reinstalled.page);
+
+  await expect(reinstalled.page.getByText('Every workout of the last 30 days is assigned.')).toBeVisible();
+});
+
+test("one member's walk advances the challenge and is celebrated on the other's phone", async ({
+  openSignedInPhone,
+  server,
+}) => {
+  const { api, page } = await openSignedInPhone();
+  const caregiver = await server.createUser('Ben');
+  const dog = await api.createDog();
+  await api.shareDog(dog.id, caregiver);
+  await page.goto(`/dogs/${dog.id}/achievements`);
+  await page.getByRole('button', { name: 'Start a challenge' }).click();
+  await page.getByRole('button', { name: 'Start 300 minutes' }).click();
+
+  const walk = { kind: 'walk', start_at: '2027-01-15T08:00:00+01:00', duration_min: 40 };
+  await caregiver.create(`/dogs/${dog.id}/activities`, walk);
+
+  await expect(page.getByRole('status', { name: 'New badge for Bruno' })).toContainText('First walk');
+  await expect(page.getByRole('button', { name: '300 minutes, 40 / 300 · 7 days left' })).toBeVisible();
+});
