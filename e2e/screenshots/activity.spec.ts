@@ -6,7 +6,8 @@ import { expect, test } from './fixtures';
 test('activity', async ({ openSignedInPhone, household, capture, localize, server }) => {
   const { api, context, page } = await openSignedInPhone({ email: household.ownerEmail });
   const dog = (await api.list<Schemas['Dog']>('/dogs')).find(({ name }) => name === 'Bruno')!;
-  const getButton = (english: string, german: string) => page.getByRole('button', { name: localize(english, german) });
+  const getButton = (english: string, german: string) =>
+    page.getByRole('button', { name: localize(english, german) });
   await page.goto(`/dogs/${dog.id}/activity`);
   await getButton('Start walk', 'Spaziergang starten').waitFor();
   await capture(page, 'activity-idle');
@@ -23,7 +24,9 @@ test('activity', async ({ openSignedInPhone, household, capture, localize, serve
   await expect(page.getByRole('timer')).toContainText('18:');
   await capture(page, 'activity-timer');
 
-  await page.getByRole('heading', { name: localize('Yesterday', 'Gestern') }).evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+  await page
+    .getByRole('heading', { name: localize('Yesterday', 'Gestern') })
+    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
   await capture(page, 'activity-log');
 
   await page.goto('/');
@@ -39,7 +42,8 @@ test('activity', async ({ openSignedInPhone, household, capture, localize, serve
 test('health import', async ({ openSignedInPhone, capture, localize }) => {
   const { api, page } = await openSignedInPhone({ device: { permissions: { health: 'denied' } } });
   const dog = await api.createDog();
-  const getButton = (english: string, german: string) => page.getByRole('button', { name: localize(english, german) });
+  const getButton = (english: string, german: string) =>
+    page.getByRole('button', { name: localize(english, german) });
   await page.goto(`/dogs/${dog.id}/activity`);
   await getButton('Import workouts', 'Workouts importieren').waitFor();
   await capture(page, 'activity-empty');
@@ -65,8 +69,13 @@ test('health import', async ({ openSignedInPhone, capture, localize }) => {
 test('achievements', async ({ openSignedInPhone, household, capture, localize }) => {
   const { api, page } = await openSignedInPhone({ email: household.ownerEmail });
   const dog = (await api.list<Schemas['Dog']>('/dogs')).find(({ name }) => name === 'Bruno')!;
-  const getButton = (english: string, german: string) => page.getByRole('button', { name: localize(english, german) });
-  const closeSheet = () => page.getByRole('dialog').getByRole('button', { name: localize('Close', 'Schließen') }).click();
+  const getButton = (english: string, german: string) =>
+    page.getByRole('button', { name: localize(english, german) });
+  const closeSheet = () =>
+    page
+      .getByRole('dialog')
+      .getByRole('button', { name: localize('Close', 'Schließen') })
+      .click();
   await page.goto(`/dogs/${dog.id}/achievements`);
   await getButton('300 minutes', '300 Minuten').waitFor();
   await capture(page, 'achievements');

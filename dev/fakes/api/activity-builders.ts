@@ -64,5 +64,11 @@ export function buildChallenge(fields: Partial<RecordOf<'challenges'>> = {}): Re
 }
 
 export function buildBadge(fields: Partial<RecordOf<'badges'>> = {}): RecordOf<'badges'> {
-  return { id: createId(), dog_id: BRUNO.id, code: 'first_walk', earned_at: new Date().toISOString(), ...fields };
+  return {
+    id: createId(),
+    dog_id: BRUNO.id,
+    code: 'first_walk',
+    earned_at: new Date().toISOString(),
+    ...fields,
+  };
 }

@@ -47,7 +47,14 @@ export function ActivityRow({
           isLog && activity.source === 'health' && t('imported'),
           isPending && t('common:pending'),
         ])}
-        trailing={!isLog && (<>{trailing}<CheckCircle state="done" /></>)}
+        trailing={
+          !isLog && (
+            <>
+              {trailing}
+              <CheckCircle state="done" />
+            </>
+          )
+        }
         onPress={() => setEditedId(activity.id)}
       >
         {isLog && noteText !== '' && (

@@ -1,6 +1,7 @@
 import type { FakeRoute } from '../route';
 
 import { accountRoutes } from './account';
+import { challengeRoutes } from './challenges';
 import { collectionRoutes } from './collections';
 import { dogRoutes } from './dogs';
 import { memberRoutes } from './members';
@@ -11,6 +12,7 @@ import { taskRoutes } from './tasks';
 // prettier-ignore
 export const ROUTES: FakeRoute[] = [
   ...accountRoutes,
+  ...challengeRoutes,
   ...dogRoutes,
   ...memberRoutes,
   ...syncRoutes,

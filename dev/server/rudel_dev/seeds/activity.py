@@ -58,7 +58,10 @@ def build_day(write: DogWrite, household: Household, *, days_ago: int) -> list[A
         return [*activities, build_activity(Activity.Kind.OUTING, 13, random.randint(80, 130), note=note)]
     if weekday == SATURDAY:
         activities.append(build_activity(Activity.Kind.TRAINING, 10, 30, note="Recall and loose leash"))
-    return [*activities, build_activity(Activity.Kind.WALK, 17, goal_min - morning_min + random.randint(0, 25))]
+    return [
+        *activities,
+        build_activity(Activity.Kind.WALK, 17, goal_min - morning_min + random.randint(0, 25)),
+    ]
 
 
 def seed_challenges(write: DogWrite, *, history_days: int) -> None:
