@@ -1,4 +1,3 @@
-
 import { camera } from '@/platform/camera';
 import { createConnectivity } from '@/platform/connectivity';
 import { DatePicker } from '@/platform/date-picker';

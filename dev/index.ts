@@ -1,6 +1,5 @@
 import '@expo/metro-runtime';
 
-
 import type { ApiTransport } from '@/core/services';
 import { mountApp } from '@/mount-app';
 import { createApiTransport } from '@/platform/api-transport';

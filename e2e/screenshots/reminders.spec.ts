@@ -1,7 +1,7 @@
 import { expect, test } from './fixtures';
 
 test('notification settings', async ({ openSignedInPhone, capture, localize }) => {
-  const { page } = await openSignedInPhone();
+  const { page } = await openSignedInPhone({ device: { hasExactAlarmSwitch: true } });
   await page.goto('/settings/notifications');
   const quietHoursSwitch = page.getByRole('switch', {
     name: localize('Pause reminders', 'Erinnerungen pausieren'),

@@ -149,8 +149,8 @@ describe('scheduling', () => {
   });
 
   test.each([
-    [30, false],
-    [31, isAndroid],
+    [33, false],
+    [34, isAndroid],
   ])('at API level %d the exact alarm switch opens: %s', async (apiLevel, expected) => {
     jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel as never);
     const sendIntent = jest.spyOn(Linking, 'sendIntent').mockClear().mockResolvedValue();

@@ -13,7 +13,8 @@ import { createPermissionGate } from './permission-gate';
 
 // iOS truncates the date to whole seconds and throws when the result is not in the future.
 const MIN_DELAY_MS = 2000;
-const ANDROID_12_API_LEVEL = 31;
+// From Android 14, SCHEDULE_EXACT_ALARM is denied until the user allows it in the system settings.
+const ANDROID_14_API_LEVEL = 34;
 
 async function createChannels(): Promise<void> {
   if (Platform.OS !== 'android') {
@@ -112,7 +113,7 @@ export function createNotifications(): Notifications {
       shouldSetBadge: false,
     }),
   });
-  const hasExactAlarmSwitch = Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL;
+  const hasExactAlarmSwitch = Platform.OS === 'android' && Platform.Version >= ANDROID_14_API_LEVEL;
 
   return {
     ...createPermissionGate(ExpoNotifications.getPermissionsAsync, async () => {

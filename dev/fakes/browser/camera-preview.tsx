@@ -1,7 +1,6 @@
 import type { CameraPreviewProps, LocalFile } from '@/core/services';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 
-
 import { toLocalFile } from './media-picker';
 
 const WIDTH = 1200;

@@ -2,7 +2,6 @@ import type { DatePickerProps } from '@/core/services';
 import type { ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 
-
 import { formatPickerValue, parsePickerValue } from '../memory/picker-value';
 
 export function BrowserDatePicker(props: DatePickerProps): ReactElement {

@@ -29,6 +29,8 @@ export interface DeviceSettings {
   billingMode: 'available' | 'slow' | 'unreachable' | 'declined';
   entitlements: string[];
   deviceToken: string | null;
+  /** As on Android 14 and later. Read once, at start. */
+  hasExactAlarmSwitch: boolean;
   isConnected: boolean;
   isPasskeySupported: boolean;
   /** The result of the in-memory pickers; null cancels. The browser opens a file input instead. */
@@ -67,6 +69,7 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   billingMode: 'available',
   entitlements: [],
   deviceToken: 'fake-device-token',
+  hasExactAlarmSwitch: false,
   isConnected: true,
   isPasskeySupported: true,
   pickedFile: null,

@@ -1,7 +1,6 @@
 import type { CameraPreviewProps } from '@/core/services';
 import { useEffect, useImperativeHandle } from 'react';
 
-
 const PHOTO = {
   uri: 'file:///cache/photo.jpg',
   name: 'photo.jpg',

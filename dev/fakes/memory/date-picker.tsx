@@ -2,7 +2,6 @@ import type { DatePickerProps } from '@/core/services';
 import type { ReactElement } from 'react';
 import { TextInput } from 'react-native';
 
-
 import { formatPickerValue, parsePickerValue } from './picker-value';
 
 /** Takes `YYYY-MM-DD` or `HH:mm` through `fireEvent.changeText`. */

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, useColorScheme, View, type DimensionValue } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-
 const PALETTES = {
   light: { land: '#e8eee3', road: '#ffffff', water: '#c6ddf0', pin: '#1d5a43', emergency: '#a8412f' },
   dark: { land: '#1f2c24', road: '#33443a', water: '#1a2f45', pin: '#8dd2ad', emergency: '#f29a85' },

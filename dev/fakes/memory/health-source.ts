@@ -1,7 +1,6 @@
 import { HealthPermissionError, type DailySteps, type HealthSource, type Workout } from '@/core/services';
 import dayjs from 'dayjs';
 
-
 import type { FakeDevice } from '../device';
 
 import { createPermissionGate, getPermissionStatus } from './permission-gate';

@@ -13,7 +13,9 @@ export function createFakeNotifications(device: FakeDevice): Notifications {
       return token === null ? null : { token, platform: 'android' };
     },
 
-    openExactAlarmSettings: async () => device.appendToLog('openedSettings', 'alarm'),
+    openExactAlarmSettings: device.state.hasExactAlarmSwitch
+      ? async () => device.appendToLog('openedSettings', 'alarm')
+      : null,
 
     async presentNotification(content) {
       if (getPermissionStatus(device, 'notifications') === 'granted') {

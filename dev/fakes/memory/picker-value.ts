@@ -1,7 +1,6 @@
 import type { DatePickerProps } from '@/core/services';
 import dayjs from 'dayjs';
 
-
 type Mode = DatePickerProps['mode'];
 
 export function formatPickerValue(value: Date, mode: Mode): string {

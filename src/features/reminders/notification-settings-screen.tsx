@@ -50,8 +50,8 @@ export function NotificationSettingsScreen(): ReactElement {
           <Row
             icon={AlarmIcon}
             tone="primary"
-            title={t('settings.exactAlarms')}
-            subtitle={t('settings.exactAlarmsHint')}
+            title={t('exactAlarms.title')}
+            subtitle={t('exactAlarms.message')}
             onPress={() => void openExactAlarmSettings()}
           />
         </RowGroup>

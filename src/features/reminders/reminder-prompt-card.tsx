@@ -1,11 +1,13 @@
+import { AlarmIcon } from 'phosphor-react-native/src/icons/Alarm';
 import { BellRingingIcon } from 'phosphor-react-native/src/icons/BellRinging';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/core/i18n';
-import { selectDogs, selectRecords, useSyncState, type SyncState } from '@/core/sync';
-import { Button, Card, IconTile, spacing, Text } from '@/ui';
+import { useServices } from '@/core/services';
+import { selectDogs, selectRecords, usePreference, useSyncState, type SyncState } from '@/core/sync';
+import { PermissionNotice } from '@/ui';
 
+import { IS_EXACT_ALARM_PROMPT_ANSWERED } from './reminder-settings';
 import { useNotificationPermission } from './use-notification-permission';
 
 function selectNeedsNotifications(state: SyncState, dogId?: string): boolean {
@@ -17,36 +19,38 @@ function selectNeedsNotifications(state: SyncState, dogId?: string): boolean {
   );
 }
 
-/** Asks for the notification permission once there is an open task or a second member. */
+/** Once there is an open task or a second member, asks for notifications and then for exact alarms, once each. */
 export function ReminderPromptCard({ dogId }: { dogId?: string }): ReactElement | null {
   const { t } = useTranslation('reminders');
+  const { openExactAlarmSettings } = useServices().notifications;
   const { status, isPromptAnswered, requestPermission, dismissPrompt } = useNotificationPermission();
+  const [isAlarmPromptAnswered, setIsAlarmPromptAnswered] = usePreference(IS_EXACT_ALARM_PROMPT_ANSWERED);
   const needsNotifications = useSyncState((state) => selectNeedsNotifications(state, dogId));
 
-  if (status !== 'undetermined' || isPromptAnswered || !needsNotifications) {
-    return null;
+  if (needsNotifications && status === 'undetermined' && !isPromptAnswered) {
+    return (
+      <PermissionNotice
+        icon={BellRingingIcon}
+        title={t('prompt.title')}
+        message={t('prompt.message')}
+        requestAction={{ label: t('prompt.allow'), onPress: requestPermission }}
+        dismissAction={{ label: t('prompt.dismiss'), onPress: dismissPrompt }}
+      />
+    );
   }
-  return (
-    <Card>
-      <View style={styles.explanation}>
-        <IconTile icon={BellRingingIcon} tone="primary" />
-        <View style={styles.texts}>
-          <Text variant="rowTitle">{t('prompt.title')}</Text>
-          <Text variant="caption" color="muted">
-            {t('prompt.message')}
-          </Text>
-        </View>
-      </View>
-      <View style={styles.actions}>
-        <Button variant="plain" size="small" label={t('prompt.dismiss')} onPress={dismissPrompt} />
-        <Button variant="secondary" size="small" label={t('prompt.allow')} onPress={requestPermission} />
-      </View>
-    </Card>
-  );
+  if (needsNotifications && status === 'granted' && openExactAlarmSettings && !isAlarmPromptAnswered) {
+    return (
+      <PermissionNotice
+        icon={AlarmIcon}
+        title={t('exactAlarms.title')}
+        message={t('exactAlarms.message')}
+        requestAction={{
+          label: t('exactAlarms.allow'),
+          onPress: () => void setIsAlarmPromptAnswered(true).then(openExactAlarmSettings),
+        }}
+        dismissAction={{ label: t('prompt.dismiss'), onPress: () => void setIsAlarmPromptAnswered(true) }}
+      />
+    );
+  }
+  return null;
 }
-
-const styles = StyleSheet.create({
-  explanation: { flexDirection: 'row', gap: spacing.md },
-  texts: { flex: 1, gap: 2 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },
-});

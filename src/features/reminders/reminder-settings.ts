@@ -33,3 +33,8 @@ export const IS_PROMPT_ANSWERED: Preference<boolean> = {
   schema: z.boolean(),
   defaultValue: false,
 };
+
+export const IS_EXACT_ALARM_PROMPT_ANSWERED: Preference<boolean> = {
+  ...IS_PROMPT_ANSWERED,
+  key: 'is-exact-alarm-prompt-answered',
+};

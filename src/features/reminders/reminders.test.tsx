@@ -31,6 +31,17 @@ describe('ReminderPromptCard', () => {
     expect(screen.queryByText('Never miss a meal or a dose')).toBeNull();
   });
 
+  test('leads to the exact alarm switch once notifications are allowed', async () => {
+    const { device } = await renderElement(<ReminderPromptCard />, {
+      records,
+      device: { hasExactAlarmSwitch: true },
+    });
+
+    await press('button', 'Allow');
+
+    expect(device.state.openedSettings).toEqual(['alarm']);
+  });
+
   test('is hidden for a dog with no task and one member', async () => {
     const members = [buildMember(BRUNO, ANNA)];
 

@@ -24,14 +24,16 @@ export const reminders: Translation<'reminders'> = {
     message:
       'Erlaube sie in den Einstellungen deines Handys, damit Rudel dich an Futter und Medikamente erinnern kann.',
   },
+  exactAlarms: {
+    title: 'Pünktlich erinnern',
+    message: 'Erlaube Rudel „Wecker und Erinnerungen“, sonst können sie bis zu einer Stunde später kommen.',
+    allow: 'Erlauben',
+  },
   settings: {
     title: 'Mitteilungen',
     reminders: 'Erinnerungen',
     appointmentHint: 'Eine Stunde vorher',
     medicationHint: 'Erneut nach 30 Minuten',
-    exactAlarms: 'Pünktliche Erinnerungen',
-    exactAlarmsHint:
-      'Erlaube Rudel „Wecker und Erinnerungen“, sonst können sie bis zu einer Stunde später kommen.',
     pack: 'Rudel',
     taskDone: 'Von anderen erledigt',
     taskDoneHint: 'Eine mögliche doppelte Dosis wird immer gemeldet',

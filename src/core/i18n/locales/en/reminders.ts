@@ -18,13 +18,16 @@ export const reminders = {
     title: 'Notifications are off',
     message: 'Allow them in your phone’s settings, or Rudel cannot remind you of meals and medication.',
   },
+  exactAlarms: {
+    title: 'Punctual reminders',
+    message: 'Allow “Alarms & reminders” for Rudel, or they can be up to an hour late.',
+    allow: 'Allow',
+  },
   settings: {
     title: 'Notifications',
     reminders: 'Reminders',
     appointmentHint: 'One hour ahead',
     medicationHint: 'Again after 30 minutes',
-    exactAlarms: 'Punctual reminders',
-    exactAlarmsHint: 'Allow “Alarms & reminders” for Rudel, or they can be up to an hour late.',
     pack: 'Pack',
     taskDone: 'Tasks done by others',
     taskDoneHint: 'A possible double dose is always reported',
@@ -36,6 +39,6 @@ export const reminders = {
     start: 'From',
     end: 'Until',
     emptyRange: 'Choose an end that differs from the start.',
-    isMedicationExempt: 'Still remind of medication',
+    isMedicationExempt: 'Allow medication reminders',
   },
 } as const;
