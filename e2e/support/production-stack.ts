@@ -66,18 +66,12 @@ export class ProductionStack extends ServerStack {
     this.processes.delete(name);
   }
 
-  /** Applies a changed environment. */
-  async restart(): Promise<void> {
-    await this.killAll();
-    await this.startAll();
-  }
-
-  private async startAll(): Promise<void> {
+  async startAll(): Promise<void> {
     await this.start('redis');
     await Promise.all(PROCESS_NAMES.map((name) => this.start(name)));
   }
 
-  private async killAll(): Promise<void> {
+  async killAll(): Promise<void> {
     for (const name of [...PROCESS_NAMES].reverse()) {
       await this.kill(name);
     }
