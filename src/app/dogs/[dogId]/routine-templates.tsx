@@ -1,0 +1,1 @@
+export { RoutineTemplatesScreen as default } from '@/features/routines';

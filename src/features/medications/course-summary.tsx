@@ -1,0 +1,151 @@
+import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
+import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
+import { StepsIcon } from 'phosphor-react-native/src/icons/Steps';
+import { StopIcon } from 'phosphor-react-native/src/icons/Stop';
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { joinDetails, useToday } from '@/core/format';
+import { useTranslation } from '@/core/i18n';
+import { Banner, Card, IconTile, Row, RowGroup, Section, spacing, Tag, Text } from '@/ui';
+
+import { CourseProgress } from './course-progress';
+import {
+  getLastDate,
+  getMedicationStatus,
+  selectResumableSteps,
+  type Course,
+  type Medication,
+} from './courses';
+import { FORM_ICONS } from './medication-icons';
+import { describeDoseAndSchedule, describeMedicationSchedule, formatPeriod } from './medication-text';
+import { useCourseActions } from './use-course-actions';
+
+interface CourseSummaryProps {
+  course: Course;
+  onEditStep: (step: Medication) => void;
+  onAddStep: () => void;
+  onEditSupply: () => void;
+}
+
+/** Everything above a medication's dose history. */
+export function CourseSummary({
+  course,
+  onEditStep,
+  onAddStep,
+  onEditSupply,
+}: CourseSummaryProps): ReactElement {
+  const { t } = useTranslation('medications');
+  const today = useToday();
+  const { stopCourse, resumeCourse } = useCourseActions(course);
+  const { step, steps } = course;
+  const isRunning = course.status !== 'finished';
+  const canResume = !isRunning && selectResumableSteps(course, today).length > 0;
+
+  return (
+    <View style={styles.container}>
+      {isRunning && step.is_supply_low && (
+        <Banner
+          icon={WarningIcon}
+          tone="warning"
+          message={t(step.supply_count === 0 ? 'supply.empty' : 'supply.low')}
+          action={{ label: t('supply.refill'), onPress: onEditSupply }}
+        />
+      )}
+      <StepCard course={course} />
+      {steps.length > 1 && (
+        <Section title={t('steps.title')}>
+          <RowGroup>
+            {steps.map((item, index) => (
+              <StepRow key={item.id} step={item} number={index + 1} onPress={() => onEditStep(item)} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      <RowGroup>
+        {isRunning && (
+          <Row
+            icon={PackageIcon}
+            tone="medication"
+            title={t('supply.title')}
+            value={
+              step.supply_count === null ? t('supply.off') : t('supply.left', { count: step.supply_count })
+            }
+            onPress={onEditSupply}
+          />
+        )}
+        {canResume ? (
+          <Row icon={PlayIcon} title={t('resume')} onPress={() => void resumeCourse()} />
+        ) : (
+          <Row icon={StepsIcon} tone="medication" title={t('steps.add')} onPress={onAddStep} />
+        )}
+        {isRunning && (
+          <Row icon={StopIcon} isDestructive title={t('stop')} onPress={() => void stopCourse()} />
+        )}
+      </RowGroup>
+    </View>
+  );
+}
+
+function StepCard({ course }: { course: Course }): ReactElement {
+  const { t } = useTranslation('medications');
+  const today = useToday();
+  const { step, status } = course;
+  return (
+    <Card>
+      <View style={styles.heading}>
+        <IconTile
+          icon={FORM_ICONS[step.form]}
+          tone={status === 'finished' ? 'other' : 'medication'}
+          size={56}
+        />
+        <View style={styles.headingTexts}>
+          <Text variant="subtitle">{step.dose}</Text>
+          <Text color="muted">{describeMedicationSchedule(step)}</Text>
+        </View>
+      </View>
+      {step.note !== null && <Text>{step.note}</Text>}
+      {status === 'current' && step.end_date !== null ? (
+        <CourseProgress course={course} endDate={step.end_date} />
+      ) : (
+        <Text variant="caption" color="muted">
+          {joinDetails([
+            t(step.stopped_at === null ? `statuses.${status}` : 'statuses.stopped'),
+            formatPeriod(step.start_date, getLastDate(step), today),
+          ])}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+interface StepRowProps {
+  step: Medication;
+  number: number;
+  onPress: () => void;
+}
+
+function StepRow({ step, number, onPress }: StepRowProps): ReactElement {
+  const { t } = useTranslation('medications');
+  const today = useToday();
+  const isCurrent = getMedicationStatus(step, today) === 'current';
+  return (
+    <Row
+      leading={<Tag label={String(number)} tone={isCurrent ? 'medication' : 'other'} />}
+      title={describeDoseAndSchedule(step)}
+      subtitle={joinDetails([
+        formatPeriod(step.start_date, step.end_date, today),
+        isCurrent && t('statuses.current'),
+        step.stopped_at !== null && t('statuses.stopped'),
+      ])}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.lg },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  headingTexts: { flex: 1 },
+});

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { joinDetails, useNow } from '@/core/format';
+import { useTranslation } from '@/core/i18n';
+import { useMemberNames } from '@/core/sync';
+import {
+  countDoneCompletions,
+  formatCompletedBy,
+  formatCompletionTime,
+  formatDue,
+  getTaskStatus,
+  type Task,
+} from '@/features/tasks';
+import { CheckCircle, Row, Text } from '@/ui';
+
+/** One scheduled or extra dose in a medication's history, with everyone who marked it. */
+export function DoseRow({ task }: { task: Task }): ReactElement {
+  const { t } = useTranslation(['medications', 'tasks']);
+  const now = useNow();
+  const getMemberName = useMemberNames(task.dog_id);
+  const doneCount = countDoneCompletions(task);
+  const isExtra = task.origin === 'extra_dose';
+
+  return (
+    <Row
+      leading={<CheckCircle state={task.state} />}
+      title={formatDue(task, now)}
+      onPress={() => router.push(`/dogs/${task.dog_id}/tasks/${task.id}`)}
+    >
+      {task.state === 'open' && (
+        <Text variant="captionStrong" color="danger">
+          {t(`tasks:statuses.${getTaskStatus(task, now)}`)}
+        </Text>
+      )}
+      {doneCount > 1 && (
+        <Text variant="captionStrong" color="danger">
+          {t('tasks:doseCount', { count: doneCount })}
+        </Text>
+      )}
+      {task.completions.map(({ id, state, user_id, done_at, dose }) => (
+        <Text key={id} variant="caption" color="muted">
+          {joinDetails([
+            state === 'done' ? getMemberName(user_id) : formatCompletedBy(state, getMemberName(user_id)),
+            isExtra ? t('history.extraDose') : formatCompletionTime(task, done_at, now),
+            state === 'done' && dose,
+          ])}
+        </Text>
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,111 @@
+import { PillIcon } from 'phosphor-react-native/src/icons/Pill';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import { logTimeSchema, useToday } from '@/core/format';
+import { useTranslation } from '@/core/i18n';
+import { useRecordHistory, useRecords } from '@/core/sync';
+import { Button, ChoiceField, EmptyState, FormDateTimeField, FormSheet, Sheet, useZodForm } from '@/ui';
+
+import type { Course } from './courses';
+import { DosePreview, DoubleDoseWarning } from './dose-notices';
+import { planDose, selectGivableCourses, suggestCourse } from './doses';
+import { FORM_ICONS } from './medication-icons';
+import { AddMedicationSheet } from './medication-sheets';
+import { useCourses } from './use-courses';
+import { useRecordDose } from './use-record-dose';
+
+const doseFormSchema = z.object({ at: logTimeSchema });
+
+export interface MedGivenSheetProps {
+  dogId: string;
+  /** Without it, the sheet suggests the medication that is due and lets the user choose. */
+  courseId?: string;
+  onClose: () => void;
+}
+
+export function MedGivenSheet({ dogId, courseId, onClose }: MedGivenSheetProps): ReactElement {
+  const today = useToday();
+  const tasks = useRecords('tasks', dogId);
+  const allCourses = useCourses(dogId).filter(({ id }) => courseId === undefined || id === courseId);
+  const courses = selectGivableCourses(allCourses, today);
+  // Chosen once: another member's completion must not switch the medication just before the user saves.
+  const [selectedId, setSelectedId] = useState(() => suggestCourse(courses, tasks, new Date())?.id);
+  const course = courses.find(({ id }) => id === selectedId);
+
+  return course ? (
+    <DoseSheet courses={courses} course={course} onSelectCourse={setSelectedId} onClose={onClose} />
+  ) : (
+    <NoMedicationSheet dogId={dogId} onClose={onClose} />
+  );
+}
+
+interface DoseSheetProps {
+  courses: Course[];
+  course: Course;
+  onSelectCourse: (courseId: string) => void;
+  onClose: () => void;
+}
+
+function DoseSheet({ courses, course, onSelectCourse, onClose }: DoseSheetProps): ReactElement {
+  const { t } = useTranslation('medications');
+  const recordDose = useRecordDose();
+  const [openedAt] = useState(() => new Date());
+  const form = useZodForm(doseFormSchema, { at: openedAt });
+  const at = useWatch({ control: form.control, name: 'at' });
+  // The last dose of a quarterly medication is older than the synced window.
+  const { records: tasks } = useRecordHistory('tasks', course.step.dog_id, { course_id: course.id });
+  const plan = planDose(course, tasks, at);
+
+  return (
+    <FormSheet
+      title={t('given.title')}
+      submitLabel={t(plan.conflictingDose ? 'given.saveAnyway' : 'given.save')}
+      form={form}
+      onSubmit={(values) => recordDose(plan, values.at)}
+      onClose={onClose}
+    >
+      <DoubleDoseWarning plan={plan} />
+      {courses.length > 1 && (
+        <ChoiceField
+          label={t('title')}
+          isLabelHidden
+          options={courses.map(({ id, step }) => ({
+            value: id,
+            label: step.name,
+            icon: FORM_ICONS[step.form],
+            tone: 'medication',
+          }))}
+          value={course.id}
+          onChange={onSelectCourse}
+        />
+      )}
+      <DosePreview plan={plan} />
+      <FormDateTimeField control={form.control} name="at" label={t('given.time')} />
+    </FormSheet>
+  );
+}
+
+function NoMedicationSheet({ dogId, onClose }: MedGivenSheetProps): ReactElement {
+  const { t } = useTranslation('medications');
+  const [isAdding, setIsAdding] = useState(false);
+  if (isAdding) {
+    return <AddMedicationSheet dogId={dogId} onClose={onClose} />;
+  }
+  return (
+    <Sheet
+      title={t('given.title')}
+      onClose={onClose}
+      footer={<Button icon={PlusIcon} label={t('add')} onPress={() => setIsAdding(true)} />}
+    >
+      <EmptyState
+        icon={PillIcon}
+        tone="medication"
+        title={t('given.noMedication')}
+        message={t('empty.message')}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+
+import { formatDay, useNow } from '@/core/format';
+import { useTranslation } from '@/core/i18n';
+import { useIsPending } from '@/core/sync';
+import { CATEGORY_ICONS, type Task } from '@/features/tasks';
+import { Row, Text, type Tone } from '@/ui';
+
+import { getNextDue, type Routine } from './routines';
+import { describeRoutineSchedule } from './rule-text';
+
+interface RoutineRowProps {
+  routine: Routine;
+  tasks: readonly Task[];
+  onPress: () => void;
+}
+
+export function RoutineRow({ routine, tasks, onPress }: RoutineRowProps): ReactElement {
+  const status = useRoutineStatus(routine, tasks);
+  return (
+    <Row
+      icon={CATEGORY_ICONS[routine.category]}
+      tone={routine.active ? routine.category : 'other'}
+      title={routine.title}
+      subtitle={describeRoutineSchedule(routine)}
+      onPress={onPress}
+    >
+      {status && (
+        <Text variant="captionStrong" color={status.color}>
+          {status.text}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+function useRoutineStatus(
+  routine: Routine,
+  tasks: readonly Task[],
+): { text: string; color: Tone | 'muted' } | null {
+  const { t } = useTranslation(['routines', 'common']);
+  const now = useNow();
+  const isPending = useIsPending(routine.id);
+  const nextDue = getNextDue(routine, tasks, now);
+
+  if (!routine.active) {
+    return { text: t('paused'), color: 'muted' };
+  }
+  if (isPending) {
+    return { text: t('common:pending'), color: 'warning' };
+  }
+  if (nextDue) {
+    const day = formatDay(nextDue.date, now);
+    return nextDue.isOverdue
+      ? { text: t('overdue', { day }), color: 'danger' }
+      : { text: t('nextDue', { day }), color: 'primary' };
+  }
+  return routine.next_due_on === null ? { text: t('ended'), color: 'muted' } : null;
+}
