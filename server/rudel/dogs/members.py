@@ -11,7 +11,9 @@ from rudel.dogs.writes import DogWrite
 
 def get_access_end(dog: Dog, ends_on: date | None) -> datetime | None:
     """Returns the instant at which the day `ends_on` is over in the dog's time zone."""
-    return ends_on and datetime.combine(ends_on + timedelta(days=1), time.min, tzinfo=dog.zone)
+    if ends_on is None:
+        return None
+    return datetime.combine(ends_on + timedelta(days=1), time.min, tzinfo=dog.zone)
 
 
 def check_end_date(write: DogWrite, ends_on: date | None) -> None:

@@ -5,7 +5,9 @@ import io
 import json
 from collections.abc import Iterable, Iterator
 from contextlib import suppress
+from pathlib import PurePosixPath
 from typing import Any
+from uuid import UUID
 from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
 
 from django.core.files.storage import default_storage
@@ -16,13 +18,14 @@ from rest_framework.utils.encoders import JSONEncoder
 from rudel.accounts.models import User
 from rudel.accounts.serializers import UserSerializer
 from rudel.dogs.collection import Collection
-from rudel.dogs.files import get_dog_directory
 from rudel.dogs.models import Dog, Membership
+from rudel.health.models import Document
 from rudel.sync.registry import ALL_COLLECTIONS
 
 # A spreadsheet evaluates a cell that starts with one of these.
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "\n")
 RECORD_BATCH_SIZE = 500
+MAX_SLUG_LENGTH = 50
 
 # A path in the archive, and the chunks of its content.
 ArchiveEntry = tuple[str, Iterable[bytes]]
@@ -63,7 +66,7 @@ def list_entries(user: User) -> Iterator[ArchiveEntry]:
     yield "account.json", [format_json(UserSerializer(user).data).encode()]
     for membership in Membership.objects.filter_active().filter(user=user).select_related("dog"):
         dog = membership.dog
-        directory = f"{slugify(dog.name, allow_unicode=True) or 'dog'}-{dog.id.hex[:8]}"
+        directory = build_entry_name(dog.name, dog.id)
         for collection in ALL_COLLECTIONS:
             yield f"{directory}/json/{collection.name}.json", encode_json(read_records(collection, dog))
             yield f"{directory}/csv/{collection.name}.csv", encode_csv(read_records(collection, dog))
@@ -71,14 +74,22 @@ def list_entries(user: User) -> Iterator[ArchiveEntry]:
 
 
 def list_file_entries(dog: Dog, *, directory: str) -> Iterator[ArchiveEntry]:
-    dog_directory = get_dog_directory(dog.id)
-    file_names: list[str] = []
-    # A dog without files has no directory, and a member may delete a file during the export.
-    with suppress(FileNotFoundError):
-        _, file_names = default_storage.listdir(dog_directory)
-    for name in sorted(file_names):
-        with suppress(FileNotFoundError), default_storage.open(f"{dog_directory}/{name}") as file:
-            yield f"{directory}/{name}", file.chunks()
+    storage_paths = {
+        build_entry_name(document.title, document.id): document.storage_path
+        for document in Document.objects.filter(dog=dog)
+    }
+    if dog.photo_path:
+        storage_paths["photo"] = dog.photo_path
+    for name, storage_path in storage_paths.items():
+        # A member may delete a file during the export.
+        with suppress(FileNotFoundError), default_storage.open(storage_path) as file:
+            yield f"{directory}/{name}{PurePosixPath(storage_path).suffix}", file.chunks()
+
+
+def build_entry_name(title: str, record_id: UUID) -> str:
+    """Returns a readable, unique name that every file system accepts."""
+    slug = slugify(title, allow_unicode=True)[:MAX_SLUG_LENGTH]
+    return f"{slug}-{record_id.hex[:8]}".lstrip("-")
 
 
 def read_records(collection: Collection[Any], dog: Dog) -> Iterator[dict[str, Any]]:
