@@ -12,6 +12,7 @@ import { useState, type ReactElement } from 'react';
 import { useCurrentUser, useSessionActions } from '@/core/auth';
 import { useTranslation } from '@/core/i18n';
 import { useUnsentWriteCount } from '@/core/sync';
+import { HealthConnectionRow } from '@/features/activity';
 import { SyncBanner } from '@/features/sync-status';
 import { Avatar, requestConfirmation, Row, RowGroup, Section, TabScreen, Text } from '@/ui';
 
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactElement {
             title={t('notifications')}
             onPress={() => router.push('/settings/notifications')}
           />
+          <HealthConnectionRow />
         </RowGroup>
       </Section>
       <Section title={t('sections.account')}>

@@ -1,0 +1,46 @@
+import { configureDevice } from '../support/fake-device';
+import { addVirtualAuthenticator } from '../support/passkeys';
+
+import { test } from './fixtures';
+
+test('Settings', async ({ openSignedInPhone, server, household, capture, localize }) => {
+  const { page, email } = await openSignedInPhone({ email: household.ownerEmail });
+  await server.signIn(email);
+  await addVirtualAuthenticator(page);
+  await configureDevice(page, { isPasskeySupported: true });
+  const pressButton = (english: string, german: string) =>
+    page.getByRole('button', { name: localize(english, german) }).click();
+  const goBack = () => pressButton('Back', 'Zurück');
+
+  await page.getByRole('tab').last().click();
+  await capture(page, 'settings');
+
+  await pressButton('Passkeys', 'Passkeys');
+  await page.getByText(localize('No passkey yet', 'Noch kein Passkey')).waitFor();
+  await capture(page, 'settings-passkeys-empty');
+  await pressButton('Create a passkey', 'Passkey erstellen');
+  await page.getByText(localize('Remove', 'Entfernen')).waitFor();
+  await capture(page, 'settings-passkeys');
+  await goBack();
+
+  await pressButton('Devices', 'Geräte');
+  await page.getByText(localize('Other devices', 'Andere Geräte')).waitFor();
+  await capture(page, 'settings-devices');
+  await goBack();
+
+  await pressButton('Plan', 'Tarif');
+  await capture(page, 'settings-plan');
+  await configureDevice(page, { billingMode: 'unreachable' });
+  await pressButton('Restore purchases', 'Käufe wiederherstellen');
+  await capture(page, 'settings-plan-unavailable');
+  await goBack();
+
+  await pressButton('Licences', 'Lizenzen');
+  await capture(page, 'settings-licences');
+  await goBack();
+
+  await pressButton('Delete account', 'Konto löschen');
+  await capture(page, 'settings-delete-account');
+  await pressButton('Delete account', 'Konto löschen');
+  await capture(page, 'settings-delete-confirmation');
+});
