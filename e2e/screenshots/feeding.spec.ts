@@ -1,0 +1,37 @@
+import { test } from './fixtures';
+
+test('feeding sheet and log', async ({ openSignedInPhone, household, capture, localize }) => {
+  const { api, page } = await openSignedInPhone({ email: household.ownerEmail });
+  const dog = (await api.list<{ id: string; name: string }>('/dogs')).find(({ name }) => name === 'Bruno')!;
+  await page.goto(`/dogs/${dog.id}`);
+  await page.getByRole('button', { name: localize('Meal', 'Mahlzeit'), exact: true }).click();
+  await page.getByRole('dialog').waitFor();
+  await capture(page, 'feeding-sheet');
+
+  await api.createTask(dog.id, {
+    title: localize('Lunch', 'Mittagessen'),
+    due_at: '2027-01-15T11:00:00+01:00',
+  });
+  await page.getByRole('checkbox', { name: 'Luna' }).click();
+  await page.getByRole('switch').waitFor();
+  await capture(page, 'feeding-sheet-two-dogs');
+
+  await page.goto(`/dogs/${dog.id}/feeding`);
+  const mealRow = page.getByRole('button', { name: /^(Meal|Mahlzeit) \d/ }).first();
+  await mealRow.waitFor();
+  await capture(page, 'feeding-log');
+
+  await mealRow.click();
+  await page.getByRole('textbox', { name: localize('Amount', 'Menge') }).fill('8,4,1');
+  await page.getByRole('button', { name: localize('Save', 'Speichern'), exact: true }).click();
+  await page.getByRole('alert').waitFor();
+  await capture(page, 'feeding-edit-error');
+});
+
+test('empty log', async ({ openSignedInPhone, capture, localize }) => {
+  const { api, page } = await openSignedInPhone();
+  const dog = await api.createDog();
+  await page.goto(`/dogs/${dog.id}/feeding`);
+  await page.getByText(localize('Nothing logged yet', 'Noch nichts eingetragen')).waitFor();
+  await capture(page, 'feeding-log-empty');
+});
