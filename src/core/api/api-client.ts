@@ -60,6 +60,7 @@ export function createApiClient({ transport, getToken, onUnauthorized }: ApiClie
         data: body,
         headers: { ...getAuthorizationHeader(token), ...headers },
         signal: timeout.signal,
+        onDownloadProgress: timeout.restart,
         onUploadProgress:
           onUploadProgress &&
           (({ progress }) => {
@@ -111,7 +112,7 @@ function fillRoute(route: string, pathParams: Record<string, string> = {}): stri
   );
 }
 
-/** Replaces the `timeout` option of axios, which on Android covers a whole upload even while it progresses. */
+/** Replaces the `timeout` option of axios, which on Android also ends an upload or a snapshot that is progressing. */
 function startTimeout(callerSignal?: AbortSignal): {
   signal: AbortSignal;
   restart: () => void;

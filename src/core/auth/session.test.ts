@@ -41,6 +41,14 @@ describe('with an expired token and a queued write', () => {
     expect(phone.listFoods()).toEqual(['Kibble']);
   });
 
+  test('a regained connection ends the offline state without a request', () => {
+    phone.runtime.setConnected(false);
+
+    phone.runtime.setConnected(true);
+
+    expect(phone.state.isOffline).toBe(false);
+  });
+
   test('signing in again sends the write', async () => {
     phone.runtime.setForeground(true);
 

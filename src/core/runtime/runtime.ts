@@ -46,8 +46,9 @@ export function createRuntime(options: RuntimeOptions): Runtime {
 
   function restartLiveUpdates(): void {
     liveToken = session.getToken();
-    if (!isConnected) {
-      sync.store.setState({ isOffline: true });
+    // With a connection and a token, the next response decides.
+    if (!isConnected || liveToken === null) {
+      sync.store.setState({ isOffline: !isConnected });
     }
     sync.findEngine()?.setLive(isForeground);
   }

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { formatDayAndTime, joinDetails, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useMemberNames } from '@/core/sync';
-import { Avatar, IconButton, Row } from '@/ui';
+import { MemberAvatar } from '@/features/dogs';
+import { IconButton, Row } from '@/ui';
 
 import type { Completion } from './completions';
 import { formatCompletedBy } from './task-text';
@@ -22,7 +23,7 @@ export function CompletionRow({ dogId, completion, onUndo }: CompletionRowProps)
   const title = formatCompletedBy(completion.state, name);
   return (
     <Row
-      leading={<Avatar name={name} seed={completion.user_id ?? ''} />}
+      leading={<MemberAvatar dogId={dogId} userId={completion.user_id} />}
       title={title}
       subtitle={joinDetails([
         formatDayAndTime(completion.done_at, today),
