@@ -1,4 +1,5 @@
 export { DocumentScreen } from './documents/document-screen';
+export { HealthScreen } from './health-screen';
 export { sortNewestFirst } from './records/sections';
 export { SymptomRow } from './symptoms/symptom-row';
 export { SymptomSheet } from './symptoms/symptom-sheet';

@@ -1,0 +1,2 @@
+export { PassScreen } from './pass/pass-screen';
+export { ReportScreen } from './report/report-screen';

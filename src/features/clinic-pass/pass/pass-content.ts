@@ -1,0 +1,103 @@
+import {
+  formatDate,
+  formatDateTime,
+  formatNumber,
+  formatWeight,
+  getRegion,
+  joinDetails,
+  type PlainDate,
+} from '@/core/format';
+import { getTranslator, type Language } from '@/core/i18n';
+import type { Dog, RecordOf } from '@/core/sync';
+import { formatChipNumber, formatDogAge, formatDogSex } from '@/features/dogs';
+import { getVaccineLabel, selectLatestVaccinations, sortWeights } from '@/features/health';
+import { describeMedicationSchedule, selectCurrentMedications } from '@/features/medications';
+import { sortContacts } from '@/features/nearby-help';
+
+export interface PassRecords {
+  dog: Dog;
+  contacts: readonly RecordOf<'contacts'>[];
+  medications: readonly RecordOf<'medications'>[];
+  vaccinations: readonly RecordOf<'vaccinations'>[];
+  weights: readonly RecordOf<'weights'>[];
+  lastSyncedAt: string | null;
+  today: PlainDate;
+}
+
+export interface PassField {
+  label: string;
+  /** Null when nothing is recorded. */
+  value: string | null;
+}
+
+export interface VaccineText {
+  name: string;
+  givenOn: string;
+  dueOn: string | null;
+}
+
+/** The pass as text in one language, for the screen and both PDFs. */
+export interface PassContent {
+  language: Language;
+  name: string;
+  breed: string | null;
+  sexAndAge: string;
+  allergies: PassField;
+  conditions: PassField;
+  weight: PassField;
+  chipNumber: PassField;
+  birthDate: PassField;
+  emergencyContact: PassField;
+  medications: { name: string; dose: string; schedule: string }[];
+  vaccines: VaccineText[];
+  contacts: RecordOf<'contacts'>[];
+  lastUpdated: string | null;
+}
+
+export function buildPassContent(records: PassRecords, language: Language): PassContent {
+  const { dog, lastSyncedAt, today } = records;
+  const t = getTranslator('clinicPass', language);
+  const [weight] = sortWeights(records.weights);
+  const age = dog.birth_date && formatDogAge(dog.birth_date, today, language);
+  return {
+    language,
+    name: dog.name,
+    breed: dog.breed,
+    sexAndAge: joinDetails([formatDogSex(dog, language), age]),
+    allergies: { label: t('allergies'), value: dog.allergies.join(', ') || null },
+    conditions: { label: t('conditions'), value: dog.conditions.join(', ') || null },
+    weight: {
+      label: joinDetails([t('weight'), weight && formatShortDate(weight.on, today, language)]),
+      value: weight ? formatDosingWeight(weight.kg) : null,
+    },
+    chipNumber: { label: t('chipNumber'), value: dog.chip_number && formatChipNumber(dog.chip_number) },
+    birthDate: { label: t('birthDate'), value: dog.birth_date && formatDate(dog.birth_date, 'medium', language) },
+    emergencyContact: { label: t('emergencyContact'), value: dog.emergency_contact },
+    medications: selectCurrentMedications(records.medications, today).map((medication) => ({
+      name: medication.name,
+      dose: medication.dose,
+      schedule: describeMedicationSchedule(medication, language),
+    })),
+    vaccines: selectLatestVaccinations(records.vaccinations).map((item) => describeVaccination(item, language)),
+    contacts: sortContacts(records.contacts),
+    lastUpdated: lastSyncedAt && t('lastUpdated', { time: formatDateTime(lastSyncedAt, language) }),
+  };
+}
+
+export function describeVaccination(vaccination: RecordOf<'vaccinations'>, language: Language): VaccineText {
+  return {
+    name: getVaccineLabel(vaccination.name, language),
+    givenOn: formatDate(vaccination.given_on, 'medium', language),
+    dueOn: vaccination.due_on && formatDate(vaccination.due_on, 'medium', language),
+  };
+}
+
+/** Leaves out the year when it is that of `today`. */
+export function formatShortDate(date: PlainDate, today: PlainDate, language: Language): string {
+  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonthShort' : 'medium', language);
+}
+
+/** Vets dose by the kilogram, so a weight in pounds also shows its kilograms. */
+function formatDosingWeight(kg: number): string {
+  return getRegion().weightUnit === 'kg' ? formatWeight(kg) : `${formatWeight(kg)} (${formatNumber(kg)} kg)`;
+}

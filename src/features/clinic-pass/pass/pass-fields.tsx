@@ -1,0 +1,114 @@
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { getTranslator } from '@/core/i18n';
+import { createStyles, radii, spacing, Text, useTheme, type TextColor } from '@/ui';
+
+import type { PassContent, PassField } from './pass-content';
+
+interface PassFieldsProps {
+  pass: PassContent;
+  isLarge: boolean;
+}
+
+interface Line {
+  text: string;
+  detail?: string;
+}
+
+export function PassFields({ pass, isLarge }: PassFieldsProps): ReactElement {
+  const t = getTranslator('clinicPass', pass.language);
+  const styles = useStyles();
+  const { colors } = useTheme();
+
+  function renderLines(label: string, lines: Line[], color?: TextColor): ReactElement {
+    return <FieldText label={label} lines={lines} emptyText={t('noneRecorded')} color={color} isLarge={isLarge} />;
+  }
+
+  function renderField({ label, value }: PassField, color?: TextColor): ReactElement {
+    return renderLines(label, value === null ? [] : [{ text: value }], color);
+  }
+
+  return (
+    <View style={[styles.fields, isLarge && styles.largeFields]}>
+      {pass.allergies.value === null ? (
+        renderField(pass.allergies)
+      ) : (
+        <View style={styles.alert}>
+          <WarningIcon color={colors.danger} size={isLarge ? 32 : 24} weight="fill" />
+          {renderField(pass.allergies, 'danger')}
+        </View>
+      )}
+      <View style={[styles.pair, isLarge && styles.largeFields]}>
+        {renderField(pass.weight)}
+        {renderField(pass.chipNumber)}
+      </View>
+      {renderField(pass.conditions)}
+      {renderLines(
+        t('medication'),
+        pass.medications.map(({ name, dose, schedule }) => ({ text: `${name}, ${dose}`, detail: schedule })),
+      )}
+      {renderLines(
+        t('vaccines'),
+        pass.vaccines.map(({ name, givenOn }) => ({ text: `${name}, ${givenOn}` })),
+      )}
+      {pass.emergencyContact.value === null && renderField(pass.emergencyContact)}
+    </View>
+  );
+}
+
+interface FieldTextProps {
+  label: string;
+  lines: Line[];
+  emptyText: string;
+  color: TextColor | undefined;
+  isLarge: boolean;
+}
+
+function FieldText({ label, lines, emptyText, color, isLarge }: FieldTextProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.field}>
+      <Text variant="overline" color={color ?? 'muted'} style={isLarge && styles.largeLabel}>
+        {label}
+      </Text>
+      {lines.length === 0 && (
+        <Text color="muted" style={isLarge && styles.largeDetail}>
+          {emptyText}
+        </Text>
+      )}
+      {lines.map(({ text, detail }, index) => (
+        <View key={index}>
+          <Text selectable variant="rowTitle" color={color} style={isLarge && styles.largeValue}>
+            {text}
+          </Text>
+          {detail !== undefined && (
+            <Text variant="caption" color="muted" style={isLarge && styles.largeDetail}>
+              {detail}
+            </Text>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ tones }) => ({
+  fields: { rowGap: 14, padding: spacing.lg },
+  largeFields: { rowGap: spacing.xl },
+  field: { flexShrink: 1, gap: 2 },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.lg, rowGap: 14 },
+  alert: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: radii.field,
+    backgroundColor: tones.danger.soft,
+  },
+  largeLabel: { fontSize: 14, lineHeight: 19 },
+  largeValue: { fontSize: 24, lineHeight: 30 },
+  largeDetail: { fontSize: 19, lineHeight: 25 },
+}));

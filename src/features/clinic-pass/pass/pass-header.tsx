@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Dog } from '@/core/sync';
+import { DogAvatar } from '@/features/dogs';
+import { brandColors, radii, spacing, Text, useScaledWidth } from '@/ui';
+
+import type { PassContent } from './pass-content';
+
+interface PassHeaderProps {
+  dog: Dog;
+  pass: PassContent;
+  isLarge: boolean;
+}
+
+export function PassHeader({ dog, pass, isLarge }: PassHeaderProps): ReactElement {
+  const isNarrow = useScaledWidth() < 360;
+  const photoSize = isNarrow ? 64 : 80;
+  return (
+    <View style={styles.header}>
+      <DogAvatar dog={dog} size={isLarge ? photoSize * 1.25 : photoSize} radius={radii.card} />
+      <View style={styles.texts}>
+        <Text role="heading" aria-level={2} variant={isLarge ? 'title' : 'figure'} style={styles.strong}>
+          {pass.name}
+        </Text>
+        {pass.breed !== null && <Text style={[styles.strong, isLarge && styles.large]}>{pass.breed}</Text>}
+        <Text variant="caption" style={[styles.muted, isLarge && styles.large]}>
+          {pass.sexAndAge}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    padding: spacing.lg,
+    backgroundColor: brandColors.forest,
+  },
+  texts: { flex: 1 },
+  strong: { color: brandColors.onForest },
+  muted: { color: brandColors.onForestMuted },
+  large: { fontSize: 18, lineHeight: 24 },
+});

@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { AddressBookIcon } from 'phosphor-react-native/src/icons/AddressBook';
+import { ArrowsOutIcon } from 'phosphor-react-native/src/icons/ArrowsOut';
+import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getLanguage, getTranslator, useTranslation } from '@/core/i18n';
+import type { Dog } from '@/core/sync';
+import { DogGuard } from '@/features/dogs';
+import { SyncBanner } from '@/features/sync-status';
+import { IconButton, Row, RowGroup, spacing, StackScreen, Text } from '@/ui';
+
+import { LanguageSwitch } from '../language-switch';
+import { SharePdfButton } from '../share-pdf-button';
+
+import { FullScreenPass } from './full-screen-pass';
+import { PassCard } from './pass-card';
+import { renderPassPdf } from './pass-pdf';
+import { usePassContent } from './use-pass-content';
+
+export function PassScreen(): ReactElement {
+  return <DogGuard>{(dog) => <Pass dog={dog} />}</DogGuard>;
+}
+
+function Pass({ dog }: { dog: Dog }): ReactElement {
+  const { t } = useTranslation('clinicPass');
+  const [language, setLanguage] = useState(getLanguage);
+  const [isFullScreen, setIsFullScreen] = useState(false);
+  const pass = usePassContent(dog, language);
+
+  if (isFullScreen) {
+    return <FullScreenPass dog={dog} pass={pass} onLanguageChange={setLanguage} onClose={() => setIsFullScreen(false)} />;
+  }
+  return (
+    <StackScreen
+      title={t('title')}
+      fallbackHref={`/dogs/${dog.id}`}
+      banner={<SyncBanner />}
+      actions={<IconButton icon={ArrowsOutIcon} accessibilityLabel={t('fullScreen')} onPress={() => setIsFullScreen(true)} />}
+      footer={
+        <SharePdfButton
+          dog={dog}
+          title={getTranslator('clinicPass', language)('title')}
+          renderPdf={(photoBase64) => renderPassPdf(pass, photoBase64)}
+        />
+      }
+    >
+      <View style={styles.toolbar}>
+        <Text variant="caption" color="muted" style={styles.lastUpdated}>
+          {pass.lastUpdated}
+        </Text>
+        <LanguageSwitch isCompact value={language} onChange={setLanguage} />
+      </View>
+      <PassCard dog={dog} pass={pass} />
+      <RowGroup>
+        <Row icon={PencilSimpleIcon} title={t('editProfile')} onPress={() => router.push(`/dogs/${dog.id}/edit`)} />
+        <Row icon={AddressBookIcon} title={t('contacts')} onPress={() => router.push(`/dogs/${dog.id}/contacts`)} />
+        <Row icon={ClipboardTextIcon} title={t('report.title')} onPress={() => router.push(`/dogs/${dog.id}/report`)} />
+      </RowGroup>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: -spacing.xs, marginBottom: -6 },
+  lastUpdated: { flex: 1 },
+});
