@@ -21,7 +21,6 @@ export function SharePdfButton({ dog, title, renderPdf, isLoading, isDisabled }:
   const { files, sharing } = useServices();
   const photo = useDogPhoto(dog);
   const share = useMutation({
-    networkMode: 'always',
     mutationFn: async () => {
       const photoBase64 = photo && (await files.readBase64(photo.path));
       await sharing.sharePdf(renderPdf(photoBase64), `${title} ${dog.name}.pdf`);

@@ -1,0 +1,87 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
+
+import { BRUNO } from '../../../../dev/fakes/api';
+import { buildVaccination, buildWeight } from '../../../../dev/fakes/api/health-builders';
+import type { EnvironmentOptions } from '../../../../test/app-environment';
+import { setLocale } from '../../../../test/locale';
+import { advanceTime, renderApp } from '../../../../test/render';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+
+const renderPass = (options?: EnvironmentOptions) => renderApp(`/dogs/${BRUNO.id}/pass`, options);
+
+async function pressControl(name: string | RegExp, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+test('every empty field says "None recorded"', async () => {
+  await renderPass();
+
+  expect(screen.getAllByText('None recorded')).toHaveLength(7);
+});
+
+test.each([
+  ['2027-01-09', 'Weight · 9 Jan'],
+  ['2026-01-09', 'Weight · 9 Jan 2026'],
+])('the weight of %s is labelled "%s"', async (on, expectedLabel) => {
+  await renderPass({ records: { weights: [buildWeight({ on })] } });
+
+  expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+});
+
+test('a weight in pounds also shows its kilograms', async () => {
+  setLocale('en-US');
+
+  await renderPass({ records: { weights: [buildWeight({ kg: 28.4 })] } });
+
+  expect(screen.getByText('62.6 lb (28.4 kg)')).toBeOnTheScreen();
+});
+
+test('switching to German translates labels and common vaccine names', async () => {
+  await renderPass({ records: { vaccinations: [buildVaccination({ name: 'Rabies' })] } });
+
+  await pressControl('Deutsch', 'radio');
+
+  expect(screen.getByText('Letzte Impfungen')).toBeOnTheScreen();
+  expect(screen.getByText('Tollwut, 12. März 2026')).toBeOnTheScreen();
+});
+
+test('the emergency contact can be called', async () => {
+  const { device } = await renderPass({ records: { dogs: [{ ...BRUNO, emergency_contact: 'Anna 040 66969 120' }] } });
+
+  await pressControl('Call Anna 040 66969 120');
+
+  expect(device.state.openedUrls).toEqual(['tel:04066969120']);
+});
+
+test('only full-screen mode keeps the screen awake', async () => {
+  jest.mocked(useKeepAwake).mockClear();
+  await renderPass();
+  expect(useKeepAwake).not.toHaveBeenCalled();
+
+  await pressControl('Full screen');
+
+  expect(useKeepAwake).toHaveBeenCalled();
+});
+
+test('the PDF has the chosen language and prints markup as typed', async () => {
+  const { device } = await renderPass({ records: { dogs: [{ ...BRUNO, name: '<b>Bruno' }] } });
+
+  await pressControl('Deutsch', 'radio');
+  await pressControl('Share as PDF');
+
+  expect(device.state.sharedItems).toEqual([
+    { kind: 'pdf', fileName: 'Klinikpass <b>Bruno.pdf', html: expect.stringContaining('<h1>&lt;b&gt;Bruno</h1>') },
+  ]);
+});
+
+test('a failed export says so', async () => {
+  const { services } = await renderPass();
+  jest.spyOn(services.sharing, 'sharePdf').mockRejectedValue(new Error('The disk is full'));
+
+  await pressControl('Share as PDF');
+
+  expect(screen.getByText('The PDF couldn’t be created. Please try again.')).toBeOnTheScreen();
+});
