@@ -19,7 +19,14 @@ export function buildVaccination(fields: Partial<RecordOf<'vaccinations'>> = {})
 
 export function buildWeight(fields: Partial<RecordOf<'weights'>> = {}): RecordOf<'weights'> {
   const now = new Date();
-  return { id: createId(), dog_id: BRUNO.id, on: toPlainDate(now), kg: 28.4, created_at: now.toISOString(), ...fields };
+  return {
+    id: createId(),
+    dog_id: BRUNO.id,
+    on: toPlainDate(now),
+    kg: 28.4,
+    created_at: now.toISOString(),
+    ...fields,
+  };
 }
 
 export function buildSymptom(fields: Partial<RecordOf<'symptoms'>> = {}): RecordOf<'symptoms'> {

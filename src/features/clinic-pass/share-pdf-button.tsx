@@ -16,7 +16,13 @@ interface SharePdfButtonProps {
   isDisabled?: boolean;
 }
 
-export function SharePdfButton({ dog, title, renderPdf, isLoading, isDisabled }: SharePdfButtonProps): ReactElement {
+export function SharePdfButton({
+  dog,
+  title,
+  renderPdf,
+  isLoading,
+  isDisabled,
+}: SharePdfButtonProps): ReactElement {
   const { t } = useTranslation('clinicPass');
   const { files, sharing } = useServices();
   const photo = useDogPhoto(dog);

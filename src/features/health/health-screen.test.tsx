@@ -9,19 +9,19 @@ import {
   buildWeight,
 } from '../../../dev/fakes/api/health-builders';
 import type { EnvironmentOptions } from '../../../test/app-environment';
+import { pressControl, typeText } from '../../../test/interactions';
 import { setLocale } from '../../../test/locale';
 import { advanceTime, renderApp } from '../../../test/render';
 
-const PDF_FILE = { uri: 'file:///lab.pdf', name: 'Lab_result.pdf', mimeType: 'application/pdf', sizeBytes: 2048 };
+const PDF_FILE = {
+  uri: 'file:///lab.pdf',
+  name: 'Lab_result.pdf',
+  mimeType: 'application/pdf',
+  sizeBytes: 2048,
+};
 
-const renderTab = (tab: string, options?: EnvironmentOptions) => renderApp(`/dogs/${BRUNO.id}/health?tab=${tab}`, options);
-
-async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
-
-const typeText = (label: string, text: string) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+const renderTab = (tab: string, options?: EnvironmentOptions) =>
+  renderApp(`/dogs/${BRUNO.id}/health?tab=${tab}`, options);
 
 describe('weight', () => {
   test.each(['8,4', '8.4', ' 8,40 '])('"%s" is saved as 8.4 kg', async (text) => {
@@ -58,7 +58,9 @@ describe('weight', () => {
 
 describe('vaccines', () => {
   test('a booster keeps the name and the interval of the vaccination before it', async () => {
-    const vaccinations = [buildVaccination({ name: 'Tollwut', given_on: '2024-01-20', due_on: '2027-01-20' })];
+    const vaccinations = [
+      buildVaccination({ name: 'Tollwut', given_on: '2024-01-20', due_on: '2027-01-20' }),
+    ];
     const { api } = await renderTab('vaccines', { records: { vaccinations } });
 
     await pressControl('Record booster, Rabies');
@@ -125,7 +127,10 @@ test('editing a vet visit keeps what another member changed meanwhile', async ()
   await typeText('Reason', 'X-ray');
   await pressControl('Save');
 
-  expect(api.records.find('vet_visits', visit.id)).toMatchObject({ reason: 'X-ray', notes: 'Bring the passport' });
+  expect(api.records.find('vet_visits', visit.id)).toMatchObject({
+    reason: 'X-ray',
+    notes: 'Bring the passport',
+  });
 });
 
 describe('documents', () => {

@@ -57,7 +57,11 @@ function HealthRecords({ dog }: { dog: Dog }): ReactElement {
       fallbackHref={`/dogs/${dog.id}`}
       isScrollable={false}
       actions={
-        <IconButton icon={ExportIcon} accessibilityLabel={t('vetReport')} onPress={() => router.push(`/dogs/${dog.id}/report`)} />
+        <IconButton
+          icon={ExportIcon}
+          accessibilityLabel={t('vetReport')}
+          onPress={() => router.push(`/dogs/${dog.id}/report`)}
+        />
       }
       banner={
         <>
@@ -65,7 +69,9 @@ function HealthRecords({ dog }: { dog: Dog }): ReactElement {
           <HealthTabs value={tab} onChange={(nextTab) => router.setParams({ tab: nextTab })} />
         </>
       }
-      footer={tab === 'meds' ? <AddMedicationButton dogId={dog.id} /> : <AddRecordButton dogId={dog.id} tab={tab} />}
+      footer={
+        tab === 'meds' ? <AddMedicationButton dogId={dog.id} /> : <AddRecordButton dogId={dog.id} tab={tab} />
+      }
     >
       <List dogId={dog.id} />
     </StackScreen>

@@ -3,6 +3,7 @@ import type { FakeRoute } from '../route';
 import { accountRoutes } from './account';
 import { challengeRoutes } from './challenges';
 import { collectionRoutes } from './collections';
+import { documentRoutes } from './documents';
 import { dogRoutes } from './dogs';
 import { memberRoutes } from './members';
 import { syncRoutes } from './sync';
@@ -13,6 +14,7 @@ import { taskRoutes } from './tasks';
 export const ROUTES: FakeRoute[] = [
   ...accountRoutes,
   ...challengeRoutes,
+  ...documentRoutes,
   ...dogRoutes,
   ...memberRoutes,
   ...syncRoutes,

@@ -29,10 +29,21 @@ export function PassCard({ dog, pass, isLarge = false }: PassCardProps): ReactEl
         <PassFields pass={pass} isLarge={isLarge} />
       </View>
       {emergencyContact !== null && (
-        <CallRow title={emergencyContact} subtitle={label} phone={findPhoneNumber(emergencyContact)} isLarge={isLarge} />
+        <CallRow
+          title={emergencyContact}
+          subtitle={label}
+          phone={findPhoneNumber(emergencyContact)}
+          isLarge={isLarge}
+        />
       )}
       {pass.contacts.map(({ id, kind, name, phone }) => (
-        <CallRow key={id} title={name} subtitle={joinDetails([tContacts(`contactKinds.${kind}`), phone])} phone={phone} isLarge={isLarge} />
+        <CallRow
+          key={id}
+          title={name}
+          subtitle={joinDetails([tContacts(`contactKinds.${kind}`), phone])}
+          phone={phone}
+          isLarge={isLarge}
+        />
       ))}
     </RowGroup>
   );
@@ -58,13 +69,24 @@ function CallRow({ title, subtitle, phone, isLarge }: CallRowProps): ReactElemen
         </Text>
       </View>
       {phone !== null && (
-        <IconButton icon={PhoneIcon} tone="primary" accessibilityLabel={t('call', { name: title })} onPress={() => callPhone(phone)} />
+        <IconButton
+          icon={PhoneIcon}
+          tone="primary"
+          accessibilityLabel={t('call', { name: title })}
+          onPress={() => callPhone(phone)}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: 10 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
   texts: { flex: 1 },
 });

@@ -71,14 +71,19 @@ export function buildPassContent(records: PassRecords, language: Language): Pass
       value: weight ? formatDosingWeight(weight.kg) : null,
     },
     chipNumber: { label: t('chipNumber'), value: dog.chip_number && formatChipNumber(dog.chip_number) },
-    birthDate: { label: t('birthDate'), value: dog.birth_date && formatDate(dog.birth_date, 'medium', language) },
+    birthDate: {
+      label: t('birthDate'),
+      value: dog.birth_date && formatDate(dog.birth_date, 'medium', language),
+    },
     emergencyContact: { label: t('emergencyContact'), value: dog.emergency_contact },
     medications: selectCurrentMedications(records.medications, today).map((medication) => ({
       name: medication.name,
       dose: medication.dose,
       schedule: describeMedicationSchedule(medication, language),
     })),
-    vaccines: selectLatestVaccinations(records.vaccinations).map((item) => describeVaccination(item, language)),
+    vaccines: selectLatestVaccinations(records.vaccinations).map((item) =>
+      describeVaccination(item, language),
+    ),
     contacts: sortContacts(records.contacts),
     lastUpdated: lastSyncedAt && t('lastUpdated', { time: formatDateTime(lastSyncedAt, language) }),
   };

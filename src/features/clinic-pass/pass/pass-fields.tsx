@@ -23,7 +23,9 @@ export function PassFields({ pass, isLarge }: PassFieldsProps): ReactElement {
   const { colors } = useTheme();
 
   function renderLines(label: string, lines: Line[], color?: TextColor): ReactElement {
-    return <FieldText label={label} lines={lines} emptyText={t('noneRecorded')} color={color} isLarge={isLarge} />;
+    return (
+      <FieldText label={label} lines={lines} emptyText={t('noneRecorded')} color={color} isLarge={isLarge} />
+    );
   }
 
   function renderField({ label, value }: PassField, color?: TextColor): ReactElement {
@@ -98,7 +100,13 @@ const useStyles = createStyles(({ tones }) => ({
   fields: { rowGap: 14, padding: spacing.lg },
   largeFields: { rowGap: spacing.xl },
   field: { flexShrink: 1, gap: 2 },
-  pair: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.lg, rowGap: 14 },
+  pair: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+    rowGap: 14,
+  },
   alert: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,20 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
 import { BRUNO } from '../../../../dev/fakes/api';
 import { buildVaccination, buildWeight } from '../../../../dev/fakes/api/health-builders';
 import type { EnvironmentOptions } from '../../../../test/app-environment';
+import { pressControl } from '../../../../test/interactions';
 import { setLocale } from '../../../../test/locale';
-import { advanceTime, renderApp } from '../../../../test/render';
+import { renderApp } from '../../../../test/render';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 const renderPass = (options?: EnvironmentOptions) => renderApp(`/dogs/${BRUNO.id}/pass`, options);
-
-async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
 
 test('every empty field says "None recorded"', async () => {
   await renderPass();
@@ -49,7 +45,9 @@ test('switching to German translates labels and common vaccine names', async () 
 });
 
 test('the emergency contact can be called', async () => {
-  const { device } = await renderPass({ records: { dogs: [{ ...BRUNO, emergency_contact: 'Anna 040 66969 120' }] } });
+  const { device } = await renderPass({
+    records: { dogs: [{ ...BRUNO, emergency_contact: 'Anna 040 66969 120' }] },
+  });
 
   await pressControl('Call Anna 040 66969 120');
 
@@ -73,7 +71,11 @@ test('the PDF has the chosen language and prints markup as typed', async () => {
   await pressControl('Share as PDF');
 
   expect(device.state.sharedItems).toEqual([
-    { kind: 'pdf', fileName: 'Klinikpass <b>Bruno.pdf', html: expect.stringContaining('<h1>&lt;b&gt;Bruno</h1>') },
+    {
+      kind: 'pdf',
+      fileName: 'Klinikpass <b>Bruno.pdf',
+      html: expect.stringContaining('<h1>&lt;b&gt;Bruno</h1>'),
+    },
   ]);
 });
 

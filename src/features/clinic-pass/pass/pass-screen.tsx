@@ -31,14 +31,27 @@ function Pass({ dog }: { dog: Dog }): ReactElement {
   const pass = usePassContent(dog, language);
 
   if (isFullScreen) {
-    return <FullScreenPass dog={dog} pass={pass} onLanguageChange={setLanguage} onClose={() => setIsFullScreen(false)} />;
+    return (
+      <FullScreenPass
+        dog={dog}
+        pass={pass}
+        onLanguageChange={setLanguage}
+        onClose={() => setIsFullScreen(false)}
+      />
+    );
   }
   return (
     <StackScreen
       title={t('title')}
       fallbackHref={`/dogs/${dog.id}`}
       banner={<SyncBanner />}
-      actions={<IconButton icon={ArrowsOutIcon} accessibilityLabel={t('fullScreen')} onPress={() => setIsFullScreen(true)} />}
+      actions={
+        <IconButton
+          icon={ArrowsOutIcon}
+          accessibilityLabel={t('fullScreen')}
+          onPress={() => setIsFullScreen(true)}
+        />
+      }
       footer={
         <SharePdfButton
           dog={dog}
@@ -55,15 +68,33 @@ function Pass({ dog }: { dog: Dog }): ReactElement {
       </View>
       <PassCard dog={dog} pass={pass} />
       <RowGroup>
-        <Row icon={PencilSimpleIcon} title={t('editProfile')} onPress={() => router.push(`/dogs/${dog.id}/edit`)} />
-        <Row icon={AddressBookIcon} title={t('contacts')} onPress={() => router.push(`/dogs/${dog.id}/contacts`)} />
-        <Row icon={ClipboardTextIcon} title={t('report.title')} onPress={() => router.push(`/dogs/${dog.id}/report`)} />
+        <Row
+          icon={PencilSimpleIcon}
+          title={t('editProfile')}
+          onPress={() => router.push(`/dogs/${dog.id}/edit`)}
+        />
+        <Row
+          icon={AddressBookIcon}
+          title={t('contacts')}
+          onPress={() => router.push(`/dogs/${dog.id}/contacts`)}
+        />
+        <Row
+          icon={ClipboardTextIcon}
+          title={t('report.title')}
+          onPress={() => router.push(`/dogs/${dog.id}/report`)}
+        />
       </RowGroup>
     </StackScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: -spacing.xs, marginBottom: -6 },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginTop: -spacing.xs,
+    marginBottom: -6,
+  },
   lastUpdated: { flex: 1 },
 });

@@ -14,7 +14,8 @@ export function usePassContent(dog: Dog, language: Language): PassContent {
   const lastSyncedAt = useLastSyncedAt();
   const today = useToday();
   return useMemo(
-    () => buildPassContent({ dog, contacts, medications, vaccinations, weights, lastSyncedAt, today }, language),
+    () =>
+      buildPassContent({ dog, contacts, medications, vaccinations, weights, lastSyncedAt, today }, language),
     [contacts, dog, language, lastSyncedAt, medications, today, vaccinations, weights],
   );
 }

@@ -1,4 +1,12 @@
-import { formatDate, formatDateTime, formatNumber, formatWeight, joinDetails, roundTo, type PlainDate } from '@/core/format';
+import {
+  formatDate,
+  formatDateTime,
+  formatNumber,
+  formatWeight,
+  joinDetails,
+  roundTo,
+  type PlainDate,
+} from '@/core/format';
 import { getTranslator, type Language, type TFunction } from '@/core/i18n';
 import { formatPortion } from '@/features/feeding';
 import { getSeverityLabel, getSymptomLabel } from '@/features/health';
@@ -37,16 +45,24 @@ const SECTION_RENDERERS: Record<ReportSection, (context: SectionContext) => Html
   vaccinations: renderVaccinations,
 };
 
-export function renderReportPdf({ pass, period, sections, records }: Report, photoBase64: string | null): string {
+export function renderReportPdf(
+  { pass, period, sections, records }: Report,
+  photoBase64: string | null,
+): string {
   const { language } = pass;
   const t = getTranslator('clinicPass', language);
-  const periodText = [period.startDate, period.endDate].map((date) => formatDate(date, 'medium', language)).join(' – ');
+  const periodText = [period.startDate, period.endDate]
+    .map((date) => formatDate(date, 'medium', language))
+    .join(' – ');
   return renderPatientPdf({
     title: joinDetails([t('report.title'), periodText]),
     pass,
     photoBase64,
     sections: REPORT_SECTIONS.filter((section) => sections.includes(section)).map((section) =>
-      renderPdfSection(t(`report.sections.${section}`), SECTION_RENDERERS[section]({ records, period, language, t })),
+      renderPdfSection(
+        t(`report.sections.${section}`),
+        SECTION_RENDERERS[section]({ records, period, language, t }),
+      ),
     ),
   });
 }
@@ -54,9 +70,13 @@ export function renderReportPdf({ pass, period, sections, records }: Report, pho
 function renderDoses({ records, period, language, t }: SectionContext): HtmlContent {
   function listDates(key: 'missedOn' | 'skippedOn' | 'repeatedOn', dates: PlainDate[]): string {
     const uniqueDates = [...new Set(dates)];
-    const texts = uniqueDates.slice(0, MAX_LISTED_DATE_COUNT).map((date) => formatShortDate(date, period.endDate, language));
+    const texts = uniqueDates
+      .slice(0, MAX_LISTED_DATE_COUNT)
+      .map((date) => formatShortDate(date, period.endDate, language));
     const omittedCount = uniqueDates.length - texts.length;
-    const list = [...texts, omittedCount > 0 && t('report.earlierDays', { count: omittedCount })].filter(Boolean).join(', ');
+    const list = [...texts, omittedCount > 0 && t('report.earlierDays', { count: omittedCount })]
+      .filter(Boolean)
+      .join(', ');
     return list && t(`report.${key}`, { dates: list });
   }
 

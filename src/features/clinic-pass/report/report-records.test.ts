@@ -13,7 +13,12 @@ function selectRecords(records: Partial<ReportRecords>, lastSyncedAt = new Date(
 }
 
 test('the period includes its first and last local day', () => {
-  const times = ['2027-01-15T23:00:00Z', '2027-01-15T22:59:00Z', '2026-12-31T23:00:00Z', '2026-12-31T22:59:00Z'];
+  const times = [
+    '2027-01-15T23:00:00Z',
+    '2027-01-15T22:59:00Z',
+    '2026-12-31T23:00:00Z',
+    '2026-12-31T22:59:00Z',
+  ];
 
   const { symptoms } = selectRecords({ symptoms: times.map((at) => buildSymptom({ at })) });
 
@@ -21,7 +26,9 @@ test('the period includes its first and last local day', () => {
 });
 
 test('an open dose of today is not counted as missed', () => {
-  const doses = ['2027-01-14T08:00:00Z', '2027-01-15T08:00:00Z'].map((due_at) => buildTask({ ...DOSE, due_at }));
+  const doses = ['2027-01-14T08:00:00Z', '2027-01-15T08:00:00Z'].map((due_at) =>
+    buildTask({ ...DOSE, due_at }),
+  );
 
   expect(selectRecords({ doses }).doses).toEqual([doses[0]]);
 });

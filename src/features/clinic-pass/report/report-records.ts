@@ -3,7 +3,14 @@ import type { RecordOf } from '@/core/sync';
 import { selectLatestVaccinations, sortNewestFirst, sortVaccinations, sortWeights } from '@/features/health';
 import { getTaskDate, getTaskStatus } from '@/features/tasks';
 
-export const REPORT_SECTIONS = ['doses', 'symptoms', 'weights', 'feedings', 'visits', 'vaccinations'] as const;
+export const REPORT_SECTIONS = [
+  'doses',
+  'symptoms',
+  'weights',
+  'feedings',
+  'visits',
+  'vaccinations',
+] as const;
 
 export type ReportSection = (typeof REPORT_SECTIONS)[number];
 
@@ -27,7 +34,11 @@ export interface ReportRecords {
  * The records of `period`, newest first. An open dose counts only if its day was over at `lastSyncedAt`, since
  * another member may have given a later one. The latest vaccination of each name is included whatever its date.
  */
-export function selectReportRecords(records: ReportRecords, period: Period, lastSyncedAt: Date): ReportRecords {
+export function selectReportRecords(
+  records: ReportRecords,
+  period: Period,
+  lastSyncedAt: Date,
+): ReportRecords {
   function selectInPeriod<Item>(items: readonly Item[], getTime: (item: Item) => string): Item[] {
     const itemsInPeriod = items.filter((item) => {
       const date = toPlainDate(getTime(item));
@@ -37,7 +48,9 @@ export function selectReportRecords(records: ReportRecords, period: Period, last
   }
 
   const settledDoses = records.doses.filter(
-    (task) => task.category === 'medication' && (task.state !== 'open' || getTaskStatus(task, lastSyncedAt) === 'missed'),
+    (task) =>
+      task.category === 'medication' &&
+      (task.state !== 'open' || getTaskStatus(task, lastSyncedAt) === 'missed'),
   );
   const vaccinations = new Set([
     ...selectLatestVaccinations(records.vaccinations),

@@ -1,14 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { BRUNO, buildFeeding } from '../../../../dev/fakes/api';
+import { pressControl } from '../../../../test/interactions';
 import { advanceTime, renderApp } from '../../../../test/render';
 
 const REPORT_URL = `/dogs/${BRUNO.id}/report`;
-
-async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
 
 test('the PDF leaves out a section that is switched off', async () => {
   const { device } = await renderApp(REPORT_URL);

@@ -49,7 +49,9 @@ function ReportOptions({ dog }: { dog: Dog }): ReactElement {
     if (!sections.includes(section)) {
       return t('report.leftOut');
     }
-    return count === 0 ? t('report.noneInPeriod') : t('report.entries', { count, value: formatNumber(count) });
+    return count === 0
+      ? t('report.noneInPeriod')
+      : t('report.entries', { count, value: formatNumber(count) });
   }
 
   return (
@@ -71,7 +73,12 @@ function ReportOptions({ dog }: { dog: Dog }): ReactElement {
       <Section title={t('report.period')}>
         <PeriodFields value={period} onChange={setPeriod} />
         {isIncomplete && (
-          <Banner tone="warning" icon={WarningIcon} message={t('report.incomplete')} action={{ label: t('common:retry'), onPress: retry }} />
+          <Banner
+            tone="warning"
+            icon={WarningIcon}
+            message={t('report.incomplete')}
+            action={{ label: t('common:retry'), onPress: retry }}
+          />
         )}
       </Section>
       <Section title={t('report.contents')}>
@@ -83,7 +90,9 @@ function ReportOptions({ dog }: { dog: Dog }): ReactElement {
               label={t(`report.sections.${section}`)}
               hint={describeSection(section)}
               value={sections.includes(section)}
-              onChange={(isOn) => setSections(isOn ? [...sections, section] : sections.filter((other) => other !== section))}
+              onChange={(isOn) =>
+                setSections(isOn ? [...sections, section] : sections.filter((other) => other !== section))
+              }
             />
           ))}
         </RowGroup>

@@ -53,7 +53,10 @@ export function summarizeFeedings(feedings: readonly Feeding[]): FeedingSummary[
     );
 }
 
-function groupByKey<Item>(items: readonly Item[], getKeyParts: (item: Item) => unknown[]): [Item, ...Item[]][] {
+function groupByKey<Item>(
+  items: readonly Item[],
+  getKeyParts: (item: Item) => unknown[],
+): [Item, ...Item[]][] {
   const groupsByKey = new Map<string, [Item, ...Item[]]>();
   for (const item of items) {
     const key = JSON.stringify(getKeyParts(item));

@@ -14,7 +14,11 @@ interface ReportRecordsResult {
   retry: () => void;
 }
 
-export function useReportRecords(dogId: string, period: Period, sections: readonly ReportSection[]): ReportRecordsResult {
+export function useReportRecords(
+  dogId: string,
+  period: Period,
+  sections: readonly ReportSection[],
+): ReportRecordsResult {
   const range = { since: toDate(period.startDate), until: toDate(addDays(period.endDate, 1)) };
   const doses = useRecordRange('tasks', sections.includes('doses') ? [dogId] : [], range);
   const feedings = useRecordRange('feedings', sections.includes('feedings') ? [dogId] : [], range);

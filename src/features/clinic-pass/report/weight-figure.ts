@@ -19,7 +19,13 @@ export function renderWeightFigure(sortedWeights: readonly RecordOf<'weights'>[]
     <svg viewBox="0 0 ${SIZE.width} ${SIZE.height}" font-size="11">
       <path d="${chart.gridPath}" stroke="${colors.border}" />
       <path d="${chart.areaPath}" fill="${colors.primary}" fill-opacity="0.1" />
-      <path d="${chart.linePath}" fill="none" stroke="${colors.primary}" stroke-width="2" stroke-linejoin="round" />
+      <path
+        d="${chart.linePath}"
+        fill="none"
+        stroke="${colors.primary}"
+        stroke-width="2"
+        stroke-linejoin="round"
+      />
       <g fill="${colors.primary}">${markers}</g>
       <g fill="${colors.muted}" text-anchor="end">${weightLabels}</g>
       <g fill="${colors.muted}" text-anchor="middle">${dateLabels}</g>

@@ -11,7 +11,9 @@ test('only the latest vaccination of a name counts, in either language', () => {
 });
 
 test('each dog has its own latest vaccination', () => {
-  expect(selectLatestVaccinations([buildVaccination(), buildVaccination({ dog_id: LUNA.id })])).toHaveLength(2);
+  expect(selectLatestVaccinations([buildVaccination(), buildVaccination({ dog_id: LUNA.id })])).toHaveLength(
+    2,
+  );
 });
 
 test('of two vaccinations on one day, the one with a due date counts', () => {

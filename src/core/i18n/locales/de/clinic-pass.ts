@@ -48,7 +48,13 @@ export const clinicPass: Translation<'clinicPass'> = {
   report: {
     title: 'Tierarztbericht',
     period: 'Zeitraum',
-    periods: { week: '7 Tage', month: '30 Tage', quarter: '3 Monate', year: '1 Jahr', custom: 'Selbst wählen' },
+    periods: {
+      week: '7 Tage',
+      month: '30 Tage',
+      quarter: '3 Monate',
+      year: '1 Jahr',
+      custom: 'Selbst wählen',
+    },
     from: 'Von',
     to: 'Bis',
     contents: 'Inhalt',
@@ -69,6 +75,7 @@ export const clinicPass: Translation<'clinicPass'> = {
     repeatedOn: 'Mehrfach als gegeben eingetragen: {{dates}}',
     earlierDays_one: '{{count}} früherer Tag',
     earlierDays_other: '{{count}} frühere Tage',
-    incomplete: 'Für ältere Dosen und Mahlzeiten brauchst du eine Verbindung. Wähle 30 Tage oder lass sie weg.',
+    incomplete:
+      'Für ältere Dosen und Mahlzeiten brauchst du eine Verbindung. Wähle 30 Tage oder lass sie weg.',
   },
 };

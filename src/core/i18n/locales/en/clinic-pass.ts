@@ -46,7 +46,13 @@ export const clinicPass = {
   report: {
     title: 'Vet report',
     period: 'Period',
-    periods: { week: '7 days', month: '30 days', quarter: '3 months', year: '1 year', custom: 'Choose dates' },
+    periods: {
+      week: '7 days',
+      month: '30 days',
+      quarter: '3 months',
+      year: '1 year',
+      custom: 'Choose dates',
+    },
     from: 'From',
     to: 'To',
     contents: 'Contents',
