@@ -110,6 +110,15 @@ describe('reminders', () => {
   });
 });
 
+test('signing out removes the temporary files', async () => {
+  const { runtime, services } = await startApp();
+  const removeTemporaryFiles = jest.spyOn(services.files, 'removeTemporaryFiles');
+
+  await runtime.session.clear();
+
+  expect(removeTemporaryFiles).toHaveBeenCalledTimes(1);
+});
+
 describe('pushes', () => {
   test('a push is presented once over several pulls', async () => {
     const { api, device } = await startApp();

@@ -19,6 +19,12 @@ export function startRuntime(services: Services): Runtime {
   const { updateReminders } = startReminderScheduler(runtime, services);
   startPushTokenRegistration(runtime, services.notifications);
 
+  runtime.session.store.subscribe(({ status }, previous) => {
+    if (previous.status === 'signedIn' && status === 'signedOut') {
+      services.files.removeTemporaryFiles().catch(services.crashReporter.recordError);
+    }
+  });
+
   services.backgroundTasks.registerPeriodicTask(async () => {
     await runtime.synchronize();
     // The system may suspend the process as soon as this task resolves.

@@ -2,6 +2,8 @@ import { File, Paths } from 'expo-file-system';
 
 import { files } from './files';
 
+jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn() } }));
+
 function createSource(content: string) {
   const source = new File(Paths.cache, 'source');
   source.write(content);
@@ -53,6 +55,15 @@ test.each(['user/dog/photo.jpg', 'user/dog'])('removePath removes %s', async (pa
 
 test('removePath accepts a missing path', async () => {
   await expect(files.removePath('user/missing')).resolves.toBeUndefined();
+});
+
+test('removeTemporaryFiles removes a picked file', async () => {
+  const picked = new File(Paths.cache, 'DocumentPicker', 'lab.pdf');
+  picked.create({ intermediates: true });
+
+  await files.removeTemporaryFiles();
+
+  expect(picked.exists).toBe(false);
 });
 
 test('appendFormFile appends the part that React Native uploads from disk', async () => {

@@ -1,7 +1,28 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import type { FileStore } from '@/core/services';
+
+const TEMPORARY_DIRECTORY_NAMES = [
+  'Download',
+  'Share',
+  // The Expo modules write to these.
+  'Camera',
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+] as const;
+
+export function getTemporaryDirectory(name: (typeof TEMPORARY_DIRECTORY_NAMES)[number]): Directory {
+  return new Directory(Paths.cache, name);
+}
+
+export function removeDirectory(directory: Directory): void {
+  if (directory.exists) {
+    directory.delete();
+  }
+}
 
 export function getStoredFile(path: string): File {
   return new File(Paths.document, path);
@@ -19,8 +40,10 @@ export const files: FileStore = {
   },
 
   async downloadFile(url, headers, path) {
+    const directory = getTemporaryDirectory('Download');
+    directory.create({ idempotent: true });
     // Android streams into the destination and leaves a partial file there when the connection drops.
-    const download = await File.downloadFileAsync(url, new File(Paths.cache, randomUUID()), { headers });
+    const download = await File.downloadFileAsync(url, new File(directory, randomUUID()), { headers });
     await download.move(prepareDestination(path), { overwrite: true });
   },
 
@@ -36,6 +59,11 @@ export const files: FileStore = {
     if (exists) {
       (isDirectory ? new Directory(Paths.document, path) : getStoredFile(path)).delete();
     }
+  },
+
+  async removeTemporaryFiles() {
+    TEMPORARY_DIRECTORY_NAMES.map(getTemporaryDirectory).forEach(removeDirectory);
+    await Image.clearDiskCache();
   },
 
   async appendFormFile(form, field, { path, name, mimeType }) {

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
@@ -6,7 +6,7 @@ import { Share } from 'react-native';
 import type { Sharing } from '@/core/services';
 
 import { hasErrorCode } from './error-code';
-import { getStoredFile } from './files';
+import { getStoredFile, getTemporaryDirectory, removeDirectory } from './files';
 
 const A4_SIZE_PT = { width: 595, height: 842 };
 // iOS only: Android takes its margins from the `@page` rule.
@@ -15,11 +15,9 @@ const RESERVED_FILE_NAME_CHARACTERS = /[/\\:*?"<>|%#[\]^\s]+/g;
 
 /** The share sheet shows the name of the file on disk, so `source` is shared as a copy named `fileName`. */
 async function shareCopy(source: File, fileName: string, mimeType: string): Promise<void> {
-  const directory = new Directory(Paths.cache, 'share');
+  const directory = getTemporaryDirectory('Share');
   // On Android the receiving app reads the file after shareAsync has resolved, so the next share removes it.
-  if (directory.exists) {
-    directory.delete();
-  }
+  removeDirectory(directory);
   directory.create();
   const copy = new File(directory, fileName.replace(RESERVED_FILE_NAME_CHARACTERS, ' ').trim());
   await source.copy(copy);

@@ -83,6 +83,9 @@ export function createBrowserFileStore(): FileStore {
       }
     },
 
+    // Picked files are blobs in memory.
+    removeTemporaryFiles: async () => {},
+
     async appendFormFile(form, field, { path, name, mimeType }) {
       form.append(field, new File([await getBlob(path)], name, { type: mimeType }));
     },

@@ -26,6 +26,7 @@ export function createMemoryFileStore(): FileStore {
         .filter((candidate) => isWithinPath(candidate, path))
         .forEach((candidate) => sourcesByPath.delete(candidate));
     },
+    removeTemporaryFiles: async () => {},
     async appendFormFile(form, field, { path, name, mimeType }) {
       form.append(field, new Blob([getSource(path)], { type: mimeType }), name);
     },

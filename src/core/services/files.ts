@@ -18,6 +18,8 @@ export interface FileStore {
   readBase64: (path: string) => Promise<string>;
   /** Removes a file or a directory with its contents; a missing `path` is not an error. */
   removePath: (path: string) => Promise<void>;
+  /** Removes the copies that the camera, the pickers, downloads and sharing leave in the cache directory. */
+  removeTemporaryFiles: () => Promise<void>;
   appendFormFile: (form: FormData, field: string, file: StoredFile) => Promise<void>;
 }
 
