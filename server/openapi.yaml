@@ -4810,7 +4810,7 @@ components:
           type: array
           items:
             type: string
-            format: time
+            pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
           maxItems: 12
         start_date:
           type: string
@@ -4885,7 +4885,7 @@ components:
           type: array
           items:
             type: string
-            format: time
+            pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
           maxItems: 12
         start_date:
           type: string
@@ -5045,10 +5045,10 @@ components:
       properties:
         start:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
         end:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
           description: 00:00:00 is the end of the day.
         status:
           enum:
@@ -5595,7 +5595,7 @@ components:
           type: array
           items:
             type: string
-            format: time
+            pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
           maxItems: 12
         start_date:
           type: string
@@ -5646,7 +5646,7 @@ components:
           maxLength: 100
         time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
         starts_on:
           type: string
           format: date
@@ -5869,7 +5869,7 @@ components:
           maxLength: 100
         time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
         starts_on:
           type: string
           format: date
@@ -5917,7 +5917,7 @@ components:
           maxLength: 100
         time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
         starts_on:
           type: string
           format: date
@@ -6213,7 +6213,7 @@ components:
           format: date
         due_time:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9](:[0-5][0-9])?$
           readOnly: true
           nullable: true
         state:

@@ -1,15 +1,15 @@
 from uuid import UUID
 
 from rudel.accounts.models import User
-from rudel.common.errors import ApiError, NotFoundError
+from rudel.common.errors import ApiError
 from rudel.dogs.models import Membership
 
 
-class DogNotFoundError(NotFoundError):
+class DogNotFoundError(ApiError):
     """Also raised for a non-member, so that the response does not reveal which dogs exist."""
 
     def __init__(self, dog_id: UUID) -> None:
-        super().__init__(f"Dog {dog_id} was not found.")
+        super().__init__(404, "dog_not_found", f"Dog {dog_id} was not found.")
 
 
 def get_active_memberships(dog_id: UUID) -> list[Membership]:

@@ -18,6 +18,7 @@ class ChangeSignalConsumer(AsyncWebsocketConsumer):
     """Takes `{"token": …}` as its first message, then tells the phone whenever it should pull."""
 
     is_subscribed = False
+    is_revoked = False
 
     async def connect(self) -> None:
         await self.accept()
@@ -49,9 +50,11 @@ class ChangeSignalConsumer(AsyncWebsocketConsumer):
         await self.send(json.dumps({"type": "subscribed"}))
 
     async def send_change_signal(self, event: dict[str, Any]) -> None:
-        await self.send(json.dumps({"type": "changed"}))
+        if not self.is_revoked:
+            await self.send(json.dumps({"type": "changed"}))
 
     async def close_revoked(self, event: dict[str, Any]) -> None:
+        self.is_revoked = True
         await self.close(CLOSE_CODE_UNAUTHORIZED)
 
 
