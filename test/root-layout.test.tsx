@@ -4,7 +4,7 @@ import { BRUNO } from '../dev/fakes/api';
 
 import { advanceTime, renderApp } from './render';
 
-test.each(['/', `/dogs/${BRUNO.id}/edit`, '/unsaved-changes'])(
+test.each(['/', `/dogs/${BRUNO.id}/edit`, '/join', '/settings/devices', '/unsaved-changes'])(
   'signed out, %s leads to Welcome',
   async (url) => {
     await renderApp(url, { user: null });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTranslation } from '@/core/i18n';
 
+import { useTranslation } from '@/core/i18n';
 import { useServices } from '@/core/services';
 
 import { spacing } from '../theme';

@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from '@/core/i18n';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+
+import { useTranslation } from '@/core/i18n';
 
 import { radii, sizes, spacing, useTheme } from '../theme';
 

@@ -9,6 +9,7 @@ import { ReminderPromptCard } from '@/features/reminders';
 import { SyncBanner } from '@/features/sync-status';
 
 import { CollapsingLayout } from './collapsing-layout';
+import { ContactsLink } from './contacts-link';
 import { NavigationTiles } from './navigation-tiles';
 import { QuickActions } from './quick-actions';
 import { RoutinePrompt } from './routine-prompt';
@@ -32,6 +33,7 @@ function Dashboard({ dog }: { dog: Dog }): ReactElement {
       <WeekCard dogId={dog.id} />
       <WeightCard dogId={dog.id} />
       <RecentBadgesCard dogId={dog.id} />
+      <ContactsLink dogId={dog.id} />
     </CollapsingLayout>
   );
 }

@@ -2,6 +2,7 @@ import { BoneIcon } from 'phosphor-react-native/src/icons/Bone';
 import { BowlFoodIcon } from 'phosphor-react-native/src/icons/BowlFood';
 import { DropIcon } from 'phosphor-react-native/src/icons/Drop';
 import { PersonSimpleWalkIcon } from 'phosphor-react-native/src/icons/PersonSimpleWalk';
+import { PillIcon } from 'phosphor-react-native/src/icons/Pill';
 import { ThermometerIcon } from 'phosphor-react-native/src/icons/Thermometer';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,6 +11,7 @@ import { useTranslation } from '@/core/i18n';
 import { WalkSheet } from '@/features/activity';
 import { FeedingSheet, useLogWater } from '@/features/feeding';
 import { SymptomSheet } from '@/features/health';
+import { MedGivenSheet } from '@/features/medications';
 import { Card, PressableScale, radii, spacing, Text, useScaledWidth, useTheme } from '@/ui';
 
 const ACTIONS = [
@@ -17,6 +19,7 @@ const ACTIONS = [
   { name: 'snack', icon: BoneIcon, tone: 'feeding' },
   { name: 'water', icon: DropIcon, tone: 'appointment' },
   { name: 'walk', icon: PersonSimpleWalkIcon, tone: 'activity' },
+  { name: 'medGiven', icon: PillIcon, tone: 'medication' },
   { name: 'symptom', icon: ThermometerIcon, tone: 'prevention' },
 ] as const;
 
@@ -56,6 +59,7 @@ export function QuickActions({ dogId }: { dogId: string }): ReactElement {
       </Card>
       {(sheetName === 'meal' || sheetName === 'snack') && <FeedingSheet kind={sheetName} {...sheetProps} />}
       {sheetName === 'walk' && <WalkSheet {...sheetProps} />}
+      {sheetName === 'medGiven' && <MedGivenSheet {...sheetProps} />}
       {sheetName === 'symptom' && <SymptomSheet {...sheetProps} />}
     </>
   );

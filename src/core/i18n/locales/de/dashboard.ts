@@ -45,5 +45,6 @@ export const dashboard: Translation<'dashboard'> = {
     message: 'Wähle Mahlzeiten, Gassi und Pflege, dann sehen alle, was noch offen ist.',
     action: 'Routinen wählen',
   },
+  contactsHint: 'Tierarztpraxis, Notdienst und mehr',
   tiles: { health: 'Gesundheit', routines: 'Routinen', feeding: 'Futter', pack: 'Rudel' },
 };

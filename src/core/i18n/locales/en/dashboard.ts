@@ -43,5 +43,6 @@ export const dashboard = {
     message: 'Choose meals, walks and care, and everyone sees what’s still open.',
     action: 'Choose routines',
   },
+  contactsHint: 'Your vet, the emergency clinic and more',
   tiles: { health: 'Health', routines: 'Routines', feeding: 'Feeding', pack: 'Pack' },
 } as const;

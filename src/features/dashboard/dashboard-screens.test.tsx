@@ -1,0 +1,92 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { BRUNO, buildFeeding, buildTask, LUNA } from '../../../dev/fakes/api';
+import { advanceTime, renderApp } from '../../../test/render';
+
+const DASHBOARD_URL = `/dogs/${BRUNO.id}`;
+
+const buildTaskAt = (title, time) => buildTask({ title, due_at: `2027-01-15T${time}:00+01:00` });
+
+async function pressControl(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+describe('Dog List', () => {
+  const tasks = [
+    buildTaskAt('Breakfast', '08:00'),
+    buildTaskAt('Lunch', '12:30'),
+    buildTaskAt('Dinner', '18:00'),
+  ];
+  const records = { dogs: [BRUNO, LUNA], tasks };
+
+  test('counts the open tasks that do not fit on the card', async () => {
+    await renderApp('/', { records });
+
+    expect(screen.getByText('12:30 · 1 more today')).toBeOnTheScreen();
+  });
+
+  test('keeps a task that was just completed in its position', async () => {
+    await renderApp('/', { records });
+
+    await pressControl(/^Breakfast/, 'checkbox');
+
+    expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName('Breakfast 08:00 · Bruno');
+  });
+
+  test('replaces a completed task with the next one after a delay', async () => {
+    await renderApp('/', { records });
+    await pressControl(/^Breakfast/, 'checkbox');
+
+    await advanceTime(2500);
+
+    expect(screen.queryByText('Breakfast')).toBeNull();
+    expect(screen.getByText('Dinner')).toBeOnTheScreen();
+  });
+
+  test('does not claim that there are no dogs when the first sync failed', async () => {
+    await renderApp('/', { configureApi: (api) => (api.isReachable = false) });
+
+    expect(screen.getByText('Your dogs will appear as soon as Rudel can be reached.')).toBeOnTheScreen();
+    expect(screen.queryByText('Add your first dog')).toBeNull();
+  });
+
+  test('opens the Clinic Pass in one tap', async () => {
+    await renderApp('/');
+
+    await pressControl('Clinic Pass of Bruno');
+
+    expect(screen).toHavePathname(`${DASHBOARD_URL}/pass`);
+  });
+});
+
+describe('Dashboard', () => {
+  test('logs water in one tap', async () => {
+    await renderApp(DASHBOARD_URL);
+
+    await pressControl('Water');
+
+    expect(screen.getByText('Water 09:41')).toBeOnTheScreen();
+  });
+
+  test('moves to the new day when it stays open over midnight', async () => {
+    jest.setSystemTime(new Date('2027-01-15T23:59:30+01:00'));
+    const feedings = [buildFeeding({ at: '2027-01-15T18:00:00+01:00' })];
+    const tasks = [buildTask({ title: 'Breakfast', due_at: '2027-01-16T08:00:00+01:00' })];
+    await renderApp(DASHBOARD_URL, { records: { feedings, tasks } });
+    expect(screen.getByText('Meal 18:00')).toBeOnTheScreen();
+
+    await advanceTime(31_000);
+
+    expect(screen.queryByText('Meal 18:00')).toBeNull();
+    expect(screen.getByText('Breakfast 08:00')).toBeOnTheScreen();
+  });
+
+  test('offers the routine templates while the dog has no routine', async () => {
+    await renderApp(DASHBOARD_URL);
+
+    await pressControl('Choose routines');
+
+    expect(screen).toHavePathname(`${DASHBOARD_URL}/routine-templates`);
+  });
+});
