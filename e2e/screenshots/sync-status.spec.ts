@@ -9,7 +9,7 @@ test('offline, failed and expired', async ({ openSignedInPhone, capture, localiz
   await context.setOffline(true);
   await logButton.click();
   await page.getByRole('button', { name: localize('Save meal', 'Mahlzeit speichern') }).click();
-  await page.getByText(/^Offline · 1/).waitFor();
+  await page.getByRole('status').filter({ hasText: 'Offline · 1' }).waitFor();
   await capture(page, 'sync-offline');
 
   const invalidJson = { code: 'invalid', field_errors: { at: ['in_future'] } };

@@ -28,6 +28,7 @@ const DATE_STYLES = {
   monthYear: { month: 'long', year: 'numeric' },
   /** Jan 2027 */
   monthYearShort: { month: 'short', year: 'numeric' },
+  month: { month: 'long' },
   monthShort: { month: 'short' },
   weekday: { weekday: 'long' },
   weekdayShort: { weekday: 'short' },

@@ -26,20 +26,24 @@ export interface RecordRange<Item> extends HistoryResult<Item> {
   retry: () => void;
 }
 
-/** All records of a dog, newest first. Those before the synced window load page by page. */
+/**
+ * All records of a dog, newest first. Those before the synced window load page by page. `filters` are query
+ * parameters of the list route: they narrow what is loaded, not `records`.
+ */
 export function useRecordHistory<Collection extends HistoryCollection>(
   collection: Collection,
   dogId: string,
+  filters?: Record<string, string>,
 ): RecordHistory<RecordOf<Collection>> {
   const client = useSyncClient();
   const storedRecords = useRecords(collection, dogId);
   const snapshotCount = useSyncState((state) => state.snapshotCount);
   const isOnServer = useSyncState((state) => state.lastPull !== null && dogId in state.serverDogs);
   const query = useInfiniteQuery({
-    queryKey: ['record-history', collection, dogId, snapshotCount],
+    queryKey: ['record-history', collection, dogId, filters, snapshotCount],
     queryFn: ({ pageParam }) => {
       const until = client.store.getState().lastPull?.windowStart ?? '';
-      return client.getEngine().loadHistoryPage(collection, dogId, { until, cursor: pageParam });
+      return client.getEngine().loadHistoryPage(collection, dogId, { ...filters, until, cursor: pageParam });
     },
     initialPageParam: null as string | null,
     getNextPageParam: (nextCursor) => nextCursor,

@@ -10,13 +10,19 @@ import { FEEDING_ICONS } from './feeding-icons';
 import { formatFeedingTitle, formatPortion } from './feeding-text';
 import type { Feeding } from './feedings';
 
-interface FeedingLogRowProps {
+interface FeedingRowProps {
   feeding: Feeding;
+  /** Starts the caption, in a list of several dogs. */
+  dogName?: string;
   trailing?: ReactNode;
-  onPress: () => void;
 }
 
-export function FeedingLogRow({ feeding, trailing, onPress }: FeedingLogRowProps): ReactElement {
+export function FeedingLogRow({
+  feeding,
+  dogName,
+  trailing,
+  onPress,
+}: FeedingRowProps & { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const getMemberName = useMemberNames(feeding.dog_id);
   const isPending = useIsPending(feeding.id);
@@ -25,6 +31,7 @@ export function FeedingLogRow({ feeding, trailing, onPress }: FeedingLogRowProps
       {...FEEDING_ICONS[feeding.kind]}
       title={formatFeedingTitle(feeding)}
       subtitle={joinDetails([
+        dogName,
         getMemberName(feeding.user_id),
         formatPortion(feeding),
         isPending && t('pending'),
@@ -36,16 +43,15 @@ export function FeedingLogRow({ feeding, trailing, onPress }: FeedingLogRowProps
 }
 
 /** A timeline's row, which opens its own edit sheet. */
-export const FeedingRow = memo(function FeedingRow({ feeding }: { feeding: Feeding }): ReactElement {
+export const FeedingRow = memo(function FeedingRow({
+  trailing = <CheckCircle state="done" />,
+  ...props
+}: FeedingRowProps): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
-      <FeedingLogRow
-        feeding={feeding}
-        trailing={<CheckCircle state="done" />}
-        onPress={() => setIsEditing(true)}
-      />
-      {isEditing && <EditFeedingSheet feeding={feeding} onClose={() => setIsEditing(false)} />}
+      <FeedingLogRow {...props} trailing={trailing} onPress={() => setIsEditing(true)} />
+      {isEditing && <EditFeedingSheet feeding={props.feeding} onClose={() => setIsEditing(false)} />}
     </>
   );
 });
