@@ -9,5 +9,5 @@ class Command(BaseCommand):
     help = "Runs each job of CELERY_BEAT_SCHEDULE once, in this process."
 
     def handle(self, **options: Any) -> None:
-        for entry in settings.CELERY_BEAT_SCHEDULE.values():
-            import_string(entry["task"])()
+        for job_name in settings.CELERY_BEAT_SCHEDULE:
+            import_string(job_name)()
