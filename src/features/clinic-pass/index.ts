@@ -1,2 +1,3 @@
 export { PassScreen } from './pass/pass-screen';
 export { ReportScreen } from './report/report-screen';
+export { SharePdfButton } from './share-pdf-button';

@@ -20,5 +20,7 @@ export function LanguageSwitch({ isCompact = false, ...props }: LanguageSwitchPr
     label: isCompact ? value.toUpperCase() : LANGUAGE_NAMES[value],
     accessibilityLabel: LANGUAGE_NAMES[value],
   }));
-  return <ChoiceField {...props} label={t('language')} isLabelHidden options={options} />;
+  return (
+    <ChoiceField {...props} label={t('language')} isLabelHidden isStretched={!isCompact} options={options} />
+  );
 }

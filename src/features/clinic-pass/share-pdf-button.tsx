@@ -5,15 +5,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from '@/core/i18n';
 import { useServices } from '@/core/services';
 import { useDogPhoto, type Dog } from '@/core/sync';
-import { Button, showToast } from '@/ui';
+import { Button, showToast, type ButtonProps } from '@/ui';
 
-interface SharePdfButtonProps {
+interface SharePdfButtonProps extends Partial<
+  Pick<ButtonProps, 'label' | 'variant' | 'isLoading' | 'isDisabled'>
+> {
   dog: Dog;
   /** The file is named "<title> <dog>.pdf". */
   title: string;
   renderPdf: (photoBase64: string | null) => string;
-  isLoading?: boolean;
-  isDisabled?: boolean;
 }
 
 export function SharePdfButton({
@@ -21,7 +21,7 @@ export function SharePdfButton({
   title,
   renderPdf,
   isLoading,
-  isDisabled,
+  ...buttonProps
 }: SharePdfButtonProps): ReactElement {
   const { t } = useTranslation('clinicPass');
   const { files, sharing } = useServices();
@@ -38,7 +38,7 @@ export function SharePdfButton({
       icon={ExportIcon}
       label={t('sharePdf')}
       isLoading={isLoading || share.isPending}
-      isDisabled={isDisabled}
+      {...buttonProps}
       onPress={() => share.mutate()}
     />
   );

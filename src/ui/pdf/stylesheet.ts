@@ -15,11 +15,12 @@ export const STYLESHEET = `
     display: flex; align-items: center; gap: 16pt; padding: 16pt; border-radius: 14pt;
     color: ${colors.onPrimary}; background: ${colors.primary};
   }
-  header img { width: 84pt; height: 84pt; flex: none; border-radius: 12pt; object-fit: cover; }
+  header img { width: 76pt; height: 76pt; flex: none; border-radius: 12pt; object-fit: cover; }
   header div { min-width: 0; }
   h1 { font-size: 24pt; line-height: 1.2; }
   h2 { margin-bottom: 4pt; color: ${colors.primary}; font-size: 12.5pt; break-after: avoid; }
-  section, .facts, .alert { margin-top: 14pt; }
+  section { margin-top: 13pt; }
+  .facts, .alert { margin-top: 8pt; }
   figure, tr, .facts, .alert { break-inside: avoid; }
   .label, th { font-size: 8pt; font-weight: 700; letter-spacing: 0.6pt; text-transform: uppercase; }
   .facts { display: flex; gap: 8pt; }
@@ -28,7 +29,7 @@ export const STYLESHEET = `
   .value { font-size: 12.5pt; font-weight: 700; }
   .alert { padding: 10pt 12pt; border-radius: 10pt; color: ${tones.danger.strong}; background: ${tones.danger.soft}; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
-  th, td { padding: 4pt 10pt 4pt 0; border-bottom: 1px solid ${colors.border}; text-align: left; vertical-align: top; }
+  th, td { padding: 3pt 10pt 3pt 0; border-bottom: 1px solid ${colors.border}; text-align: left; vertical-align: top; }
   td, .text { white-space: pre-line; }
   td:first-child { font-weight: 600; }
   svg { display: block; width: 100%; }

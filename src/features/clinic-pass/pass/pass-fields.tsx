@@ -39,7 +39,7 @@ export function PassFields({ pass, isLarge }: PassFieldsProps): ReactElement {
       ) : (
         <View style={styles.alert}>
           <WarningIcon color={colors.danger} size={isLarge ? 32 : 24} weight="fill" />
-          {renderField(pass.allergies, 'danger')}
+          <View style={styles.alertText}>{renderField(pass.allergies, 'danger')}</View>
         </View>
       )}
       <View style={[styles.pair, isLarge && styles.largeFields]}>
@@ -81,12 +81,17 @@ function FieldText({ label, lines, emptyText, color, isLarge }: FieldTextProps):
         </Text>
       )}
       {lines.map(({ text, detail }, index) => (
-        <View key={index}>
-          <Text selectable variant="rowTitle" color={color} style={isLarge && styles.largeValue}>
+        <View key={index} style={styles.line}>
+          <Text
+            selectable
+            variant="rowTitle"
+            color={color}
+            style={[styles.lineText, isLarge && styles.largeValue]}
+          >
             {text}
           </Text>
           {detail !== undefined && (
-            <Text variant="caption" color="muted" style={isLarge && styles.largeDetail}>
+            <Text variant="caption" color="muted" style={[styles.lineText, isLarge && styles.largeDetail]}>
               {detail}
             </Text>
           )}
@@ -116,6 +121,9 @@ const useStyles = createStyles(({ tones }) => ({
     borderRadius: radii.field,
     backgroundColor: tones.danger.soft,
   },
+  alertText: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  lineText: { flexShrink: 1 },
   largeLabel: { fontSize: 14, lineHeight: 19 },
   largeValue: { fontSize: 24, lineHeight: 30 },
   largeDetail: { fontSize: 19, lineHeight: 25 },

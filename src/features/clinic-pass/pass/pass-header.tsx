@@ -7,6 +7,9 @@ import { brandColors, radii, spacing, Text, useScaledWidth } from '@/ui';
 
 import type { PassContent } from './pass-content';
 
+// A longer name would break inside a word at the title size.
+const MAX_TITLE_LENGTH = 10;
+
 interface PassHeaderProps {
   dog: Dog;
   pass: PassContent;
@@ -20,7 +23,12 @@ export function PassHeader({ dog, pass, isLarge }: PassHeaderProps): ReactElemen
     <View style={styles.header}>
       <DogAvatar dog={dog} size={isLarge ? photoSize * 1.25 : photoSize} radius={radii.card} />
       <View style={styles.texts}>
-        <Text role="heading" aria-level={2} variant={isLarge ? 'title' : 'figure'} style={styles.strong}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant={pass.name.length > MAX_TITLE_LENGTH ? 'subtitle' : 'title'}
+          style={styles.strong}
+        >
           {pass.name}
         </Text>
         {pass.breed !== null && <Text style={[styles.strong, isLarge && styles.large]}>{pass.breed}</Text>}

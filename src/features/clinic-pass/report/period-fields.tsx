@@ -48,6 +48,7 @@ export function PeriodFields({ value, onChange }: PeriodFieldsProps): ReactEleme
       <ChoiceField
         label={t('report.period')}
         isLabelHidden
+        isStretched
         options={OPTIONS.map((option) => ({ value: option, label: t(`report.periods.${option}`) }))}
         value={selection}
         onChange={selectOption}

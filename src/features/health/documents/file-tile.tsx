@@ -15,7 +15,15 @@ export function FileTile({ mime, uri }: { mime: string; uri: string | undefined 
   if (isPdf(mime) || uri === undefined) {
     return <IconTile icon={isPdf(mime) ? FilePdfIcon : ImageIcon} tone="appointment" size={TILE_SIZE} />;
   }
-  return <Image source={{ uri }} alt="" recyclingKey={uri} contentPosition="top" style={styles.thumbnail} />;
+  return (
+    <Image
+      source={{ uri }}
+      accessibilityLabel=""
+      recyclingKey={uri}
+      contentPosition="top"
+      style={styles.thumbnail}
+    />
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -48,7 +48,7 @@ export function ZoomableImage({ uri, label }: { uri: string; label: string }): R
           <Image
             source={{ uri }}
             accessible
-            alt={label}
+            accessibilityLabel={label}
             allowDownscaling={false}
             contentFit="contain"
             style={styles.fill}
