@@ -11,6 +11,7 @@ import { Banner, Button, EmptyState, RowGroup, Section, StackScreen } from '@/ui
 
 import { CompletionRow } from './completion-row';
 import { countDoneCompletions, type Task } from './completions';
+import { EditTaskButton } from './one-off/edit-task-button';
 import { TaskSummary } from './task-summary';
 import { useTaskActions } from './use-task-actions';
 
@@ -50,6 +51,7 @@ function TaskDetails({ dog, task }: { dog: Dog; task: Task }): ReactElement {
       subtitle={dog.name}
       fallbackHref={`/dogs/${dog.id}`}
       banner={<SyncBanner />}
+      actions={task.origin === 'manual' && <EditTaskButton task={task} />}
       footer={
         task.state !== 'done' && (
           <Button icon={CheckIcon} label={t('markDone')} onPress={() => void completeTask()} />

@@ -2,6 +2,7 @@ import type { FakeRoute } from '../route';
 
 import { accountRoutes } from './account';
 import { challengeRoutes } from './challenges';
+import { clinicRoutes } from './clinics';
 import { collectionRoutes } from './collections';
 import { documentRoutes } from './documents';
 import { dogRoutes } from './dogs';
@@ -15,6 +16,7 @@ export const ROUTES: FakeRoute[] = [
   ...accountRoutes,
   ...challengeRoutes,
   ...documentRoutes,
+  ...clinicRoutes,
   ...dogRoutes,
   ...memberRoutes,
   ...syncRoutes,

@@ -42,6 +42,20 @@ export const tasks: Translation<'tasks'> = {
   confirmUndo: {
     title: 'Eintrag von {{name}} entfernen?',
   },
+  form: {
+    add: 'Neue Aufgabe',
+    edit: 'Aufgabe bearbeiten',
+    title: 'Titel',
+    titleExample: 'Fellpflege, Kontrolle, Futter kaufen',
+    category: 'Kategorie',
+    date: 'Datum',
+    time: 'Uhrzeit',
+    invalidDate: 'Prüfe das Jahr.',
+    added: '{{title}} hinzugefügt',
+    deleted: '{{title}} gelöscht',
+    deleteTitle: '{{title}} löschen?',
+    deleteMessage: 'Die Aufgabe wird für das ganze Rudel entfernt.',
+  },
   unavailable: {
     title: 'Diese Aufgabe gibt es nicht mehr',
     message: 'Sie wurde gelöscht, oder ihre Routine hat sich geändert.',

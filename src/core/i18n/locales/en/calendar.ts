@@ -1,1 +1,29 @@
-export const calendar = {} as const;
+export const calendar = {
+  showDayView: 'Show day view',
+  showMonthView: 'Show month view',
+  addTask: 'Add a task',
+  previous: { month: 'Previous month', day: 'Previous week' },
+  next: { month: 'Next month', day: 'Next week' },
+  filters: 'Filters',
+  allDogs: 'All dogs',
+  chooseDogs: 'Show dogs',
+  dogFilterLabel: 'Dog filter: {{dogs}}',
+  todayHeading: 'Today, {{date}}',
+  dayParts: { allDay: 'All day', morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening' },
+  vetVisit: 'Vet visit {{time}}',
+  routineDue: 'Next due',
+  vaccinationDue: 'Vaccination due',
+  empty: {
+    past: 'Nothing was logged on this day',
+    future: 'Nothing planned',
+    filtered: 'Nothing matches your filters',
+    showAll: 'Show everything',
+  },
+  beyondHorizon: 'Tasks from routines appear {{days}} days ahead.',
+  loadFailed: 'Older entries couldn’t be loaded.',
+  noDogs: {
+    title: 'No dog, no dates',
+    message: 'Add your dog to see meals, medication and appointments here.',
+    add: 'Add a dog',
+  },
+} as const;

@@ -30,6 +30,20 @@ export const tasks = {
   confirmUndo: {
     title: 'Remove the entry of {{name}}?',
   },
+  form: {
+    add: 'New task',
+    edit: 'Edit task',
+    title: 'Title',
+    titleExample: 'Grooming, check-up, buy food',
+    category: 'Category',
+    date: 'Date',
+    time: 'Time',
+    invalidDate: 'Check the year.',
+    added: '{{title}} added',
+    deleted: '{{title}} deleted',
+    deleteTitle: 'Delete {{title}}?',
+    deleteMessage: 'The task is removed for the whole pack.',
+  },
   unavailable: {
     title: 'This task is no longer here',
     message: 'It was deleted, or its routine has changed.',

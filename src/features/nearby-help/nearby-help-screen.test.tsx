@@ -1,0 +1,121 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { BRUNO, createErrorResponse } from '../../../dev/fakes/api';
+import { buildClinic } from '../../../dev/fakes/api/routes/clinics';
+import { pressControl, typeText } from '../../../test/interactions';
+import { advanceTime, renderElement } from '../../../test/render';
+
+import { NearbyHelpScreen } from './nearby-help-screen';
+
+const CONTACT = {
+  id: 'contact-1',
+  dog_id: BRUNO.id,
+  kind: 'vet' as const,
+  name: 'Dr. Sample',
+  phone: '040 66969 130',
+  address: 'Weg 1',
+  lat: 53.5,
+  lng: 10,
+  created_at: '2027-01-01T10:00:00Z',
+};
+
+async function renderScreen(options = {}) {
+  const environment = await renderElement(<NearbyHelpScreen />, options);
+  await advanceTime(1);
+  return environment;
+}
+
+function respondWithClinics(results) {
+  return {
+    configureApi: (api) => api.addRoute('get', '/clinics', () => ({ status: 200, data: { results } })),
+  };
+}
+
+test('the list appears without a map and without a position fix', async () => {
+  const location = {
+    getPermission: async () => 'granted',
+    getLastKnownPosition: async () => ({ lat: 53.55, lng: 9.99 }),
+    getCurrentPosition: () => new Promise(() => {}),
+  };
+
+  await renderScreen({ services: { MapView: null, location } });
+
+  expect(screen.getByText('Sample Practice')).toBeOnTheScreen();
+});
+
+test('the position is sent with three decimals', async () => {
+  const { api } = await renderScreen({ device: { position: { lat: 53.551234, lng: 9.993456 } } });
+
+  const { query } = api.requests.find(({ path }) => path === '/clinics')!;
+  expect(`${query.lat},${query.lng}`).toBe('53.551,9.993');
+});
+
+test('a failed position fix leaves the search', async () => {
+  await renderScreen({ device: { positionMode: 'failing' } });
+
+  expect(screen.getByText(/Your location isn’t available/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Town or postcode')).toBeOnTheScreen();
+});
+
+test('granting the location permission shows the list', async () => {
+  await renderScreen({ device: { permissions: { location: 'undetermined' } } });
+
+  await pressControl('Use my location');
+  await advanceTime(1);
+
+  expect(screen.getByText('Sample Practice')).toBeOnTheScreen();
+});
+
+test('tapping a marker moves its clinic to the top', async () => {
+  await renderScreen();
+
+  fireEvent.press(within(screen.getByTestId('map')).getByRole('button', { name: 'Sample Animal Hospital' }));
+
+  expect(screen.getAllByTestId('clinic-card')[0]).toHaveTextContent(/^Sample Animal Hospital/);
+});
+
+test('a status that cannot be refreshed becomes unknown at closing time', async () => {
+  const clinic = buildClinic({ status: 'open', next_change_at: '2027-01-15T09:43:00+01:00' });
+  const { api } = await renderScreen(respondWithClinics([clinic]));
+  expect(screen.getByText('Open until 09:43')).toBeOnTheScreen();
+  api.isReachable = false;
+
+  await advanceTime(3 * 60_000);
+
+  expect(screen.getByText('Hours unknown')).toBeOnTheScreen();
+});
+
+test('an area without clinics says that there is no data', async () => {
+  await renderScreen(respondWithClinics([]));
+
+  expect(screen.getByText('No data for this area')).toBeOnTheScreen();
+});
+
+test('a server error offers Retry above the saved contacts', async () => {
+  await renderScreen({
+    records: { contacts: [CONTACT] },
+    configureApi: (api) => api.addRoute('get', '/clinics', () => createErrorResponse(500, 'server_error')),
+  });
+
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Call Dr. Sample' })).toBeOnTheScreen();
+});
+
+test('a device that cannot call shows the number', async () => {
+  await renderScreen({ services: { linking: { openUrl: () => Promise.reject(new Error('No handler')) } } });
+
+  await pressControl('Call Sample Practice');
+
+  expect(screen.getByText(/The number is 040 66969 101/)).toBeOnTheScreen();
+});
+
+test('a new address of a contact replaces its coordinates', async () => {
+  const { api } = await renderScreen({ records: { contacts: [CONTACT] } });
+  await pressControl('Saved', 'radio');
+  await pressControl(/^Dr. Sample/);
+
+  await typeText('Address', 'Allee 2');
+  await pressControl('Save');
+
+  expect(api.records.list('contacts')).toEqual([{ ...CONTACT, address: 'Allee 2', lat: null, lng: null }]);
+});
