@@ -3,6 +3,7 @@ export {
   requestConfirmation,
   resetOverlays,
   showToast,
+  useIsSheetOpen,
   type ConfirmOptions,
   type ToastOptions,
 } from './overlay-store';

@@ -3,14 +3,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ConfirmDialog } from './confirm-dialog';
-import { useOverlayStore } from './overlay-store';
+import { useIsSheetOpen, useOverlayStore } from './overlay-store';
 import { Toast } from './toast';
 
 /** Stacks sheets, the toast and the dialog over `children`, and hides covered layers from screen readers. */
 export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
   const toast = useOverlayStore((state) => state.toast);
   const confirmation = useOverlayStore((state) => state.confirmation);
-  const isSheetOpen = useOverlayStore((state) => state.openSheetCount > 0);
+  const isSheetOpen = useIsSheetOpen();
   return (
     <View style={styles.layer}>
       <View aria-hidden={confirmation !== null} collapsable={false} style={styles.layer}>

@@ -43,6 +43,10 @@ export const useOverlayStore = create<OverlayState>(() => ({
   bottomBarHeight: 0,
 }));
 
+export function useIsSheetOpen(): boolean {
+  return useOverlayStore((state) => state.openSheetCount > 0);
+}
+
 let lastToastId = 0;
 
 /** Replaces the current toast. */

@@ -1,7 +1,8 @@
 import { BottomSheetModal, BottomSheetView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { createStyles, radii } from '../theme';
 
@@ -21,6 +22,7 @@ export interface SheetProps extends SheetContentProps {
 export function Sheet({ isSwipeToCloseEnabled = true, ...contentProps }: SheetProps): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
   const [isOpen, setIsOpen] = useState(false);
+  const [mountStore] = useState(() => createStore(() => ({ isMounted: true })));
   const { onClose } = contentProps;
 
   // The library reports a dismissal after the unmount as well, when the parent may already show another sheet.
@@ -40,9 +42,13 @@ export function Sheet({ isSwipeToCloseEnabled = true, ...contentProps }: SheetPr
   useBackButton(onClose);
   useEffect(() => {
     Keyboard.dismiss();
+    mountStore.setState({ isMounted: true });
     modalRef.current?.present();
-    return () => Keyboard.dismiss();
-  }, []);
+    return () => {
+      Keyboard.dismiss();
+      mountStore.setState({ isMounted: false });
+    };
+  }, [mountStore]);
   useEffect(() => (isOpen ? registerOpenSheet() : undefined), [isOpen]);
 
   return (
@@ -61,7 +67,9 @@ export function Sheet({ isSwipeToCloseEnabled = true, ...contentProps }: SheetPr
       onDismiss={requestClose}
     >
       <BottomSheetView>
-        <SheetContent {...contentProps} />
+        <InertWhileClosing mountStore={mountStore}>
+          <SheetContent {...contentProps} />
+        </InertWhileClosing>
       </BottomSheetView>
     </BottomSheetModal>
   );
@@ -71,6 +79,22 @@ export function Sheet({ isSwipeToCloseEnabled = true, ...contentProps }: SheetPr
 function registerOpenSheet(): () => void {
   useOverlayStore.setState((state) => ({ openSheetCount: state.openSheetCount + 1 }));
   return () => useOverlayStore.setState((state) => ({ openSheetCount: state.openSheetCount - 1 }));
+}
+
+interface InertWhileClosingProps {
+  mountStore: StoreApi<{ isMounted: boolean }>;
+  children: ReactNode;
+}
+
+/** The portal keeps an unmounted sheet's content, with its last props, until the closing animation ends. */
+function InertWhileClosing({ mountStore, children }: InertWhileClosingProps): ReactElement {
+  const styles = useStyles();
+  const { isMounted } = useStore(mountStore);
+  return (
+    <View aria-hidden={!isMounted} collapsable={false} style={!isMounted && styles.inert}>
+      {children}
+    </View>
+  );
 }
 
 function SheetBackdrop({
@@ -102,6 +126,7 @@ function SheetHandle(): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  inert: { pointerEvents: 'none' },
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
   background: {
     borderTopLeftRadius: radii.sheet,

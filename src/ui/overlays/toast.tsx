@@ -12,7 +12,7 @@ import { Text } from '../components';
 import { FadeInView, PressableScale } from '../motion';
 import { createStyles, radii, shadows, sizes, spacing, useTheme } from '../theme';
 
-import { hideToast, useOverlayStore, type ToastOptions } from './overlay-store';
+import { hideToast, useIsSheetOpen, useOverlayStore, type ToastOptions } from './overlay-store';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
@@ -28,7 +28,7 @@ export function Toast({
   const { colors } = useTheme();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isSheetOpen = useOverlayStore((state) => state.openSheetCount > 0);
+  const isSheetOpen = useIsSheetOpen();
   const isKeyboardOpen = useKeyboardState((state) => state.isVisible);
   const bottomBarHeight = useOverlayStore((state) => state.bottomBarHeight);
   const action = onUndo ? { label: t('undo'), onPress: onUndo } : otherAction;

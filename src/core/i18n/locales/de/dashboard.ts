@@ -26,7 +26,7 @@ export const dashboard: Translation<'dashboard'> = {
   members: 'Rudel: {{names}}',
   quick: {
     meal: 'Mahlzeit',
-    snack: 'Leckerli',
+    snack: 'Snack',
     water: 'Wasser',
     walk: 'Gassi',
     medGiven: 'Medizin',
@@ -46,5 +46,5 @@ export const dashboard: Translation<'dashboard'> = {
     action: 'Routinen wählen',
   },
   contactsHint: 'Tierarztpraxis, Notdienst und mehr',
-  tiles: { health: 'Gesundheit', routines: 'Routinen', feeding: 'Futter', pack: 'Rudel' },
+  tiles: { health: 'Gesundheit', routines: 'Routinen', feeding: 'Fütterung', pack: 'Rudel' },
 };
