@@ -1,0 +1,133 @@
+import {
+  addDays,
+  compareInstants,
+  formatDate,
+  formatDuration,
+  joinDetails,
+  toPlainDate,
+  type PlainDate,
+} from '@/core/format';
+import { getLanguage, getTranslator } from '@/core/i18n';
+import type { Dog, RecordOf } from '@/core/sync';
+import { describeDog, formatChipNumber } from '@/features/dogs';
+import { formatPortion, type Feeding } from '@/features/feeding';
+import { describeMedicationSchedule, type Medication } from '@/features/medications';
+import { sortContacts, type Contact } from '@/features/nearby-help';
+import { describeRoutineSchedule } from '@/features/routines';
+import {
+  renderPdfAlert,
+  renderPdfDocument,
+  renderPdfFacts,
+  renderPdfSection,
+  renderPdfTable,
+  type Html,
+} from '@/ui/pdf';
+
+const FOOD_HISTORY_DAYS = 7;
+
+type Routine = RecordOf<'routines'>;
+type ColumnName = 'what' | 'when' | 'amount' | 'lastGiven' | 'dose' | 'note' | 'name' | 'phone' | 'address';
+
+export interface CareSheet {
+  dog: Dog;
+  routines: readonly Routine[];
+  feedings: readonly Feeding[];
+  medications: readonly Medication[];
+  contacts: readonly Contact[];
+  today: PlainDate;
+  photoBase64: string | null;
+}
+
+/** The page for someone who looks after the dog without the app. */
+export function renderCareSheet(sheet: CareSheet): string {
+  const t = getTranslator('members');
+  const { dog, today } = sheet;
+  const noneRecorded = t('careSheet.noneRecorded');
+  const allergies = { label: t('careSheet.allergies'), value: dog.allergies.join(', ') || noneRecorded };
+  return renderPdfDocument({
+    language: getLanguage(),
+    title: t('careSheet.title'),
+    heading: dog.name,
+    details: [describeDog(dog, today)],
+    photoBase64: sheet.photoBase64,
+    content: [
+      dog.allergies.length > 0 ? renderPdfAlert(allergies) : renderPdfFacts([allergies]),
+      renderPdfFacts([
+        { label: t('careSheet.emergencyContact'), value: dog.emergency_contact ?? noneRecorded },
+        { label: t('careSheet.conditions'), value: dog.conditions.join(', ') || noneRecorded },
+      ]),
+      renderPdfFacts([
+        { label: t('careSheet.activityGoal'), value: formatDuration(dog.daily_activity_goal_min) },
+        {
+          label: t('careSheet.chipNumber'),
+          value: dog.chip_number ? formatChipNumber(dog.chip_number) : noneRecorded,
+        },
+      ]),
+      renderTable(t('careSheet.routines'), ['what', 'when'], listRoutines(sheet)),
+      renderTable(t('careSheet.medications'), ['what', 'dose', 'when', 'note'], listMedications(sheet)),
+      renderTable(t('careSheet.food'), ['what', 'amount', 'lastGiven'], listFoods(sheet)),
+      renderTable(t('careSheet.contacts'), ['name', 'phone', 'address'], listContacts(sheet)),
+    ],
+    footer: t('careSheet.footer', { date: formatDate(today) }),
+  });
+}
+
+function renderTable(title: string, columnNames: ColumnName[], rows: (string | null)[][]): Html {
+  const t = getTranslator('members');
+  const columns = columnNames.map((name, index) => ({
+    title: t(`careSheet.columns.${name}`),
+    widthPercent: index === 0 ? 32 : undefined,
+  }));
+  return renderPdfSection(title, renderPdfTable({ columns, rows, emptyText: t('careSheet.noneRecorded') }));
+}
+
+/** A medication's routines are left out, so that no dose is listed twice. */
+function listRoutines({ routines }: CareSheet): string[][] {
+  return routines
+    .filter((routine) => routine.active && routine.next_due_on !== null && routine.medication_id === null)
+    .sort((first, second) => first.time.localeCompare(second.time))
+    .map((routine) => [routine.title, describeRoutineSchedule(routine)]);
+}
+
+/** Includes medications that start later, such as a taper's next step, since the sheet is read for days. */
+function listMedications({ medications, today }: CareSheet): (string | null)[][] {
+  const t = getTranslator('members');
+  return medications
+    .filter(({ stopped_at, end_date }) => stopped_at === null && (end_date === null || end_date >= today))
+    .sort((first, second) => first.name.localeCompare(second.name) || first.start_date.localeCompare(second.start_date))
+    .map((medication) => {
+      const { name, dose, note, start_date, end_date } = medication;
+      const schedule = joinDetails([
+        describeMedicationSchedule(medication),
+        start_date > today && t('careSheet.startsOn', { date: formatDate(start_date) }),
+        end_date !== null && t('careSheet.endsOn', { date: formatDate(end_date) }),
+      ]);
+      return [name, dose, schedule, note];
+    });
+}
+
+/** The newest portion of each meal and snack. */
+function listFoods({ feedings, today }: CareSheet): string[][] {
+  const t = getTranslator('feeding');
+  const firstDate = addDays(today, 1 - FOOD_HISTORY_DAYS);
+  const recentFeedings = feedings
+    .filter(({ kind, at }) => kind !== 'water' && toPlainDate(at) >= firstDate)
+    .sort((first, second) => compareInstants(first.at, second.at));
+  const newestByFood = new Map(recentFeedings.map((item) => [`${item.kind}/${item.label?.toLowerCase()}`, item]));
+  return [...newestByFood.values()]
+    .sort((first, second) => first.kind.localeCompare(second.kind))
+    .map((feeding) => [
+      joinDetails([t(`kinds.${feeding.kind}`), feeding.label]),
+      formatPortion({ ...feeding, label: null }),
+      formatDate(feeding.at, 'dayMonth'),
+    ]);
+}
+
+function listContacts({ contacts }: CareSheet): (string | null)[][] {
+  const t = getTranslator('nearbyHelp');
+  return sortContacts(contacts).map(({ kind, name, phone, address }) => [
+    joinDetails([name, kind !== 'other' && t(`contactKinds.${kind}`)]),
+    phone,
+    address,
+  ]);
+}

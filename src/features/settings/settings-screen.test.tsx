@@ -1,0 +1,85 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
+import { buildCreateWrite } from '@/core/sync';
+
+import { buildFeeding } from '../../../dev/fakes/api';
+import { advanceTime, renderElement } from '../../../test/render';
+
+import { DeleteAccountScreen } from './delete-account-screen';
+import { DevicesScreen } from './devices-screen';
+import { SettingsScreen } from './settings-screen';
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime();
+}
+
+test('a new display name shows at once', async () => {
+  await renderElement(<SettingsScreen />);
+
+  await pressButton(/anna@example.com/);
+  fireEvent.changeText(screen.getByLabelText('Your name'), 'Anni');
+  await pressButton('Save');
+
+  expect(screen.getByText('Anni')).toBeOnTheScreen();
+});
+
+test('signing out warns about an unsent change', async () => {
+  const { runtime, setOnline } = await renderElement(<SettingsScreen />);
+  await setOnline(false);
+  const write = buildCreateWrite({ collection: 'feedings', record: buildFeeding(), label: 'Meal' });
+  await act(() => runtime.sync.getEngine().submitWrites(write));
+
+  await pressButton('Sign out');
+
+  expect(within(screen.getByRole('alertdialog')).getByText(/1 change hasn’t synced yet/)).toBeOnTheScreen();
+  expect(runtime.session.store.getState().status).toBe('signedIn');
+});
+
+test('an export without a connection says so and shares nothing', async () => {
+  const { device, setOnline } = await renderElement(<SettingsScreen />);
+  await setOnline(false);
+
+  await pressButton(/Export my data/);
+
+  expect(screen.getByText(/can’t be reached/)).toBeOnTheScreen();
+  expect(device.state.sharedItems).toEqual([]);
+});
+
+test('a device list that failed loads on Retry', async () => {
+  const { api } = await renderElement(<DevicesScreen />, {
+    configureApi: (fakeApi) => (fakeApi.isReachable = false),
+  });
+  api.isReachable = true;
+
+  await pressButton('Try again');
+
+  expect(screen.getByText('You’re signed in nowhere else.')).toBeOnTheScreen();
+});
+
+test('deleting the account needs the typed word', async () => {
+  await renderElement(<DeleteAccountScreen />);
+  await pressButton('Delete account');
+
+  fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), 'delet');
+
+  expect(screen.getByRole('button', { name: 'Delete for good' })).toBeDisabled();
+});
+
+test('a failed deletion leaves the user signed in', async () => {
+  const { api, runtime } = await renderElement(<DeleteAccountScreen />);
+  await pressButton('Delete account');
+  fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), ' delete ');
+  api.isReachable = false;
+
+  await pressButton('Delete for good');
+
+  expect(screen.getByText(/can’t be reached/)).toBeOnTheScreen();
+  expect(runtime.session.store.getState().status).toBe('signedIn');
+});
+
+test('the deletion waits for a current list of dogs', async () => {
+  await renderElement(<DeleteAccountScreen />, { configureApi: (fakeApi) => (fakeApi.isReachable = false) });
+
+  expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();
+});
