@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ANNA, BEN, createErrorResponse, type FakeApi } from '../../../dev/fakes/api';
+import { pressControl, typeText } from '../../../test/interactions';
 import { setLocale } from '../../../test/locale';
 import { advanceTime, renderElement } from '../../../test/render';
 
@@ -12,18 +13,13 @@ function renderWelcome() {
   return renderElement(<WelcomeScreen />, { user: null });
 }
 
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
 async function requestCode(email = 'anna@example.com') {
-  fireEvent.changeText(screen.getByLabelText('E-mail address'), email);
-  await pressButton('Send me a code');
+  await typeText('E-mail address', email);
+  await pressControl('Send me a code');
 }
 
 async function enterCode(code: string) {
-  fireEvent.changeText(screen.getByLabelText('Sign-in code'), code);
+  await typeText('Sign-in code', code);
   await advanceTime();
 }
 
@@ -91,7 +87,7 @@ test('a code that met no connection can be retried without retyping', async () =
   await enterCode('123456');
   api.isReachable = true;
 
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(runtime.session.store.getState().status).toBe('signedIn');
 });
@@ -103,7 +99,7 @@ test('Resend is available after 60 seconds', async () => {
   expect(screen.getByRole('button', { name: 'Resend code in 1 s' })).toBeDisabled();
 
   await advanceTime(1000);
-  await pressButton('Resend code');
+  await pressControl('Resend code');
 
   expect(getBodies(api, '/auth/code')).toHaveLength(2);
   expect(screen.getByRole('button', { name: 'Resend code in 60 s' })).toBeDisabled();
@@ -111,7 +107,9 @@ test('Resend is available after 60 seconds', async () => {
 
 test('a second request within a minute continues with the first code', async () => {
   const { api } = await renderWelcome();
-  api.addRoute('post', '/auth/code', () => createErrorResponse(429, 'resend_too_early', { retry_after_seconds: 25 }));
+  api.addRoute('post', '/auth/code', () =>
+    createErrorResponse(429, 'resend_too_early', { retry_after_seconds: 25 }),
+  );
 
   await requestCode();
 
@@ -121,9 +119,9 @@ test('a second request within a minute continues with the first code', async () 
 test('a sign-up that was interrupted continues with the name', async () => {
   const { api } = await renderElement(<WelcomeScreen />, { user: { ...ANNA, display_name: '' } });
 
-  await pressButton('Not now');
-  fireEvent.changeText(screen.getByLabelText('Your name'), ' Anna ');
-  await pressButton('Continue');
+  await pressControl('Not now');
+  await typeText('Your name', ' Anna ');
+  await pressControl('Continue');
 
   expect(api.user.display_name).toBe('Anna');
 });
@@ -132,18 +130,19 @@ test('a passkey that the server does not know leads back to the e-mail code', as
   const { api } = await renderWelcome();
   addPasskeyRoutes(api, createErrorResponse(400, 'passkey_unknown'));
 
-  await pressButton('Use a passkey');
+  await pressControl('Use a passkey');
 
   expect(screen.getByText(/Use an e-mail code instead/)).toBeOnTheScreen();
 });
 
 test('after an expired token, another account’s passkey keeps the current user', async () => {
   const { api, runtime } = await renderElement(<SignInAgainScreen />, {
-    configureApi: (fakeApi) => fakeApi.addRoute('post', '/sync', () => createErrorResponse(401, 'token_expired')),
+    configureApi: (fakeApi) =>
+      fakeApi.addRoute('post', '/sync', () => createErrorResponse(401, 'token_expired')),
   });
   addPasskeyRoutes(api, { status: 200, data: { token: 'other-token', user: BEN } });
 
-  await pressButton('Use a passkey');
+  await pressControl('Use a passkey');
 
   expect(screen.getByText(/belongs to another account/)).toBeOnTheScreen();
   expect(runtime.session.store.getState().user?.id).toBe(ANNA.id);

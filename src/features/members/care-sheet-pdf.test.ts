@@ -25,7 +25,9 @@ function buildRoutine(fields: Partial<CareSheet['routines'][number]>): CareSheet
   };
 }
 
-function buildMedication(fields: Partial<CareSheet['medications'][number]>): CareSheet['medications'][number] {
+function buildMedication(
+  fields: Partial<CareSheet['medications'][number]>,
+): CareSheet['medications'][number] {
   return {
     id: 'medication',
     dog_id: BRUNO.id,
@@ -53,7 +55,9 @@ test('routines are listed by time, without paused ones and those of a medication
     buildRoutine({}),
   ];
 
-  expect(renderText({ routines })).toContain('When Breakfast Daily at 07:00 Dinner Daily at 18:00 Medication');
+  expect(renderText({ routines })).toContain(
+    'When Breakfast Daily at 07:00 Dinner Daily at 18:00 Medication',
+  );
 });
 
 test('a taper shows its current and next step with their dates', () => {

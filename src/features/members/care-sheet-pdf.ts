@@ -94,7 +94,10 @@ function listMedications({ medications, today }: CareSheet): (string | null)[][]
   const t = getTranslator('members');
   return medications
     .filter(({ stopped_at, end_date }) => stopped_at === null && (end_date === null || end_date >= today))
-    .sort((first, second) => first.name.localeCompare(second.name) || first.start_date.localeCompare(second.start_date))
+    .sort(
+      (first, second) =>
+        first.name.localeCompare(second.name) || first.start_date.localeCompare(second.start_date),
+    )
     .map((medication) => {
       const { name, dose, note, start_date, end_date } = medication;
       const schedule = joinDetails([
@@ -113,7 +116,9 @@ function listFoods({ feedings, today }: CareSheet): string[][] {
   const recentFeedings = feedings
     .filter(({ kind, at }) => kind !== 'water' && toPlainDate(at) >= firstDate)
     .sort((first, second) => compareInstants(first.at, second.at));
-  const newestByFood = new Map(recentFeedings.map((item) => [`${item.kind}/${item.label?.toLowerCase()}`, item]));
+  const newestByFood = new Map(
+    recentFeedings.map((item) => [`${item.kind}/${item.label?.toLowerCase()}`, item]),
+  );
   return [...newestByFood.values()]
     .sort((first, second) => first.kind.localeCompare(second.kind))
     .map((feeding) => [

@@ -11,6 +11,7 @@ import { useTranslation } from '@/core/i18n';
 import type { Dog } from '@/core/sync';
 import { showErrorToast } from '@/features/auth';
 import {
+  ActionRow,
   Banner,
   Button,
   Card,
@@ -22,7 +23,6 @@ import {
   SkeletonRows,
   Text,
 } from '@/ui';
-import { ActionRow } from '@/ui/components/action-row';
 
 import { EndDateSheet } from './end-date-sheet';
 import { describeInvite, InviteCard } from './invite-card';

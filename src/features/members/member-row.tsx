@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useCurrentUser } from '@/core/auth';
 import { useTranslation } from '@/core/i18n';
 import type { Member } from '@/core/sync';
-import { Avatar, Row, type RowProps } from '@/ui';
+import { MemberAvatar } from '@/features/dogs';
+import { Row, type RowProps } from '@/ui';
 
 import { describeRole } from './member-list';
 
@@ -17,7 +18,7 @@ export function MemberRow({ member, ...rowProps }: MemberRowProps): ReactElement
   const name = member.display_name;
   return (
     <Row
-      leading={<Avatar name={name} seed={member.user_id} />}
+      leading={<MemberAvatar dogId={member.dog_id} userId={member.user_id} />}
       title={member.user_id === user.id ? t('you', { name }) : name}
       subtitle={describeRole(member)}
       {...rowProps}

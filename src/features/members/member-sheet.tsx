@@ -6,8 +6,8 @@ import { useState, type ReactElement } from 'react';
 import { formatDate } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import type { Dog, Member } from '@/core/sync';
-import { Avatar, Row, RowGroup, Sheet } from '@/ui';
-import { ActionRow } from '@/ui/components/action-row';
+import { MemberAvatar } from '@/features/dogs';
+import { ActionRow, Row, RowGroup, Sheet } from '@/ui';
 
 import { EndDateSheet } from './end-date-sheet';
 import { describeRole } from './member-list';
@@ -44,7 +44,7 @@ export function MemberSheet({ dog, member, onClose }: MemberSheetProps): ReactEl
     <Sheet title={member.display_name} onClose={onClose}>
       <RowGroup>
         <Row
-          leading={<Avatar name={member.display_name} seed={member.user_id} />}
+          leading={<MemberAvatar dogId={member.dog_id} userId={member.user_id} />}
           title={describeRole({ role: member.role, ends_on: null })}
           subtitle={t('joinedOn', { date: formatDate(member.joined_at) })}
         />

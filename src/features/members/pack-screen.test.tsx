@@ -1,17 +1,14 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { ANNA, BEN, BRUNO, buildMember, createErrorResponse } from '../../../dev/fakes/api';
+import { pressControl } from '../../../test/interactions';
 import { advanceTime, renderApp } from '../../../test/render';
 
 const PACK_URL = `/dogs/${BRUNO.id}/pack`;
 
-async function pressButton(name: string | RegExp, container: Pick<typeof screen, 'getByRole'> = screen) {
-  fireEvent.press(container.getByRole('button', { name }));
+async function confirmDialog(name: string) {
+  fireEvent.press(within(screen.getByRole('alertdialog')).getByRole('button', { name }));
   await advanceTime();
-}
-
-function confirmDialog(name: string) {
-  return pressButton(name, within(screen.getByRole('alertdialog')));
 }
 
 test('the list shows roles and end dates, and no former member', async () => {
@@ -30,8 +27,8 @@ test('the list shows roles and end dates, and no former member', async () => {
 test('the shared message holds the link and the code', async () => {
   const { device } = await renderApp(PACK_URL);
 
-  await pressButton('Invite someone');
-  await pressButton('Share invite link');
+  await pressControl('Invite someone');
+  await pressControl('Share invite link');
 
   expect(device.state.sharedItems).toEqual([
     {
@@ -43,9 +40,9 @@ test('the shared message holds the link and the code', async () => {
 
 test('a revoked invite is no longer shown', async () => {
   await renderApp(PACK_URL);
-  await pressButton('Invite someone');
+  await pressControl('Invite someone');
 
-  await pressButton('Revoke this invite');
+  await pressControl('Revoke this invite');
   await confirmDialog('Revoke');
 
   expect(screen.queryByRole('button', { name: 'Share invite link' })).toBeNull();
@@ -55,8 +52,8 @@ test('a removal without a connection says so and changes nothing', async () => {
   const { setOnline } = await renderApp(PACK_URL);
   await setOnline(false);
 
-  await pressButton(/Ben/);
-  await pressButton('Remove from the pack');
+  await pressControl(/Ben/);
+  await pressControl('Remove from the pack');
   await confirmDialog('Remove');
 
   expect(screen.getAllByText(/can’t be reached/).length).toBeGreaterThan(0);
@@ -66,8 +63,8 @@ test('a removal without a connection says so and changes nothing', async () => {
 test('after a transfer the former owner can leave but not invite', async () => {
   await renderApp(PACK_URL);
 
-  await pressButton(/Ben/);
-  await pressButton('Make owner');
+  await pressControl(/Ben/);
+  await pressControl('Make owner');
   await confirmDialog('Make owner');
 
   expect(screen.getByRole('button', { name: 'Leave the pack' })).toBeOnTheScreen();
@@ -77,7 +74,7 @@ test('after a transfer the former owner can leave but not invite', async () => {
 test('a caregiver who leaves returns to the Dog List without the dog', async () => {
   await renderApp(PACK_URL, { user: BEN });
 
-  await pressButton('Leave the pack');
+  await pressControl('Leave the pack');
   await confirmDialog('Leave');
 
   expect(screen.getByText('Add your first dog')).toBeOnTheScreen();
@@ -87,7 +84,7 @@ test('the care sheet is shared without a connection', async () => {
   const { device, setOnline } = await renderApp(PACK_URL, { user: BEN });
   await setOnline(false);
 
-  await pressButton('Share care sheet');
+  await pressControl('Share care sheet');
 
   expect(device.state.sharedItems).toMatchObject([{ kind: 'pdf', fileName: 'Care sheet Bruno.pdf' }]);
 });
@@ -96,7 +93,7 @@ test('an expired invite shows its reason and keeps the code', async () => {
   const { api } = await renderApp('/invite/k7m4qx');
   api.addRoute('post', '/invites/accept', () => createErrorResponse(409, 'invite_expired'));
 
-  await pressButton('Join the pack');
+  await pressControl('Join the pack');
 
   expect(screen.getByText('This invite has expired. Ask the owner for a new one.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('K7M4QX');

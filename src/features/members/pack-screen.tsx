@@ -6,8 +6,7 @@ import { useTranslation } from '@/core/i18n';
 import { useIsOwner, useMemberNames, useRecords, type Dog, type Member } from '@/core/sync';
 import { DogGuard } from '@/features/dogs';
 import { SyncBanner } from '@/features/sync-status';
-import { RowGroup, Section, StackScreen, Text } from '@/ui';
-import { ActionRow } from '@/ui/components/action-row';
+import { ActionRow, RowGroup, Section, StackScreen, Text } from '@/ui';
 
 import { InviteSection } from './invite-section';
 import { MAX_MEMBER_COUNT, selectActiveMembers } from './member-list';

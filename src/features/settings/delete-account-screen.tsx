@@ -6,11 +6,10 @@ import { useCurrentUser } from '@/core/auth';
 import { formatList } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useAllDogs, usePull, useRecords, type Dog, type Member } from '@/core/sync';
-import { DogAvatar } from '@/features/dogs';
+import { DogAvatar, MemberAvatar } from '@/features/dogs';
 import { selectActiveMembers, useMemberActions } from '@/features/members';
 import { SyncBanner } from '@/features/sync-status';
-import { Avatar, Banner, Button, Row, RowGroup, Section, sizes, StackScreen, Text } from '@/ui';
-import { ActionRow } from '@/ui/components/action-row';
+import { ActionRow, Banner, Button, Row, RowGroup, Section, sizes, StackScreen, Text } from '@/ui';
 
 import { DeletionSheet } from './deletion-sheet';
 import { ExportRow } from './export-row';
@@ -101,7 +100,7 @@ function TransferRow({ dog, member }: { dog: Dog; member: Member }): ReactElemen
   const { pendingAction, runAction } = useMemberActions(dog, member);
   return (
     <ActionRow
-      leading={<Avatar name={member.display_name} seed={member.user_id} />}
+      leading={<MemberAvatar dogId={member.dog_id} userId={member.user_id} />}
       title={t('deletion.transferTo', { name: member.display_name, dog: dog.name })}
       isLoading={pendingAction === 'transfer'}
       onPress={() => void runAction('transfer')}

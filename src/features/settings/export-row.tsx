@@ -7,7 +7,7 @@ import { toPlainDate } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useServices } from '@/core/services';
 import { showErrorToast } from '@/features/auth';
-import { ActionRow } from '@/ui/components/action-row';
+import { ActionRow } from '@/ui';
 
 export function ExportRow(): ReactElement {
   const { t } = useTranslation('settings');

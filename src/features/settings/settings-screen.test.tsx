@@ -1,25 +1,21 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { buildCreateWrite } from '@/core/sync';
 
 import { buildFeeding } from '../../../dev/fakes/api';
-import { advanceTime, renderElement } from '../../../test/render';
+import { pressControl, typeText } from '../../../test/interactions';
+import { renderElement } from '../../../test/render';
 
 import { DeleteAccountScreen } from './delete-account-screen';
 import { DevicesScreen } from './devices-screen';
 import { SettingsScreen } from './settings-screen';
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
 test('a new display name shows at once', async () => {
   await renderElement(<SettingsScreen />);
 
-  await pressButton(/anna@example.com/);
-  fireEvent.changeText(screen.getByLabelText('Your name'), 'Anni');
-  await pressButton('Save');
+  await pressControl(/anna@example.com/);
+  await typeText('Your name', 'Anni');
+  await pressControl('Save');
 
   expect(screen.getByText('Anni')).toBeOnTheScreen();
 });
@@ -30,7 +26,7 @@ test('signing out warns about an unsent change', async () => {
   const write = buildCreateWrite({ collection: 'feedings', record: buildFeeding(), label: 'Meal' });
   await act(() => runtime.sync.getEngine().submitWrites(write));
 
-  await pressButton('Sign out');
+  await pressControl('Sign out');
 
   expect(within(screen.getByRole('alertdialog')).getByText(/1 change hasn’t synced yet/)).toBeOnTheScreen();
   expect(runtime.session.store.getState().status).toBe('signedIn');
@@ -40,7 +36,7 @@ test('an export without a connection says so and shares nothing', async () => {
   const { device, setOnline } = await renderElement(<SettingsScreen />);
   await setOnline(false);
 
-  await pressButton(/Export my data/);
+  await pressControl(/Export my data/);
 
   expect(screen.getByText(/can’t be reached/)).toBeOnTheScreen();
   expect(device.state.sharedItems).toEqual([]);
@@ -52,27 +48,27 @@ test('a device list that failed loads on Retry', async () => {
   });
   api.isReachable = true;
 
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByText('You’re signed in nowhere else.')).toBeOnTheScreen();
 });
 
 test('deleting the account needs the typed word', async () => {
   await renderElement(<DeleteAccountScreen />);
-  await pressButton('Delete account');
+  await pressControl('Delete account');
 
-  fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), 'delet');
+  await typeText('Type DELETE to confirm', 'delet');
 
   expect(screen.getByRole('button', { name: 'Delete for good' })).toBeDisabled();
 });
 
 test('a failed deletion leaves the user signed in', async () => {
   const { api, runtime } = await renderElement(<DeleteAccountScreen />);
-  await pressButton('Delete account');
-  fireEvent.changeText(screen.getByLabelText('Type DELETE to confirm'), ' delete ');
+  await pressControl('Delete account');
+  await typeText('Type DELETE to confirm', ' delete ');
   api.isReachable = false;
 
-  await pressButton('Delete for good');
+  await pressControl('Delete for good');
 
   expect(screen.getByText(/can’t be reached/)).toBeOnTheScreen();
   expect(runtime.session.store.getState().status).toBe('signedIn');

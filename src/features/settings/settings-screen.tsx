@@ -89,7 +89,7 @@ function ProfileCard(): ReactElement {
     <>
       <RowGroup>
         <Row
-          leading={<Avatar name={user.display_name} seed={user.id} size={56} />}
+          leading={<Avatar name={user.display_name} size={56} />}
           title={user.display_name}
           subtitle={user.email}
           onPress={() => setIsEditing(true)}

@@ -1,18 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { pressControl } from '../../../../test/interactions';
 import { advanceTime, renderElement } from '../../../../test/render';
 
 import { PlanScreen } from './plan-screen';
 
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
 test('a purchase changes the plan', async () => {
   await renderElement(<PlanScreen />, { device: { entitlements: [] } });
 
-  await pressButton('Support Rudel');
+  await pressControl('Support Rudel');
 
   expect(screen.getByRole('heading', { name: 'Supporter' })).toBeOnTheScreen();
 });
@@ -21,7 +17,7 @@ test('a slow store keeps the last known plan', async () => {
   const { device } = await renderElement(<PlanScreen />, { device: { entitlements: ['supporter'] } });
   act(() => device.configure({ billingMode: 'slow' }));
 
-  await pressButton('Restore purchases');
+  await pressControl('Restore purchases');
   await advanceTime(15_000);
 
   expect(screen.getByText(/This is your last known plan/)).toBeOnTheScreen();
@@ -29,7 +25,9 @@ test('a slow store keeps the last known plan', async () => {
 });
 
 test('an unreachable store gives the free plan, a message and no purchase button', async () => {
-  await renderElement(<PlanScreen />, { device: { entitlements: ['supporter'], billingMode: 'unreachable' } });
+  await renderElement(<PlanScreen />, {
+    device: { entitlements: ['supporter'], billingMode: 'unreachable' },
+  });
 
   expect(screen.getByRole('heading', { name: 'Free' })).toBeOnTheScreen();
   expect(screen.getByText(/The store isn’t available/)).toBeOnTheScreen();
@@ -40,7 +38,7 @@ test('a declined purchase keeps the free plan and says so', async () => {
   const { device } = await renderElement(<PlanScreen />, { device: { entitlements: [] } });
   act(() => device.configure({ billingMode: 'declined' }));
 
-  await pressButton('Support Rudel');
+  await pressControl('Support Rudel');
 
   expect(screen.getByRole('heading', { name: 'Free' })).toBeOnTheScreen();
   expect(screen.getByText(/The store declined the request/)).toBeOnTheScreen();

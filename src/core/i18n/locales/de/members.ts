@@ -74,9 +74,9 @@ export const members: Translation<'members'> = {
   },
   careSheet: {
     title: 'Betreuungsplan',
-    section: 'Für Sitter oder Pension',
     action: 'Betreuungsplan teilen',
-    subtitle: 'Routinen, Futter, Medikamente und Kontakte als PDF',
+    explanation:
+      'Routinen, Futter, Medikamente und Kontakte auf einem Blatt, für Sitter oder Pension ohne App.',
     allergies: 'Allergien',
     conditions: 'Erkrankungen',
     chipNumber: 'Mikrochip',

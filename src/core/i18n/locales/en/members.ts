@@ -71,9 +71,9 @@ export const members = {
   },
   careSheet: {
     title: 'Care sheet',
-    section: 'For a sitter or kennel',
     action: 'Share care sheet',
-    subtitle: 'Routines, food, medication and contacts as a PDF',
+    explanation:
+      'Routines, food, medication and contacts on one page, for a sitter or kennel without the app.',
     allergies: 'Allergies',
     conditions: 'Conditions',
     chipNumber: 'Microchip',
