@@ -1,8 +1,9 @@
 import logging
+from smtplib import SMTPRecipientsRefused
 
 from django.core.mail import send_mail
 
-from rudel.common.errors import ApiError
+from rudel.common.errors import ApiError, FieldError
 from rudel.common.localization import LocalizedText
 
 logger = logging.getLogger(__name__)
@@ -30,4 +31,13 @@ def send_code_email(*, email: str, code: str, locale: str, lifetime_minutes: int
     except (OSError, ValueError) as error:
         # OSError covers SMTP errors, ValueError a domain that IDNA cannot encode. Both quote the address.
         logger.error("Sending a sign-in code failed with %s", type(error).__name__)
+        if is_address_rejection(error):
+            raise FieldError("email", "invalid", "The mail server does not accept this address.") from None
         raise ApiError(503, "email_unavailable", "The mail server did not accept the message.") from None
+
+
+def is_address_rejection(error: Exception) -> bool:
+    if isinstance(error, SMTPRecipientsRefused):
+        # A 4xx reply is temporary.
+        return all(reply_code >= 500 for reply_code, _ in error.recipients.values())
+    return isinstance(error, ValueError)

@@ -1,3 +1,4 @@
+import hashlib
 from collections.abc import Callable
 
 from rest_framework.request import Request
@@ -25,10 +26,13 @@ def respond_once(request: Request, handler: Callable[[], Response]) -> Response:
         )
 
     user = get_user(request)
-    try:
-        return build_replay_response(IdempotencyKey.objects.get(user=user, key=key))
-    except IdempotencyKey.DoesNotExist:
-        pass
+    route_hash = hashlib.sha256(f"{request.method} {request.path}".encode()).hexdigest()
+    if outcome := IdempotencyKey.objects.filter(user=user, key=key).first():
+        if outcome.route_hash != route_hash:
+            raise ApiError(
+                409, "idempotency_key_reused", "Idempotency-Key was used for another method or path."
+            )
+        return build_replay_response(outcome)
 
     response = handler()
     body = response.data or {}
@@ -39,7 +43,7 @@ def respond_once(request: Request, handler: Callable[[], Response]) -> Response:
         error_code = None
         ids = {"id": body.get("id")}
     IdempotencyKey.objects.create(
-        user=user, key=key, status=response.status_code, error_code=error_code, ids=ids
+        user=user, key=key, route_hash=route_hash, status=response.status_code, error_code=error_code, ids=ids
     )
     return response
 

@@ -83,6 +83,8 @@ class IdempotencyKey(models.Model):
 
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
     key = models.CharField(max_length=64, db_collation="utf8mb4_bin")
+    # Of the method and path of the request that used the key.
+    route_hash = models.CharField(max_length=64)
     status = models.PositiveSmallIntegerField()
     error_code = models.CharField(max_length=40, null=True)
     ids = models.JSONField(encoder=DjangoJSONEncoder)

@@ -211,6 +211,15 @@ def test_smtp_failure_keeps_the_previous_code(set_clock):
     assert verify_code(read_code()).status_code == 200
 
 
+@pytest.mark.parametrize(("reply_code", "expected"), [(550, (400, ["email"])), (451, (503, []))])
+def test_only_a_permanently_refused_recipient_is_a_field_error(reply_code, expected):
+    error = SMTPRecipientsRefused({EMAIL: (reply_code, b"Refused")})
+    with patch("rudel.accounts.code_email.send_mail", side_effect=error):
+        response = request_code()
+
+    assert (response.status_code, list(response.json()["field_errors"])) == expected
+
+
 def test_smtp_failure_logs_no_address(caplog):
     error = SMTPRecipientsRefused({EMAIL: (550, b"No such user")})
     with patch("rudel.accounts.code_email.send_mail", side_effect=error):

@@ -116,6 +116,7 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("key", models.CharField(db_collation="utf8mb4_bin", max_length=64)),
+                ("route_hash", models.CharField(max_length=64)),
                 ("status", models.PositiveSmallIntegerField()),
                 ("error_code", models.CharField(max_length=40, null=True)),
                 ("ids", models.JSONField(encoder=django.core.serializers.json.DjangoJSONEncoder)),
