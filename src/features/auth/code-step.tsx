@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { EnvelopeSimpleOpenIcon } from 'phosphor-react-native/src/icons/EnvelopeSimpleOpen';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ApiError, getErrorMessage } from '@/core/api';
 import { useTranslation } from '@/core/i18n';
-import { Button, playHaptic, showToast, useBackButton } from '@/ui';
+import { Button, playHaptic, showToast, spacing, Text, useBackButton } from '@/ui';
 
 import { CODE_LENGTH, CodeField } from './code-field';
 import { showErrorToast } from './error-toast';
@@ -94,13 +95,21 @@ function ResendButton({ sentCode, onResent }: Omit<CodeStepProps, 'onBack'>): Re
       onResent(newSentCode);
     },
   });
+  if (remainingSeconds > 0) {
+    return (
+      <Text color="muted" align="center" style={styles.countdown}>
+        {t('code.resendIn', { seconds: remainingSeconds })}
+      </Text>
+    );
+  }
   return (
     <Button
       variant="secondary"
-      label={remainingSeconds > 0 ? t('code.resendIn', { seconds: remainingSeconds }) : t('code.resend')}
-      isDisabled={remainingSeconds > 0}
+      label={t('code.resend')}
       isLoading={resend.isPending}
       onPress={() => resend.mutate(sentCode.email)}
     />
   );
 }
+
+const styles = StyleSheet.create({ countdown: { paddingVertical: spacing.lg, fontVariant: ['tabular-nums'] } });

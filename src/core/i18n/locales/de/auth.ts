@@ -14,7 +14,7 @@ export const auth: Translation<'auth'> = {
     title: 'Schau in dein Postfach',
     message: 'Wir haben 6 Ziffern an {{email}} geschickt.',
     label: 'Anmeldecode',
-    hint: 'Er gilt 10 Minuten. Keine E-Mail da? Schau auch im Spam-Ordner nach.',
+    hint: 'Gilt 10 Minuten. Schau auch im Spam-Ordner nach.',
     checking: 'Wird geprüft',
     resend: 'Code erneut senden',
     resendIn: 'Erneut senden in {{seconds}} s',
@@ -23,7 +23,7 @@ export const auth: Translation<'auth'> = {
   passkey: {
     use: 'Passkey verwenden',
     cancelled: 'Kein Passkey auf diesem Handy? Ein Code per E-Mail geht immer.',
-    title: 'Nächstes Mal ohne Code',
+    title: 'Schneller anmelden',
     message:
       'Mit einem Passkey meldest du dich per Gesicht, Fingerabdruck oder Displaysperre an. Codes per E-Mail gehen weiterhin.',
     create: 'Passkey erstellen',

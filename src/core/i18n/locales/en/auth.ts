@@ -12,7 +12,7 @@ export const auth = {
     title: 'Check your inbox',
     message: 'We sent 6 digits to {{email}}.',
     label: 'Sign-in code',
-    hint: 'It works for 10 minutes. No e-mail? Look in your spam folder.',
+    hint: 'Valid for 10 minutes. Check your spam folder too.',
     checking: 'Checking',
     resend: 'Resend code',
     resendIn: 'Resend code in {{seconds}} s',
@@ -21,7 +21,7 @@ export const auth = {
   passkey: {
     use: 'Use a passkey',
     cancelled: 'No passkey on this phone? An e-mail code always works.',
-    title: 'Skip the code next time',
+    title: 'Sign in faster',
     message: 'With a passkey you sign in by face, fingerprint or screen lock. E-mail codes keep working.',
     create: 'Create a passkey',
     created: 'Passkey created',
@@ -37,7 +37,7 @@ export const auth = {
     message: 'Your entries are safe on this phone. They sync as soon as you sign in as {{email}}.',
   },
   errors: {
-    code_incorrect: 'That code isn’t right. Use the one from the newest e-mail.',
+    code_incorrect: 'That code isn’t right. Use the newest one.',
     code_expired: 'That code has expired. Ask for a new one.',
     code_locked: 'Too many wrong tries. Ask for a new code.',
     email_unavailable: 'We couldn’t send the e-mail. Check the address, or try again in a moment.',
