@@ -25,14 +25,8 @@ def respond_once(request: Request, handler: Callable[[], Response]) -> Response:
             400, "invalid", f"Idempotency-Key has {len(key)} characters; at most {MAX_KEY_LENGTH}."
         )
 
-    user = get_user(request)
-    route_hash = hashlib.sha256(f"{request.method} {request.path}".encode()).hexdigest()
-    if outcome := IdempotencyKey.objects.filter(user=user, key=key).first():
-        if outcome.route_hash != route_hash:
-            raise ApiError(
-                409, "idempotency_key_reused", "Idempotency-Key was used for another method or path."
-            )
-        return build_replay_response(outcome)
+    if (replay_response := find_replay_response(request)) is not None:
+        return replay_response
 
     response = handler()
     body = response.data or {}
@@ -43,9 +37,29 @@ def respond_once(request: Request, handler: Callable[[], Response]) -> Response:
         error_code = None
         ids = {"id": body.get("id")}
     IdempotencyKey.objects.create(
-        user=user, key=key, route_hash=route_hash, status=response.status_code, error_code=error_code, ids=ids
+        user=get_user(request),
+        key=key,
+        route_hash=hash_route(request),
+        status=response.status_code,
+        error_code=error_code,
+        ids=ids,
     )
     return response
+
+
+def find_replay_response(request: Request) -> Response | None:
+    """Returns the stored outcome of the request's Idempotency-Key, if there is one."""
+    key = request.headers.get("Idempotency-Key")
+    outcome = IdempotencyKey.objects.filter(user=get_user(request), key=key).first() if key else None
+    if outcome is None:
+        return None
+    if outcome.route_hash != hash_route(request):
+        raise ApiError(409, "idempotency_key_reused", "Idempotency-Key was used for another method or path.")
+    return build_replay_response(outcome)
+
+
+def hash_route(request: Request) -> str:
+    return hashlib.sha256(f"{request.method} {request.path}".encode()).hexdigest()
 
 
 def build_replay_response(outcome: IdempotencyKey) -> Response:
