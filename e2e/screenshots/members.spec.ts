@@ -1,3 +1,5 @@
+import { exportPdfHtml, printPdf } from '../support/documents';
+
 import { test } from './fixtures';
 
 test('the owner’s Pack', async ({ openSignedInPhone, server, capture, localize }) => {
@@ -44,4 +46,13 @@ test('joining', async ({ openSignedInPhone, server, capture }) => {
 
   await page.goto(`${server.apiUrl}/invite/K7M4QX`);
   await capture(page, 'members-invite-page');
+});
+
+test('care sheet', async ({ openSignedInPhone, household, localize }, { project }) => {
+  const { page, api } = await openSignedInPhone({ email: household.ownerEmail });
+  const dogs = await api.list<{ id: string; name: string }>('/dogs');
+  await page.goto(`/dogs/${dogs.find(({ name }) => name === 'Bruno')?.id}/pack`);
+
+  const html = await exportPdfHtml(page, localize('Share care sheet', 'Betreuungsplan teilen'));
+  await printPdf(page, html, `build/screenshots/members-care-sheet.${project.name}.pdf`);
 });

@@ -10,7 +10,7 @@ test('Settings', async ({ openSignedInPhone, server, household, capture, localiz
   await configureDevice(page, { isPasskeySupported: true });
   const pressButton = (english: string, german: string) =>
     page.getByRole('button', { name: localize(english, german) }).click();
-  const goBack = () => pressButton('Back', 'Zurück');
+  const goBack = () => page.getByRole('button', { name: localize('Back', 'Zurück'), exact: true }).click();
 
   await page.getByRole('tab').last().click();
   await capture(page, 'settings');

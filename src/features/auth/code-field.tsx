@@ -84,5 +84,6 @@ const useStyles = createStyles(({ colors, tones }) => ({
   invalid: { borderColor: colors.danger, backgroundColor: colors.surface },
   active: { borderWidth: 2, borderColor: colors.primary },
   // iOS sends no touches to a view whose opacity is below 0.01.
-  hiddenInput: { opacity: 0.02, color: 'transparent' },
+  // Tiny text makes a tap put the caret at its end.
+  hiddenInput: { opacity: 0.02, color: 'transparent', fontSize: 1 },
 }));

@@ -112,4 +112,6 @@ function ResendButton({ sentCode, onResent }: Omit<CodeStepProps, 'onBack'>): Re
   );
 }
 
-const styles = StyleSheet.create({ countdown: { paddingVertical: spacing.lg, fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.lg, fontVariant: ['tabular-nums'] },
+});

@@ -2,6 +2,7 @@ import { PawPrintIcon } from 'phosphor-react-native/src/icons/PawPrint';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Circle } from 'react-native-svg';
 
 import { useTranslation } from '@/core/i18n';
 import { brandColors, COATS, DogDrawing, spacing, Text } from '@/ui';
@@ -11,8 +12,9 @@ export function WelcomeHero(): ReactElement {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   // The drawing shrinks on a short screen, so that the form stays in view.
-  const dogSize = Math.min(width * 0.54, (height - 420) * 0.5, 260);
-  const haloSize = dogSize * 2.1;
+  const dogSize = Math.min(width * 0.54, Math.max((height - 420) * 0.5, 80), 260);
+  const sceneHeight = dogSize * 1.14;
+  const haloRadius = dogSize * 1.05;
   return (
     <View style={[styles.hero, { paddingTop: insets.top + spacing.xl }]}>
       <View style={styles.texts}>
@@ -26,8 +28,10 @@ export function WelcomeHero(): ReactElement {
           {t('welcome.headline')}
         </Text>
       </View>
-      <View style={[styles.scene, { height: dogSize * 1.14 }]}>
-        <View style={[styles.halo, { width: haloSize, height: haloSize, borderRadius: haloSize / 2 }]} />
+      <View style={[styles.scene, { height: sceneHeight }]}>
+        <Svg aria-hidden width={width} height={sceneHeight} style={StyleSheet.absoluteFill}>
+          <Circle cx={width / 2} cy={haloRadius} r={haloRadius} fill={brandColors.forestLight} />
+        </Svg>
         <View style={styles.dogs}>
           <DogDrawing coat={COATS.golden} size={dogSize} />
           <View style={{ marginLeft: -dogSize * 0.14 }}>
@@ -53,6 +57,5 @@ const styles = StyleSheet.create({
   brand: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { color: brandColors.onForest },
   scene: { alignItems: 'center', justifyContent: 'flex-end' },
-  halo: { position: 'absolute', top: 0, backgroundColor: brandColors.forestLight },
   dogs: { flexDirection: 'row', alignItems: 'flex-end' },
 });

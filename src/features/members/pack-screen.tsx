@@ -8,6 +8,7 @@ import { DogGuard } from '@/features/dogs';
 import { SyncBanner } from '@/features/sync-status';
 import { ActionRow, RowGroup, Section, StackScreen, Text } from '@/ui';
 
+import { CareSheetSection } from './care-sheet-section';
 import { InviteSection } from './invite-section';
 import { MAX_MEMBER_COUNT, selectActiveMembers } from './member-list';
 import { MemberRow } from './member-row';
@@ -59,6 +60,7 @@ function Pack({ dog }: { dog: Dog }): ReactElement {
           <InviteSection dog={dog} memberCount={members.length} />
         </Section>
       )}
+      <CareSheetSection dog={dog} />
       {!isOwner && ownMember && <LeaveRow dog={dog} member={ownMember} />}
       {isOwner && selectedMember && (
         <MemberSheet dog={dog} member={selectedMember} onClose={() => setSelectedId(null)} />

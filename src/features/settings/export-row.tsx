@@ -18,6 +18,7 @@ export function ExportRow(): ReactElement {
     async mutationFn() {
       // A download has no timeout and reports no status, so this call finds an outage or an expired token.
       const user = await api.get('/me');
+      // Inside the user's directory, so that a sign-out removes a copy that a crash has left.
       const path = `users/${user.id}/export.zip`;
       const { url, headers } = api.getDownloadSource('/me/export');
       await files.downloadFile(url, headers, path).catch(() => {
