@@ -75,11 +75,14 @@ test('a completed task shows before any response and never flickers', async ({ o
 });
 
 test('a member in New York sees the local time beside the time at home', async ({ openSignedInPhone }) => {
-  const { api, page } = await openSignedInPhone({ timezoneId: 'America/New_York' });
+  const { api, page } = await openSignedInPhone({
+    timezoneId: 'America/New_York',
+    time: new Date('2027-03-17T12:00:00Z'),
+  });
   const dog = await api.createDog();
-  await api.createTask(dog.id, { title: 'Dinner', due_at: '2027-01-15T19:00:00+01:00' });
+  await api.createTask(dog.id, { title: 'Dinner', due_at: '2027-03-17T18:00:00Z' });
 
   await page.goto(`/dogs/${dog.id}`);
 
-  await expect(page.getByRole('button', { name: /Dinner 13:00.*19:00 at home/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Dinner 14:00.*19:00 at home/ })).toBeVisible();
 });

@@ -1,9 +1,9 @@
-import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
 import type { HttpMethod } from '@/core/api';
 import type { User } from '@/core/auth';
 import type { ApiTransport } from '@/core/services';
 import type { SyncNotification } from '@/core/sync';
+import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
 import { FakeSocket } from './fake-socket';
 import { RecordTable, type RecordSet } from './record-table';

@@ -1,10 +1,18 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/core/i18n';
 import { useAllDogs } from '@/core/sync';
-import { ChoiceField, FormChoiceField, FormDateTimeField, FormTextField, spacing, type Form } from '@/ui';
+import {
+  ChoiceField,
+  FormChoiceField,
+  FormDateTimeField,
+  FormTextField,
+  spacing,
+  useScaledWidth,
+  type Form,
+} from '@/ui';
 
 import { FEEDING_KINDS, FEEDING_UNITS, type FeedingFormInput, type FeedingFormValues } from './feeding-form';
 import { FEEDING_ICONS } from './feeding-icons';
@@ -17,10 +25,11 @@ export function KindField(props: {
   onChange: (kind: FeedingKind) => void;
 }): ReactElement {
   const { t } = useTranslation('feeding');
+  const isNarrow = useScaledWidth() < 360;
   const options = FEEDING_KINDS.map((kind) => ({
     value: kind,
     label: t(`kinds.${kind}`),
-    icon: FEEDING_ICONS[kind].icon,
+    icon: isNarrow ? undefined : FEEDING_ICONS[kind].icon,
   }));
   return <ChoiceField isLabelHidden isStretched label={t('fields.kind')} options={options} {...props} />;
 }
@@ -30,6 +39,8 @@ export function FeedingFields({ form: { control } }: { form: FeedingForm }): Rea
   const { t } = useTranslation('feeding');
   const dogs = useAllDogs();
   const [kind, portions] = useWatch({ control, name: ['kind', 'portions'] });
+  const { errors } = useFormState({ control });
+  const hasUnitsBelow = portions.length > 1 || errors.portions !== undefined;
 
   function getAmountLabel(dogId: string): string {
     const name = dogs.find(({ id }) => id === dogId)?.name;
@@ -55,7 +66,7 @@ export function FeedingFields({ form: { control } }: { form: FeedingForm }): Rea
             label={getAmountLabel(dogId)}
             inputMode="decimal"
             selectTextOnFocus
-            style={portions.length > 1 ? styles.sharedAmount : styles.amount}
+            style={hasUnitsBelow ? styles.wideAmount : styles.amount}
           />
         ))}
         <FormChoiceField
@@ -73,8 +84,8 @@ export function FeedingFields({ form: { control } }: { form: FeedingForm }): Rea
 }
 
 const styles = StyleSheet.create({
-  amounts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: spacing.sm },
-  amount: { flexGrow: 1, flexBasis: 88 },
-  sharedAmount: { flexGrow: 1, flexBasis: '45%' },
-  units: { maxWidth: '100%', paddingVertical: spacing.sm },
+  amounts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  amount: { flexGrow: 1, flexBasis: 80 },
+  wideAmount: { flexGrow: 1, flexBasis: '48%' },
+  units: { alignSelf: 'flex-end', maxWidth: '100%', paddingVertical: spacing.sm },
 });

@@ -9,7 +9,6 @@ import { HistoryFooter, SyncBanner } from '@/features/sync-status';
 import { Button, EmptyState, GroupedList, StackScreen } from '@/ui';
 
 import { EditFeedingSheet } from './edit-feeding-sheet';
-import { FEEDING_ICONS } from './feeding-icons';
 import { FeedingLogRow } from './feeding-row';
 import { FeedingSheet } from './feeding-sheet';
 import { summarizeMeals } from './feeding-text';
@@ -51,7 +50,7 @@ function FeedingLog({ dog }: { dog: Dog }): ReactElement {
         onEndReached={history.error ? undefined : history.loadMore}
         ListEmptyComponent={
           <EmptyState
-            {...FEEDING_ICONS.meal}
+            tone="feeding"
             title={t('empty.title')}
             message={t('empty.message', { dog: dog.name })}
           />

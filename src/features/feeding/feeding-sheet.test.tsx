@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { selectRecords } from '@/core/sync';
 
 import { BEN, BRUNO, buildFeeding, buildTask, LUNA } from '../../../dev/fakes/api';
+import { pressControl } from '../../../test/interactions';
 import { setLocale } from '../../../test/locale';
 import { advanceTime, renderElement } from '../../../test/render';
 
@@ -16,11 +17,6 @@ function renderSheet(records = {}) {
   return renderElement(<FeedingSheet dogId={BRUNO.id} kind="meal" onClose={() => {}} />, { records });
 }
 
-async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
-
 test("a meal repeats each dog's last amount", async () => {
   const feedings = [
     buildFeeding({ at: YESTERDAY }),
@@ -28,8 +24,8 @@ test("a meal repeats each dog's last amount", async () => {
   ];
   const { api } = await renderSheet({ dogs: [BRUNO, LUNA], feedings });
 
-  await press('checkbox', 'Luna');
-  await press('button', 'Save meal');
+  await pressControl('Luna', 'checkbox');
+  await pressControl('Save meal');
 
   expect(api.records.list('feedings').slice(2)).toMatchObject([
     { dog_id: BRUNO.id, label: 'Kibble', amount: 180, unit: 'g' },
@@ -42,7 +38,7 @@ test('an amount of 1.000 with a German region is saved as 1000', async () => {
   const { api } = await renderSheet();
 
   fireEvent.changeText(screen.getByLabelText('Menge'), '1.000');
-  await press('button', 'Mahlzeit speichern');
+  await pressControl('Mahlzeit speichern');
 
   expect(api.records.list('feedings')).toMatchObject([{ amount: 1000 }]);
 });
@@ -51,7 +47,7 @@ test('an invalid amount gets a field error and stays in the field', async () => 
   await renderSheet();
 
   fireEvent.changeText(screen.getByLabelText('Amount'), '8,4,1');
-  await press('button', 'Save meal');
+  await pressControl('Save meal');
 
   expect(screen.getByText('Enter a number, such as 8.4.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('8,4,1');
@@ -76,7 +72,7 @@ test('a recent meal gives a warning with who and when', async () => {
 test('the warning does not block the meal', async () => {
   const { api } = await renderSheet({ feedings: [MEAL_BY_BEN] });
 
-  await press('button', 'Save meal');
+  await pressControl('Save meal');
 
   expect(api.records.list('feedings')).toHaveLength(2);
 });
@@ -100,21 +96,21 @@ describe('with an open feeding task nearby', () => {
   });
 
   test('the meal completes it', async () => {
-    await press('button', 'Save meal');
+    await pressControl('Save meal');
 
     expect(getTaskState()).toBe('done');
   });
 
   test('the offer can be declined', async () => {
-    await press('switch', 'Mark Breakfast 08:00 as done');
-    await press('button', 'Save meal');
+    await pressControl('Mark Breakfast 08:00 as done', 'switch');
+    await pressControl('Save meal');
 
     expect(getTaskState()).toBe('open');
   });
 
   test('undoing the meal reopens it', async () => {
-    await press('button', 'Save meal');
-    await press('button', 'Undo');
+    await pressControl('Save meal');
+    await pressControl('Undo');
 
     expect(getTaskState()).toBe('open');
   });

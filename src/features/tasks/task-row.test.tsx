@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { useRecords } from '@/core/sync';
 
 import { BEN, BRUNO, buildDoneTask, buildTask } from '../../../dev/fakes/api';
+import { pressControl } from '../../../test/interactions';
 import { advanceTime, renderElement } from '../../../test/render';
 
 import { TaskRow } from './task-row';
@@ -22,16 +23,11 @@ function renderTask(task) {
   return renderElement(<AllTasks />, { records: { tasks: [task] } });
 }
 
-async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
-
 test('a completion shows who and when before any response', async () => {
   const { api } = await renderTask(buildTask());
   api.addRoute('post', '/dogs/{dog_id}/tasks/{id}/complete', () => new Promise(() => {}));
 
-  await press('checkbox', /Dinner/);
+  await pressControl(/Dinner/, 'checkbox');
 
   expect(screen.getByRole('checkbox')).toBeChecked();
   expect(screen.getByText('Done by Anna · 09:41')).toBeOnTheScreen();
@@ -49,7 +45,7 @@ test('three taps before the first is stored make one completion', async () => {
 test('a completion carries the dose that the member saw', async () => {
   const { api } = await renderTask(buildTask({ dose: '10 mg' }));
 
-  await press('checkbox', /Dinner/);
+  await pressControl(/Dinner/, 'checkbox');
 
   expect(api.requests.find(({ path }) => path.endsWith('/complete')).body.dose).toBe('10 mg');
 });
@@ -58,7 +54,7 @@ test('the later member is told who was first', async () => {
   const task = buildTask();
   const { api, setOnline } = await renderTask(task);
   await setOnline(false);
-  await press('checkbox', /Dinner/);
+  await pressControl(/Dinner/, 'checkbox');
   api.records.put({ tasks: [buildDoneTask(BEN, DONE_AT, { id: task.id })] });
 
   await setOnline(true);
@@ -71,8 +67,8 @@ test('Undo keeps a completion that another member added meanwhile', async () => 
   const task = buildTask();
   const { api, setOnline } = await renderTask(task);
   await setOnline(false);
-  await press('checkbox', /Dinner/);
-  await press('button', 'Undo');
+  await pressControl(/Dinner/, 'checkbox');
+  await pressControl('Undo');
   api.records.put({ tasks: [buildDoneTask(BEN, '2027-01-15T09:45:00+01:00', { id: task.id })] });
 
   await setOnline(true);
@@ -83,9 +79,9 @@ test('Undo keeps a completion that another member added meanwhile', async () => 
 test("removing another member's completion asks first", async () => {
   await renderTask(buildDoneTask(BEN, DONE_AT));
 
-  await press('checkbox', /Dinner/);
+  await pressControl(/Dinner/, 'checkbox');
   expect(screen.getByText('Remove the entry of Ben?')).toBeOnTheScreen();
-  await press('button', 'Remove');
+  await pressControl('Remove');
 
   expect(screen.getByRole('checkbox')).not.toBeChecked();
 });
@@ -93,8 +89,8 @@ test("removing another member's completion asks first", async () => {
 test('a task of a later day stays open unless its completion is confirmed', async () => {
   await renderTask(buildTask({ due_at: '2027-01-16T18:00:00+01:00' }));
 
-  await press('checkbox', /Dinner/);
-  await press('button', 'Cancel');
+  await pressControl(/Dinner/, 'checkbox');
+  await pressControl('Cancel');
 
   expect(screen.getByRole('checkbox')).not.toBeChecked();
 });

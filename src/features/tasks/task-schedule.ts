@@ -57,3 +57,11 @@ export function findNearestTask(tasks: readonly Task[], time: Date, maxDistanceM
     .filter((task) => !isAllDay(task) && getDistanceMs(task) <= maxDistanceMs)
     .sort((first, second) => getDistanceMs(first) - getDistanceMs(second) || compareTasks(first, second))[0];
 }
+
+/** The most recently done task of the same medication, or else of the same routine. */
+export function findLastDoneSibling(tasks: readonly Task[], task: Task): Task | undefined {
+  const field = task.medication_id ? 'medication_id' : 'routine_id';
+  return tasks
+    .filter((other) => other.state === 'done' && other[field] !== null && other[field] === task[field])
+    .sort((first, second) => compareInstants(second.done_at ?? '', first.done_at ?? ''))[0];
+}

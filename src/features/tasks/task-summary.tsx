@@ -1,16 +1,17 @@
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
+import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { EyedropperIcon } from 'phosphor-react-native/src/icons/Eyedropper';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { joinDetails, useNow } from '@/core/format';
+import { formatDayAndTime, joinDetails, useNow } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
-import { useIsPending } from '@/core/sync';
+import { useIsPending, useMemberNames, useRecords } from '@/core/sync';
 import { IconTile, Row, RowGroup, spacing, Tag, Text, type Tone } from '@/ui';
 
 import { CATEGORY_ICONS } from './categories';
 import type { Task } from './completions';
-import { getTaskStatus, isAllDay, type TaskStatus } from './task-schedule';
+import { findLastDoneSibling, getTaskStatus, isAllDay, type TaskStatus } from './task-schedule';
 import { formatDue, formatHomeTime } from './task-text';
 
 const STATUS_TONES: Record<TaskStatus, Tone> = {
@@ -26,6 +27,8 @@ export function TaskSummary({ task }: { task: Task }): ReactElement {
   const now = useNow();
   const isPending = useIsPending(task.id);
   const status = getTaskStatus(task, now);
+  const getMemberName = useMemberNames(task.dog_id);
+  const lastDoneTask = findLastDoneSibling(useRecords('tasks', task.dog_id), task);
   return (
     <>
       <View style={styles.header}>
@@ -47,6 +50,14 @@ export function TaskSummary({ task }: { task: Task }): ReactElement {
         />
         {task.dose !== null && (
           <Row icon={EyedropperIcon} tone="other" title={task.dose} subtitle={t('dose')} />
+        )}
+        {task.state === 'open' && lastDoneTask?.done_at && (
+          <Row
+            icon={ClockCounterClockwiseIcon}
+            tone="other"
+            title={formatDayAndTime(lastDoneTask.done_at, now)}
+            subtitle={t('lastDoneBy', { name: getMemberName(lastDoneTask.done_by_id) })}
+          />
         )}
       </RowGroup>
     </>

@@ -1,12 +1,17 @@
 import type { Schemas } from '@/core/api';
 import type { Dog } from '@/core/sync';
 
+import { buildActivitySummary } from '../activity-builders';
 import { buildDog, buildMember } from '../builders';
 import { createErrorResponse, type FakeResponse, type FakeRoute, type RouteRequest } from '../route';
 
 function createDog({ api, body }: RouteRequest): FakeResponse {
   const dog = buildDog({ ...body, owner_id: api.user.id, created_at: new Date().toISOString() });
-  api.records.put({ dogs: [dog], members: [buildMember(dog, api.user)] });
+  api.records.put({
+    dogs: [dog],
+    members: [buildMember(dog, api.user)],
+    activity_summaries: [buildActivitySummary({ dog_id: dog.id })],
+  });
   return { status: 201, data: dog };
 }
 

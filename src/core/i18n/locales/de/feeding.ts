@@ -26,7 +26,7 @@ export const feeding: Translation<'feeding'> = {
     piece_other: '{{amount}} Stück',
   },
   completeTasks: '{{tasks}} abhaken',
-  alreadyFed: '{{member}} hat {{dog}} {{timeAgo}} gefüttert, um {{time}}.',
+  alreadyFed: '{{member}} hat {{dog}} um {{time}} gefüttert ({{timeAgo}}).',
   alreadyFedAt: '{{member}} hat für {{dog}} eine Mahlzeit um {{time}} eingetragen.',
   lastMealToday: 'Gefüttert um {{time}} von {{name}}',
   lastMealYesterday: 'Gefüttert gestern {{time}} von {{name}}',

@@ -18,6 +18,7 @@ export const tasks: Translation<'tasks'> = {
     skipped: 'Ausgelassen',
   },
   doneBy: 'Erledigt von {{name}}',
+  lastDoneBy: 'Zuletzt erledigt von {{name}}',
   skippedBy: 'Ausgelassen von {{name}}',
   doseCount: '{{count}}-mal gegeben',
   homeTime: '{{time}} zu Hause',

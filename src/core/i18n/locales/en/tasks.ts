@@ -10,6 +10,7 @@ export const tasks = {
   },
   statuses: { open: 'Open', overdue: 'Overdue', missed: 'Missed', done: 'Done', skipped: 'Skipped' },
   doneBy: 'Done by {{name}}',
+  lastDoneBy: 'Last done by {{name}}',
   skippedBy: 'Skipped by {{name}}',
   doseCount: 'Given {{count}} times',
   homeTime: '{{time}} at home',
