@@ -79,7 +79,7 @@ test('with an expired token the pass opens from a cold start, and a queued sympt
   ]);
   await page.getByRole('button', { name: 'Symptom', exact: true }).click();
   await page.getByRole('button', { name: 'Vomiting' }).click();
-  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByText('Vomiting saved')).toBeVisible();
 
   // Poor reception: a request is neither answered nor refused.

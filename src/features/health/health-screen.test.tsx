@@ -28,7 +28,7 @@ describe('weight', () => {
     const { api } = await renderTab('weight');
 
     await pressControl('Add weight');
-    await typeText('Weight', text);
+    await typeText('Weight in kg', text);
     await pressControl('Save');
 
     expect(api.records.list('weights', BRUNO.id)).toMatchObject([{ kg: 8.4, on: '2027-01-15' }]);
@@ -38,11 +38,11 @@ describe('weight', () => {
     await renderTab('weight');
 
     await pressControl('Add weight');
-    await typeText('Weight', '8,4,1');
+    await typeText('Weight in kg', '8,4,1');
     await pressControl('Save');
 
     expect(screen.getByText('Enter a number, such as 8.4.')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Weight')).toHaveDisplayValue('8,4,1');
+    expect(screen.getByLabelText('Weight in kg')).toHaveDisplayValue('8,4,1');
   });
 
   test('saving unedited pounds keeps the stored kilograms', async () => {

@@ -68,8 +68,7 @@ export function WeightSheet({ dogId, entry, onClose }: WeightSheetProps): ReactE
       <FormTextField
         control={form.control}
         name="weight"
-        label={t('tabs.weight')}
-        suffix={weightUnit}
+        label={t('weight.inUnit', { unit: weightUnit })}
         inputMode="decimal"
         selectTextOnFocus
       />

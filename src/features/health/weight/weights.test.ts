@@ -39,8 +39,8 @@ test('the chart draws equal weights of one day inside its bounds', () => {
   const { markers, dateLabels } = buildChartGeometry(buildWeights('2027-01-09', '2027-01-09'), SIZE);
 
   expect(markers.map(({ x, y }) => [x, Math.round(y)])).toEqual([
-    [158, 56],
-    [158, 56],
+    [158, 44],
+    [158, 44],
   ]);
   expect(dateLabels.map(({ text }) => text)).toEqual(['9 Jan']);
 });

@@ -75,6 +75,7 @@ export const health: Translation<'health'> = {
   weight: {
     add: 'Gewicht eintragen',
     edit: 'Gewicht bearbeiten',
+    inUnit: 'Gewicht in {{unit}}',
     date: 'Gewogen am',
     history: 'Verlauf',
     historyLabel: 'Gewichtsverlauf',

@@ -73,6 +73,7 @@ export const health = {
   weight: {
     add: 'Add weight',
     edit: 'Edit weight',
+    inUnit: 'Weight in {{unit}}',
     date: 'Weighed on',
     history: 'History',
     historyLabel: 'Weight history',
