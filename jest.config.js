@@ -23,7 +23,7 @@ function createProject(platform) {
     testRegex: '\\.test\\.tsx?$',
     testMatch: null,
     transform: {
-      '\\.[jt]sx?$': [
+      '\\.m?[jt]sx?$': [
         'babel-jest',
         { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
       ],
