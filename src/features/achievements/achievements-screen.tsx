@@ -17,7 +17,7 @@ export function AchievementsScreen(): ReactElement {
   return <DogGuard>{(dog) => <DogAchievements dog={dog} />}</DogGuard>;
 }
 
-function DogAchievements({ dog }: { dog: Dog }): ReactElement {
+export function DogAchievements({ dog }: { dog: Dog }): ReactElement {
   const { t } = useTranslation(['achievements', 'common']);
   const { current, earlier } = useChallenges(dog.id);
   const badges = useBadgeStates(dog.id);

@@ -22,7 +22,7 @@ export function ActivityScreen(): ReactElement {
   return <DogGuard>{(dog) => <DogActivity dog={dog} />}</DogGuard>;
 }
 
-function DogActivity({ dog }: { dog: Dog }): ReactElement {
+export function DogActivity({ dog }: { dog: Dog }): ReactElement {
   const { t } = useTranslation('activity');
   const [weekOffset, setWeekOffset] = useState(0);
   const [isAdding, setIsAdding] = useState(false);

@@ -1,0 +1,143 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { BEN, BRUNO, LUNA } from '../../../dev/fakes/api';
+import { buildActivitySummary, buildWalk } from '../../../dev/fakes/api/activity-builders';
+import { setLocale } from '../../../test/locale';
+import { advanceTime, renderElement } from '../../../test/render';
+
+import { DogActivity } from './activity-screen';
+
+function renderScreen(records = {}) {
+  return renderElement(<DogActivity dog={BRUNO} />, { records });
+}
+
+async function press(role: string, name: string | RegExp) {
+  fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
+  await advanceTime(10);
+}
+
+test('an entry made offline counts for the week at once', async () => {
+  const { setOnline } = await renderScreen();
+  await setOnline(false);
+
+  await press('button', 'Log an activity');
+  fireEvent.changeText(screen.getByLabelText('Duration'), '63');
+  await press('button', 'Save');
+
+  expect(screen.getByText('20%')).toBeOnTheScreen();
+  expect(screen.getByText('Anna · 08:38 · Not synced yet')).toBeOnTheScreen();
+});
+
+test('each selected dog gets its own duration', async () => {
+  const { api } = await renderScreen({ dogs: [BRUNO, LUNA] });
+
+  await press('button', 'Log an activity');
+  await press('checkbox', 'Luna');
+  fireEvent.changeText(screen.getByLabelText('Duration for Luna'), '20');
+  await press('button', 'Save');
+
+  expect(api.records.list('activities')).toMatchObject([
+    { dog_id: BRUNO.id, duration_min: 30 },
+    { dog_id: LUNA.id, duration_min: 20 },
+  ]);
+});
+
+test('a chosen start stays when the duration changes', async () => {
+  const { api } = await renderScreen();
+
+  await press('button', 'Log an activity');
+  await press('button', 'Time, 09:11');
+  fireEvent.changeText(screen.getByTestId('date-picker'), '07:00');
+  fireEvent.changeText(screen.getByLabelText('Duration'), '50');
+  await press('button', 'Save');
+
+  expect(api.records.list('activities')).toMatchObject([{ start_at: '2027-01-15T06:00:00.000Z' }]);
+});
+
+test('an impossible distance shows at its field and keeps the text', async () => {
+  await renderScreen();
+
+  await press('button', 'Log an activity');
+  fireEvent.changeText(screen.getByLabelText('Distance'), '80');
+  await press('button', 'Save');
+
+  expect(screen.getByText('That’s too far for this duration.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Distance')).toHaveDisplayValue('80');
+});
+
+test('an edit in miles sends only the changed field', async () => {
+  setLocale('en-US');
+  const { api } = await renderScreen({ activities: [buildWalk({ distance_km: 2.41 })] });
+
+  await press('button', /Walk · 30 min/);
+  fireEvent.changeText(screen.getByLabelText('Duration'), '40');
+  await press('button', 'Save');
+
+  expect(api.requests.find(({ method }) => method === 'patch')?.body).toEqual({ duration_min: 40 });
+});
+
+test('the sample id stays out of the row and the form', async () => {
+  const note = 'Forest loop [health:sample-1]';
+  await renderScreen({ activities: [buildWalk({ source: 'health', note, health_sample_id: 'sample-1' })] });
+
+  await press('button', /Walk · 30 min/);
+
+  expect(screen.queryByText(/health:/, { includeHiddenElements: true })).toBeNull();
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Forest loop');
+});
+
+test("Undo restores one's own deleted activity", async () => {
+  const { api } = await renderScreen({ activities: [buildWalk({ note: 'Rain' })] });
+  await press('button', /Walk · 30 min/);
+  await press('button', 'Delete');
+  expect(api.records.list('activities')).toEqual([]);
+
+  await press('button', 'Undo');
+
+  expect(api.records.list('activities')).toMatchObject([{ note: 'Rain' }]);
+});
+
+test("deleting another member's activity asks first", async () => {
+  const { api } = await renderScreen({ activities: [buildWalk({ user_id: BEN.id })] });
+
+  await press('button', /Walk · 30 min/);
+  await press('button', 'Delete');
+
+  expect(screen.getByText(/Ben logged it/)).toBeOnTheScreen();
+  expect(api.records.list('activities')).toHaveLength(1);
+});
+
+test('a week before the synced window loads from the server', async () => {
+  await renderScreen({
+    activities: [buildWalk({ start_at: '2026-11-18T12:00:00+01:00', duration_min: 75 })],
+  });
+
+  for (let weekCount = 0; weekCount < 8; weekCount++) {
+    await press('button', 'Previous week');
+  }
+
+  expect(screen.getByText('16 Nov – 22 Nov 2026')).toBeOnTheScreen();
+  expect(screen.getByText('75 of 315 min')).toBeOnTheScreen();
+});
+
+test('a week that cannot load shows an error instead of 0 minutes', async () => {
+  const { setOnline } = await renderScreen();
+  await setOnline(false);
+
+  for (let weekCount = 0; weekCount < 8; weekCount++) {
+    await press('button', 'Previous week');
+  }
+
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  expect(screen.queryByText('0 of 315 min')).toBeNull();
+});
+
+test('the streak disappears at its expiry without a sync', async () => {
+  const summary = buildActivitySummary({ streak_days: 5, streak_expires_at: '2027-01-15T09:42:00+01:00' });
+  await renderScreen({ activity_summaries: [summary] });
+  expect(screen.getByText('5 days in a row')).toBeOnTheScreen();
+
+  await advanceTime(60_000);
+
+  expect(screen.queryByText('5 days in a row')).toBeNull();
+});

@@ -1,0 +1,94 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { BRUNO, LUNA } from '../../../../dev/fakes/api';
+import { buildWalk } from '../../../../dev/fakes/api/activity-builders';
+import { advanceTime, renderElement } from '../../../../test/render';
+import { DogActivity } from '../activity-screen';
+
+import { HealthConnectionRow } from './health-connection-row';
+
+const WORKOUT = {
+  id: 'sample-1',
+  kind: 'walking',
+  startAt: '2027-01-14T15:00:00+01:00',
+  endAt: '2027-01-14T15:38:00+01:00',
+  distanceKm: 3.1,
+} as const;
+
+async function press(role: string, name: string | RegExp) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(10);
+}
+
+async function connectOnActivityScreen({ records = {}, device = {} } = {}) {
+  const environment = await renderElement(<DogActivity dog={BRUNO} />, {
+    records,
+    device: { workouts: [WORKOUT], stepCounts: { '2027-01-14': 8920, '2027-01-15': 1200 }, ...device },
+  });
+  await press('button', /Import workouts/);
+  await press('button', 'Connect');
+  return environment;
+}
+
+test('connecting sends nothing to the server', async () => {
+  const { api } = await connectOnActivityScreen();
+
+  expect(screen.getByText('Walking · 38 min')).toBeOnTheScreen();
+  expect(api.requests.filter(({ path }) => path !== '/sync')).toEqual([]);
+});
+
+test("steps show beside the week and add nothing to the dog's minutes", async () => {
+  await connectOnActivityScreen();
+
+  await press('button', 'Close');
+
+  expect(screen.getByText('Your steps: 10,120')).toBeOnTheScreen();
+  expect(screen.getByText('0 of 315 min')).toBeOnTheScreen();
+});
+
+test('a workout is assigned to each selected dog', async () => {
+  const { api } = await connectOnActivityScreen({ records: { dogs: [BRUNO, LUNA] } });
+
+  fireEvent.press(screen.getAllByRole('checkbox', { name: 'Luna' }).at(-1)!);
+  await press('checkbox', /Walking/);
+  await press('button', 'Assign 1 workout');
+
+  expect(api.records.list('activities')).toMatchObject([
+    { dog_id: BRUNO.id, note: '[health:sample-1]' },
+    { dog_id: LUNA.id, note: '[health:sample-1]' },
+  ]);
+});
+
+test('a workout that overlaps a logged walk has a warning', async () => {
+  await connectOnActivityScreen({
+    records: { activities: [buildWalk({ start_at: '2027-01-14T15:10:00+01:00' })] },
+  });
+
+  expect(screen.getByText('Overlaps the walk at 15:10')).toBeOnTheScreen();
+});
+
+test('a denied permission shows an explanation and a Settings button', async () => {
+  const { device } = await connectOnActivityScreen({ device: { permissions: { health: 'denied' } } });
+
+  await press('button', /Settings/);
+
+  expect(screen.getByText('No access to health data')).toBeOnTheScreen();
+  expect(device.state.openedSettings).toEqual(['health']);
+});
+
+test('an empty store points to the permission, since iOS hides a denial', async () => {
+  await connectOnActivityScreen({ device: { workouts: [] } });
+
+  expect(screen.getByText(/check that Rudel may read workouts/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Settings/ })).toBeOnTheScreen();
+});
+
+test('Settings disconnects the health store', async () => {
+  await renderElement(<HealthConnectionRow />);
+  await press('button', /Health data/);
+  await press('button', 'Connect');
+
+  await press('button', 'Disconnect');
+
+  expect(screen.getByRole('button', { name: 'Connect' })).toBeOnTheScreen();
+});
