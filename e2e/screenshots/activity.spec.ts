@@ -71,11 +71,10 @@ test('achievements', async ({ openSignedInPhone, household, capture, localize })
   const dog = (await api.list<Schemas['Dog']>('/dogs')).find(({ name }) => name === 'Bruno')!;
   const getButton = (english: string, german: string) =>
     page.getByRole('button', { name: localize(english, german) });
-  const closeSheet = () =>
-    page
-      .getByRole('dialog')
-      .getByRole('button', { name: localize('Close', 'Schließen') })
-      .click();
+  async function closeSheet() {
+    await getButton('Close', 'Schließen').click();
+    await page.getByRole('dialog', { includeHidden: true }).waitFor({ state: 'detached' });
+  }
   await page.goto(`/dogs/${dog.id}/achievements`);
   await getButton('300 minutes', '300 Minuten').waitFor();
   await capture(page, 'achievements');

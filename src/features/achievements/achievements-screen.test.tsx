@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { BRUNO } from '../../../dev/fakes/api';
 import { buildActivitySummary, buildBadge, buildChallenge } from '../../../dev/fakes/api/activity-builders';
-import { advanceTime, renderElement } from '../../../test/render';
+import { pressControl } from '../../../test/interactions';
+import { renderElement } from '../../../test/render';
 
 import { DogAchievements } from './achievements-screen';
 
@@ -13,17 +14,12 @@ function renderScreen(records = {}) {
   });
 }
 
-async function press(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
-  await advanceTime(10);
-}
-
 test('a challenge starts offline', async () => {
   const { setOnline } = await renderScreen();
   await setOnline(false);
 
-  await press('button', 'Start a challenge');
-  await press('button', 'Start 300 minutes');
+  await pressControl('Start a challenge');
+  await pressControl('Start 300 minutes');
 
   expect(screen.getByText('0 / 300 · 7 days left')).toBeOnTheScreen();
 });
@@ -31,7 +27,7 @@ test('a challenge starts offline', async () => {
 test('a running challenge is not offered again', async () => {
   await renderScreen({ challenges: [buildChallenge()] });
 
-  await press('button', 'Start a challenge');
+  await pressControl('Start a challenge');
 
   expect(screen.getByRole('button', { name: 'Start 5 walks' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Start 300 minutes' })).toBeNull();
@@ -39,11 +35,11 @@ test('a running challenge is not offered again', async () => {
 
 test('giving up removes the challenge after a confirmation', async () => {
   const { api } = await renderScreen({ challenges: [buildChallenge()] });
-  await press('button', /300 minutes/);
-  await press('button', 'Give up');
+  await pressControl(/300 minutes/);
+  await pressControl('Give up');
   expect(api.records.list('challenges')).toHaveLength(1);
 
-  await press('button', 'Give up');
+  await pressControl('Give up');
 
   expect(api.records.list('challenges')).toEqual([]);
 });
@@ -53,8 +49,8 @@ test('an expired challenge can be repeated', async () => {
     challenges: [buildChallenge({ started_at: '2027-01-01T12:00:00+01:00', value: 200 })],
   });
 
-  await press('button', /300 minutes/);
-  await press('button', 'Do it again');
+  await pressControl(/300 minutes/);
+  await pressControl('Do it again');
 
   expect(screen.getByText('0 / 300 · 7 days left')).toBeOnTheScreen();
 });
@@ -62,7 +58,7 @@ test('an expired challenge can be repeated', async () => {
 test('a locked badge says how to earn it and how far it is', async () => {
   await renderScreen();
 
-  await press('button', '10 trainings, locked');
+  await pressControl('10 trainings, locked');
 
   expect(screen.getByText('Log ten training sessions.')).toBeOnTheScreen();
   expect(screen.getByText('7 of 10')).toBeOnTheScreen();
@@ -72,7 +68,7 @@ test('an earned badge is counted and has its date', async () => {
   await renderScreen({ badges: [buildBadge({ earned_at: '2026-12-24T12:00:00Z' })] });
   expect(screen.getByText('1 of 15')).toBeOnTheScreen();
 
-  await press('button', 'First walk, earned');
+  await pressControl('First walk, earned');
 
   expect(screen.getByText('Earned on 24 December 2026')).toBeOnTheScreen();
 });

@@ -41,7 +41,7 @@ export function DogAchievements({ dog }: { dog: Dog }): ReactElement {
             ))}
           </RowGroup>
         ) : (
-          <Card style={{ paddingVertical: 0 }}>
+          <Card>
             <EmptyState
               icon={TrophyIcon}
               title={t('challenges.empty.title')}

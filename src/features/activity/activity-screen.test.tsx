@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { BEN, BRUNO, LUNA } from '../../../dev/fakes/api';
 import { buildActivitySummary, buildWalk } from '../../../dev/fakes/api/activity-builders';
+import { pressControl, typeText } from '../../../test/interactions';
 import { setLocale } from '../../../test/locale';
 import { advanceTime, renderElement } from '../../../test/render';
 
@@ -11,18 +12,13 @@ function renderScreen(records = {}) {
   return renderElement(<DogActivity dog={BRUNO} />, { records });
 }
 
-async function press(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
-  await advanceTime(10);
-}
-
 test('an entry made offline counts for the week at once', async () => {
   const { setOnline } = await renderScreen();
   await setOnline(false);
 
-  await press('button', 'Log an activity');
-  fireEvent.changeText(screen.getByLabelText('Duration'), '63');
-  await press('button', 'Save');
+  await pressControl('Log an activity');
+  await typeText('Duration', '63');
+  await pressControl('Save');
 
   expect(screen.getByText('20%')).toBeOnTheScreen();
   expect(screen.getByText('Anna · 08:38 · Not synced yet')).toBeOnTheScreen();
@@ -31,10 +27,10 @@ test('an entry made offline counts for the week at once', async () => {
 test('each selected dog gets its own duration', async () => {
   const { api } = await renderScreen({ dogs: [BRUNO, LUNA] });
 
-  await press('button', 'Log an activity');
-  await press('checkbox', 'Luna');
-  fireEvent.changeText(screen.getByLabelText('Duration for Luna'), '20');
-  await press('button', 'Save');
+  await pressControl('Log an activity');
+  fireEvent.press(within(screen.getByLabelText('Dogs')).getByRole('checkbox', { name: 'Luna' }));
+  await typeText('Duration for Luna', '20');
+  await pressControl('Save');
 
   expect(api.records.list('activities')).toMatchObject([
     { dog_id: BRUNO.id, duration_min: 30 },
@@ -45,11 +41,11 @@ test('each selected dog gets its own duration', async () => {
 test('a chosen start stays when the duration changes', async () => {
   const { api } = await renderScreen();
 
-  await press('button', 'Log an activity');
-  await press('button', 'Time, 09:11');
+  await pressControl('Log an activity');
+  await pressControl('Time, 09:11');
   fireEvent.changeText(screen.getByTestId('date-picker'), '07:00');
-  fireEvent.changeText(screen.getByLabelText('Duration'), '50');
-  await press('button', 'Save');
+  await typeText('Duration', '50');
+  await pressControl('Save');
 
   expect(api.records.list('activities')).toMatchObject([{ start_at: '2027-01-15T06:00:00.000Z' }]);
 });
@@ -57,9 +53,9 @@ test('a chosen start stays when the duration changes', async () => {
 test('an impossible distance shows at its field and keeps the text', async () => {
   await renderScreen();
 
-  await press('button', 'Log an activity');
-  fireEvent.changeText(screen.getByLabelText('Distance'), '80');
-  await press('button', 'Save');
+  await pressControl('Log an activity');
+  await typeText('Distance', '80');
+  await pressControl('Save');
 
   expect(screen.getByText('That’s too far for this duration.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Distance')).toHaveDisplayValue('80');
@@ -69,9 +65,9 @@ test('an edit in miles sends only the changed field', async () => {
   setLocale('en-US');
   const { api } = await renderScreen({ activities: [buildWalk({ distance_km: 2.41 })] });
 
-  await press('button', /Walk · 30 min/);
-  fireEvent.changeText(screen.getByLabelText('Duration'), '40');
-  await press('button', 'Save');
+  await pressControl(/Walk · 30 min/);
+  await typeText('Duration', '40');
+  await pressControl('Save');
 
   expect(api.requests.find(({ method }) => method === 'patch')?.body).toEqual({ duration_min: 40 });
 });
@@ -80,7 +76,7 @@ test('the sample id stays out of the row and the form', async () => {
   const note = 'Forest loop [health:sample-1]';
   await renderScreen({ activities: [buildWalk({ source: 'health', note, health_sample_id: 'sample-1' })] });
 
-  await press('button', /Walk · 30 min/);
+  await pressControl(/Walk · 30 min/);
 
   expect(screen.queryByText(/health:/, { includeHiddenElements: true })).toBeNull();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Forest loop');
@@ -88,11 +84,11 @@ test('the sample id stays out of the row and the form', async () => {
 
 test("Undo restores one's own deleted activity", async () => {
   const { api } = await renderScreen({ activities: [buildWalk({ note: 'Rain' })] });
-  await press('button', /Walk · 30 min/);
-  await press('button', 'Delete');
+  await pressControl(/Walk · 30 min/);
+  await pressControl('Delete');
   expect(api.records.list('activities')).toEqual([]);
 
-  await press('button', 'Undo');
+  await pressControl('Undo');
 
   expect(api.records.list('activities')).toMatchObject([{ note: 'Rain' }]);
 });
@@ -100,8 +96,8 @@ test("Undo restores one's own deleted activity", async () => {
 test("deleting another member's activity asks first", async () => {
   const { api } = await renderScreen({ activities: [buildWalk({ user_id: BEN.id })] });
 
-  await press('button', /Walk · 30 min/);
-  await press('button', 'Delete');
+  await pressControl(/Walk · 30 min/);
+  await pressControl('Delete');
 
   expect(screen.getByText(/Ben logged it/)).toBeOnTheScreen();
   expect(api.records.list('activities')).toHaveLength(1);
@@ -113,7 +109,7 @@ test('a week before the synced window loads from the server', async () => {
   });
 
   for (let weekCount = 0; weekCount < 8; weekCount++) {
-    await press('button', 'Previous week');
+    await pressControl('Previous week');
   }
 
   expect(screen.getByText('16 Nov – 22 Nov 2026')).toBeOnTheScreen();
@@ -125,7 +121,7 @@ test('a week that cannot load shows an error instead of 0 minutes', async () => 
   await setOnline(false);
 
   for (let weekCount = 0; weekCount < 8; weekCount++) {
-    await press('button', 'Previous week');
+    await pressControl('Previous week');
   }
 
   expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();

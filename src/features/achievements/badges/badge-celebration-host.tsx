@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { z } from 'zod';
 
 import { useAllDogs, usePreference, useRecordsOfDogs, type Preference } from '@/core/sync';
+import { useIsSheetOpen } from '@/ui';
 
 import { BadgeCelebration } from './badge-celebration';
 import { BADGE_CODES, type Badge } from './badge-symbols';
@@ -22,6 +23,7 @@ export function BadgeCelebrationHost(): ReactElement | null {
   );
   const [seenCodesByDogId, setSeenCodesByDogId] = usePreference(SEEN_CODES_BY_DOG_ID);
   const [shownBadge, setShownBadge] = useState<Badge | null>(null);
+  const isSheetOpen = useIsSheetOpen();
   const isForeground = useSyncExternalStore(
     subscribeToAppState,
     () => AppState.currentState !== 'background',
@@ -50,7 +52,7 @@ export function BadgeCelebrationHost(): ReactElement | null {
   const nextBadge = badges.find(
     ({ dog_id, code }) => BADGE_CODES.includes(code) && seenCodesByDogId[dog_id]?.includes(code) === false,
   );
-  const badge = shownBadge ?? (isForeground ? nextBadge : undefined);
+  const badge = shownBadge ?? (isForeground && !isSheetOpen ? nextBadge : undefined);
   return badge ? (
     <BadgeCelebration
       key={badge.id}

@@ -1,8 +1,8 @@
+import { TrophyIcon } from 'phosphor-react-native/src/icons/Trophy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile, ProgressBar, sizes, spacing, Text } from '@/ui';
-import { TrophyIcon } from 'phosphor-react-native/src/icons/Trophy';
+import { IconTile, ProgressBar, sizes, spacing, Text, useScaledWidth } from '@/ui';
 
 import type { ChallengeState } from './challenge-state';
 import { describeChallengeState, getChallengeTitle, METRIC_SYMBOLS } from './challenge-text';
@@ -10,12 +10,13 @@ import { describeChallengeState, getChallengeTitle, METRIC_SYMBOLS } from './cha
 export function ChallengeProgress({ state }: { state: ChallengeState }): ReactElement {
   const { attempt, status, value } = state;
   const title = getChallengeTitle(attempt);
+  const isNarrow = useScaledWidth() < 360;
   const isCompleted = status === 'completed';
   return (
     <View style={styles.row}>
       {isCompleted ? <IconTile icon={TrophyIcon} /> : <IconTile {...METRIC_SYMBOLS[attempt.metric]} />}
       <View style={styles.details}>
-        <View style={styles.labels}>
+        <View style={!isNarrow && styles.labels}>
           <Text variant="rowTitle">{title}</Text>
           <Text variant={isCompleted ? 'captionStrong' : 'caption'} color={isCompleted ? 'primary' : 'muted'}>
             {describeChallengeState(state)}

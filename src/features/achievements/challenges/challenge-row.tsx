@@ -59,8 +59,8 @@ function ChallengeSheet({ state, onClose }: { state: ChallengeState; onClose: ()
       <RowGroup>
         <ChallengeProgress state={state} />
       </RowGroup>
-      <Text color="muted">
-        {describeChallengeRule(attempt)}{' '}
+      <Text>{describeChallengeRule(attempt)}</Text>
+      <Text variant="caption" color="muted">
         {t('challenges.startedOn', { date: formatDate(attempt.started_at, 'long') })}
       </Text>
     </Sheet>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { getRegion } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
@@ -8,6 +8,7 @@ import { useAllDogs } from '@/core/sync';
 import { FieldRow, FormChoiceField, FormDateTimeField, FormTextField, TextField, type Form } from '@/ui';
 
 import { ACTIVITY_KINDS } from '../activity';
+
 import {
   editAmount,
   type ActivityFormInput,

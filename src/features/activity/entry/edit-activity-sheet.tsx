@@ -14,6 +14,7 @@ import {
   describeActivity,
   type Activity,
 } from '../activity';
+
 import { ActivityFields, setAmounts } from './activity-fields';
 import { createActivitySchema, toFormInput, type ActivityFormValues } from './activity-form';
 

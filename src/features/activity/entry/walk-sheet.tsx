@@ -1,4 +1,3 @@
-import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -10,7 +9,9 @@ import { DogSelector } from '@/features/dogs';
 import { Button, Divider, FormSheet, showToast, useZodForm } from '@/ui';
 
 import { buildActivity, buildActivityCreateWrite, MAX_DURATION_MIN, type Activity } from '../activity';
+import { StartIcon } from '../timer/timer-icons';
 import { useWalkTimer } from '../timer/use-walk-timer';
+
 import { ActivityFields, setAmounts } from './activity-fields';
 import { createActivitySchema, selectDogs, type ActivityFormValues, type AmountInput } from './activity-form';
 
@@ -70,7 +71,7 @@ export function WalkSheet({ dogId, offersTimer = true, onClose }: WalkSheetProps
       <DogSelector value={dogIds} onChange={(newDogIds) => changeAmounts(selectDogs(amounts, newDogIds))} />
       {offersTimer && !walk && (
         <>
-          <Button variant="secondary" icon={PlayIcon} label={t('timer.startNow')} onPress={startTimer} />
+          <Button variant="secondary" icon={StartIcon} label={t('timer.startNow')} onPress={startTimer} />
           <Divider />
         </>
       )}

@@ -7,6 +7,7 @@ import { useTranslation } from '@/core/i18n';
 import { radii, spacing, Text, useTheme } from '@/ui';
 
 import { AXIS_WIDTH } from '../week/week-chart';
+
 import { useDailySteps } from './use-health-connection';
 
 /** The user's own steps, in the columns of the week chart above. They never count as the dog's minutes. */

@@ -14,6 +14,7 @@ import { useTranslation } from '@/core/i18n';
 import { CheckCircle, PressableScale, Row, spacing, Tag } from '@/ui';
 
 import { getDurationMin } from '../activity';
+
 import type { AssignableWorkout } from './workouts';
 
 interface WorkoutRowProps {

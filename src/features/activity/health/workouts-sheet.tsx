@@ -9,6 +9,7 @@ import { useUndoableWrites } from '@/features/sync-status';
 import { Button, EmptyState, RowGroup, Sheet, Text } from '@/ui';
 
 import { buildActivityCreateWrite, buildActivityDeleteWrite } from '../activity';
+
 import { ConnectionNotice } from './connection-notice';
 import { WORKOUT_WINDOW_DAYS, type HealthConnection } from './use-health-connection';
 import { WorkoutRow } from './workout-row';

@@ -1,4 +1,3 @@
-import { StopIcon } from 'phosphor-react-native/src/icons/Stop';
 import { useRef, useState, type ReactElement } from 'react';
 
 import { HOUR_MS } from '@/core/format';
@@ -6,6 +5,7 @@ import { useTranslation } from '@/core/i18n';
 import { Button, type ButtonProps } from '@/ui';
 
 import { EndTimeSheet } from './end-time-sheet';
+import { FinishIcon } from './timer-icons';
 import { useWalkTimer } from './use-walk-timer';
 
 // A longer walk is more likely a timer that was left running.
@@ -39,7 +39,7 @@ export function FinishWalkButton({ startAt, size, style }: FinishWalkButtonProps
       <Button
         variant="onBrand"
         size={size}
-        icon={size === 'small' ? undefined : StopIcon}
+        icon={size === 'small' ? undefined : FinishIcon}
         label={size === 'small' ? t('timer.finishShort') : t('timer.finish')}
         accessibilityLabel={t('timer.finish')}
         onPress={() => void finishWalk()}

@@ -7,6 +7,7 @@ import { useTranslation } from '@/core/i18n';
 import { brandColors, FadeInView, PressableScale, radii, sizes, spacing, Text } from '@/ui';
 
 import { ACTIVITY_ICONS } from '../activity';
+
 import { ElapsedTime } from './elapsed-time';
 import { FinishWalkButton } from './finish-walk-button';
 import { useWalkTimer } from './use-walk-timer';

@@ -1,4 +1,3 @@
-import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,12 +5,24 @@ import { StyleSheet, View } from 'react-native';
 import { formatDuration, formatTime, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import type { Dog } from '@/core/sync';
-import { brandColors, Button, PressableScale, radii, requestConfirmation, sizes, spacing, Text } from '@/ui';
+import {
+  brandColors,
+  Button,
+  PressableScale,
+  radii,
+  requestConfirmation,
+  sizes,
+  spacing,
+  Text,
+  useScaledWidth,
+} from '@/ui';
 
 import { useWeeklyProgress } from '../week/use-weekly-progress';
+
 import { DogToggles } from './dog-toggles';
 import { ElapsedTime } from './elapsed-time';
 import { FinishWalkButton } from './finish-walk-button';
+import { StartIcon } from './timer-icons';
 import { useWalkTimer, type RunningWalk } from './use-walk-timer';
 
 export function WalkTimerCard({ dog }: { dog: Dog }): ReactElement {
@@ -25,17 +36,18 @@ function IdleTimer({ dog }: { dog: Dog }): ReactElement {
   const [dogIds, setDogIds] = useState([dog.id]);
   const today = useToday();
   const todayMinutes = useWeeklyProgress(dog.id).days.find((day) => day.date === today)?.minutes ?? 0;
+  const isNarrow = useScaledWidth() < 360;
   const remainingMin = dog.daily_activity_goal_min - todayMinutes;
   return (
     <>
       <TimerHeader overline={t('timer.dailyGoal')} dogIds={dogIds} onDogsChange={setDogIds}>
-        <Text variant="subtitle" style={styles.headline}>
+        <Text variant={isNarrow ? 'subtitle' : 'figure'} style={styles.headline}>
           {remainingMin > 0
             ? t('timer.remaining', { duration: formatDuration(remainingMin) })
             : t('timer.goalMet')}
         </Text>
       </TimerHeader>
-      <Button variant="onBrand" icon={PlayIcon} label={t('timer.start')} onPress={() => startWalk(dogIds)} />
+      <Button variant="onBrand" icon={StartIcon} label={t('timer.start')} onPress={() => startWalk(dogIds)} />
     </>
   );
 }
@@ -114,6 +126,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
   },

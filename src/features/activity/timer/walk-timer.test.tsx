@@ -2,29 +2,25 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { BRUNO, LUNA } from '../../../../dev/fakes/api';
+import { pressControl } from '../../../../test/interactions';
 import { advanceTime, renderElement } from '../../../../test/render';
 
 import { formatElapsedTime } from './elapsed-time';
 import { createEndTimeSchema } from './end-time-sheet';
 import { WalkTimerCard } from './walk-timer-card';
 
-async function press(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
-
 async function startWalk(startAt = '2027-01-15T17:00:00+01:00') {
   const environment = await renderElement(<WalkTimerCard dog={BRUNO} />, {
     records: { dogs: [BRUNO, LUNA] },
   });
   jest.setSystemTime(new Date(startAt));
-  await press('button', 'Start walk');
+  await pressControl('Start walk');
   return environment;
 }
 
 async function finishWalk(endAt = '2027-01-15T17:42:00+01:00') {
   jest.setSystemTime(new Date(endAt));
-  await press('button', 'Finish walk');
+  await pressControl('Finish walk');
 }
 
 test.each([
@@ -46,7 +42,7 @@ test('a walk over the end of summer time has its real duration', async () => {
 
 test('a dog that is added during the walk gets its own activity', async () => {
   const { api } = await startWalk();
-  await press('checkbox', 'Luna');
+  await pressControl('Luna', 'checkbox');
 
   await finishWalk();
 
@@ -70,7 +66,7 @@ test('Undo removes the walk and resumes the timer', async () => {
   const { api } = await startWalk();
   await finishWalk();
 
-  await press('button', 'Undo');
+  await pressControl('Undo');
 
   expect(api.records.list('activities')).toEqual([]);
   expect(screen.getByText('42:00')).toBeOnTheScreen();
@@ -89,8 +85,8 @@ test('the timer keeps running when the storage is full', async () => {
 test('a discarded walk logs nothing', async () => {
   const { api } = await startWalk();
 
-  await press('button', 'Discard walk');
-  await press('button', 'Discard');
+  await pressControl('Discard walk');
+  await pressControl('Discard');
 
   expect(api.records.list('activities')).toEqual([]);
   expect(screen.getByRole('button', { name: 'Start walk' })).toBeOnTheScreen();
@@ -100,9 +96,9 @@ test('after 6 hours the timer asks for the end time', async () => {
   const { api } = await startWalk();
   await finishWalk('2027-01-15T23:01:00+01:00');
 
-  await press('button', 'Time, 18:00');
+  await pressControl('Time, 18:00');
   fireEvent.changeText(screen.getByTestId('date-picker'), '17:50');
-  await press('button', 'Save walk');
+  await pressControl('Save walk');
 
   expect(api.records.list('activities')).toMatchObject([{ duration_min: 50 }]);
 });

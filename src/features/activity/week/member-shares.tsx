@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useMemberNames, useRecords } from '@/core/sync';
-import { Avatar, Divider, getAvatarTone, ProgressBar, spacing, Text } from '@/ui';
+import { MemberAvatar, useMemberTones } from '@/features/dogs';
+import { Divider, ProgressBar, spacing, Text } from '@/ui';
 
 import { computeMemberShares, type WeeklyProgress } from './weekly-progress';
 
@@ -18,6 +19,7 @@ export function MemberShares({
 }): ReactElement | null {
   const { t } = useTranslation('activity');
   const getMemberName = useMemberNames(dogId);
+  const getMemberTone = useMemberTones(dogId);
   const memberCount = useRecords('members', dogId).length;
   const shares = computeMemberShares(progress);
   if (shares.length === 0 || Math.max(memberCount, shares.length) < 2) {
@@ -28,10 +30,9 @@ export function MemberShares({
       <Divider />
       {shares.map(({ userId, minutes }) => {
         const name = getMemberName(userId);
-        const seed = userId ?? '';
         return (
-          <View key={seed} style={styles.share}>
-            <Avatar name={name} seed={seed} size={32} />
+          <View key={userId ?? 'former'} style={styles.share}>
+            <MemberAvatar dogId={dogId} userId={userId} size={32} />
             <View style={styles.details}>
               <View style={styles.labels}>
                 <Text variant="captionStrong" numberOfLines={1} style={styles.name}>
@@ -43,7 +44,7 @@ export function MemberShares({
               </View>
               <ProgressBar
                 progress={minutes / progress.minutes}
-                tone={getAvatarTone(seed)}
+                tone={getMemberTone(userId)}
                 accessibilityLabel={t('week.memberShare', { name })}
               />
             </View>

@@ -4,6 +4,7 @@ import { addDays, getWeekStart, toDate, useToday, type PlainDate } from '@/core/
 import { useDog, useRecordRange } from '@/core/sync';
 
 import { useActivitySummary } from '../use-activity-summary';
+
 import { computeWeeklyProgress, DAYS_PER_WEEK, type WeeklyProgress } from './weekly-progress';
 
 // Only read in the render between a dog's removal and the unmount of its screen.

@@ -96,8 +96,9 @@ function DayBar({
     height: Math.max(progress.get() * plotHeight, MIN_BAR_HEIGHT),
   }));
   const isPartial = day.minutes > 0 && day.minutes < day.goalMin;
+  const fillColor = isPartial ? tones.activity.strong : colors.primary;
   const fillStyle = {
-    backgroundColor: day.minutes > 0 ? colors.primary : tones.primary.soft,
+    backgroundColor: day.minutes > 0 ? fillColor : tones.primary.soft,
     opacity: isPartial ? 0.55 : 1,
   };
   return (

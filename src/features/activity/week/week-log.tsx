@@ -6,6 +6,7 @@ import { EmptyState, RowGroup, Section } from '@/ui';
 
 import { ACTIVITY_ICONS } from '../activity';
 import { ActivityRow } from '../activity-row';
+
 import type { DayProgress } from './weekly-progress';
 
 /** The week's activities by day, newest first. */

@@ -7,6 +7,7 @@ import { useTranslation } from '@/core/i18n';
 import { Card, ErrorState, radii, Skeleton } from '@/ui';
 
 import { WeekSteps } from '../health/week-steps';
+
 import { MemberShares } from './member-shares';
 import type { WeekQuery } from './use-weekly-progress';
 import { WeekChart } from './week-chart';

@@ -71,7 +71,7 @@ export const activity: Translation<'activity'> = {
       title: 'Wann wart ihr zurück?',
       message: 'Der Timer läuft seit über 6 Stunden. Beginn: {{start}}.',
       label: 'Ende',
-      duration: 'Das ergibt {{duration}}',
+      duration: 'Dauer: {{duration}}',
       save: 'Spaziergang speichern',
       beforeStart: 'Wähle eine Zeit nach dem Beginn.',
       inFuture: 'Wähle eine Zeit, die schon vorbei ist.',

@@ -4,7 +4,7 @@ export const achievements = {
     title: 'Challenges',
     single: 'Challenge',
     earlier: 'Earlier challenges',
-    startedOn: 'Started on {{date}}.',
+    startedOn: 'Started on {{date}}',
     add: 'Start a challenge',
     titles: {
       walk_minutes: '{{target}} minutes',

@@ -62,10 +62,10 @@ export const activity = {
       keep: 'Keep walking',
     },
     endTime: {
-      title: 'When did the walk end?',
-      message: 'The timer has been running for over 6 hours. Start: {{start}}.',
+      title: 'When did it end?',
+      message: 'The timer has run for more than six hours. Started: {{start}}.',
       label: 'End',
-      duration: 'That makes {{duration}}.',
+      duration: 'Duration: {{duration}}',
       save: 'Save walk',
       beforeStart: 'Choose a time after the start.',
       inFuture: 'Choose a time that has already passed.',
@@ -92,7 +92,7 @@ export const activity = {
       disconnected: {
         title: 'Bring your workouts along',
         message:
-          'See your steps beside your dog’s week, and turn workouts into walks. Nothing leaves this phone until you assign it to a dog.',
+          'See your steps beside your dog’s week, and turn workouts into walks. Nothing leaves this phone until you assign it.',
       },
       denied: {
         title: 'No access to health data',
@@ -129,7 +129,7 @@ export const activity = {
       training: 'Overlaps the training at {{time}}',
       outing: 'Overlaps the outing at {{time}}',
     },
-    privacy: 'Only the workouts that you assign are shared with the pack.',
+    privacy: 'The pack sees only the workouts that you assign.',
     choose: 'Choose workouts',
     assign_one: 'Assign {{count}} workout',
     assign_other: 'Assign {{count}} workouts',
