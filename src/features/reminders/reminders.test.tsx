@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { screen as routerScreen } from 'expo-router/testing-library';
 
 import { ANNA, BRUNO, buildMember, buildTask } from '../../../dev/fakes/api';
+import { pressControl } from '../../../test/interactions';
 import { advanceTime, renderElement } from '../../../test/render';
 
 import { NotificationSettingsScreen, ReminderPromptCard, RemindersHost } from '.';
@@ -9,16 +10,11 @@ import { NotificationSettingsScreen, ReminderPromptCard, RemindersHost } from '.
 const records = { tasks: [buildTask({ due_at: '2027-01-15T22:30:00+01:00' })] };
 const UNDETERMINED = { permissions: { notifications: 'undetermined' } } as const;
 
-async function press(role: 'button' | 'switch', name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
-
 describe('ReminderPromptCard', () => {
   test('granting the permission schedules the reminders', async () => {
     const { device } = await renderElement(<ReminderPromptCard />, { records, device: UNDETERMINED });
 
-    await press('button', 'Turn on reminders');
+    await pressControl('Turn on reminders');
 
     expect(device.state.scheduledNotifications).toMatchObject([{ title: 'Bruno: Dinner' }]);
   });
@@ -26,7 +22,7 @@ describe('ReminderPromptCard', () => {
   test('"Not now" hides the card', async () => {
     await renderElement(<ReminderPromptCard />, { records, device: UNDETERMINED });
 
-    await press('button', 'Not now');
+    await pressControl('Not now');
 
     expect(screen.queryByText('Never miss a meal or a dose')).toBeNull();
   });
@@ -37,7 +33,7 @@ describe('ReminderPromptCard', () => {
       device: { hasExactAlarmSwitch: true },
     });
 
-    await press('button', 'Allow');
+    await pressControl('Allow');
 
     expect(device.state.openedSettings).toEqual(['alarm']);
   });
@@ -58,16 +54,16 @@ describe('NotificationSettingsScreen', () => {
   test('turning a category off withdraws its reminders', async () => {
     const { device } = await renderElement(<NotificationSettingsScreen />, { records });
 
-    await press('switch', /Feeding/);
+    await pressControl(/Feeding/, 'switch');
 
     expect(device.state.scheduledNotifications).toEqual([]);
   });
 
   test('the chosen start of the quiet hours applies', async () => {
     const { device } = await renderElement(<NotificationSettingsScreen />, { records });
-    await press('switch', /Pause reminders/);
+    await pressControl(/Pause reminders/, 'switch');
 
-    await press('button', 'From, 22:00');
+    await pressControl('From, 22:00');
     fireEvent.changeText(screen.getByTestId('date-picker'), '23:00');
     await advanceTime();
 
@@ -79,7 +75,7 @@ describe('NotificationSettingsScreen', () => {
       device: { permissions: { notifications: 'denied' } },
     });
 
-    await press('button', /settings/i);
+    await pressControl(/settings/i);
 
     expect(device.state.openedSettings).toEqual(['app']);
   });
