@@ -14,8 +14,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from rudel.accounts.authentication import get_user
-from rudel.accounts.idempotency import build_replay_response
-from rudel.accounts.models import IdempotencyKey
+from rudel.accounts.idempotency import find_replay_response
 from rudel.common.errors import ApiError, NotFoundError
 from rudel.common.limits import MAX_FILE_BYTES
 from rudel.dogs.access import get_membership
@@ -30,12 +29,10 @@ def run_upload(request: Request, dog_id: UUID, handler: Callable[[], Response]) 
 
     The write inside `handler` repeats both checks under the lock.
     """
-    user = get_user(request)
-    key = request.headers.get("Idempotency-Key")
-    outcome = IdempotencyKey.objects.filter(user=user, key=key).first() if key else None
-    if outcome:
-        return build_replay_response(outcome)
-    get_membership(user=user, dog_id=dog_id)
+    replay_response = find_replay_response(request)
+    if replay_response is not None:
+        return replay_response
+    get_membership(user=get_user(request), dog_id=dog_id)
     return handler()
 
 
