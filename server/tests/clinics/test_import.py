@@ -107,7 +107,7 @@ def test_other_amenities_are_ignored(import_elements, build_node):
         ([], 'has neither "elements"'),
         ({"elements": []}, "has no element tagged amenity=veterinary"),
         ({"elements": [1]}, "has a malformed element"),
-        ({"elements": [WAY | {"center": {"lat": 91, "lon": 10}}]}, "latitude 91 or longitude 10 is out of"),
+        ({"elements": [WAY | {"center": {"lat": 91, "lon": 10}}]}, "way-7: latitude 91 or longitude 10"),
         ({"elements": [WAY], "remark": "runtime error: Query timed out"}, "is incomplete"),
     ],
 )

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { SyringeIcon } from 'phosphor-react-native/src/icons/Syringe';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { formatPlainTime, formatTime, joinDetails } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
@@ -11,7 +10,7 @@ import { DogAvatar } from '@/features/dogs';
 import { FeedingRow } from '@/features/feeding';
 import { getVaccineLabel } from '@/features/health';
 import { CATEGORY_ICONS, TaskRow } from '@/features/tasks';
-import { CheckCircle, Row, spacing } from '@/ui';
+import { CheckCircle, Row } from '@/ui';
 
 import type { CalendarEntry } from './entries';
 
@@ -20,23 +19,27 @@ export function EntryRow({ entry, showsDog }: { entry: CalendarEntry; showsDog: 
   const dogId = entry.record.dog_id;
   const dog = useDog(dogId);
   const dogName = showsDog ? dog?.name : undefined;
-  const logProps = {
-    dogName,
-    trailing: (
-      <View style={styles.trailing}>
-        {showsDog && dog && <DogAvatar dog={dog} size={28} />}
-        <CheckCircle state="done" />
-      </View>
-    ),
-  };
+  const avatar = showsDog && dog ? <DogAvatar dog={dog} size={28} /> : undefined;
 
   switch (entry.collection) {
     case 'tasks':
       return <TaskRow task={entry.record} showsDog={showsDog} />;
     case 'feedings':
-      return <FeedingRow key={entry.id} feeding={entry.record} {...logProps} />;
+      return (
+        <FeedingRow
+          key={entry.id}
+          feeding={entry.record}
+          dogName={dogName}
+          trailing={
+            <>
+              {avatar}
+              <CheckCircle state="done" />
+            </>
+          }
+        />
+      );
     case 'activities':
-      return <ActivityRow activity={entry.record} {...logProps} />;
+      return <ActivityRow activity={entry.record} dogName={dogName} trailing={avatar} />;
     case 'vet_visits':
       return (
         <Row
@@ -71,7 +74,3 @@ export function EntryRow({ entry, showsDog }: { entry: CalendarEntry; showsDog: 
       );
   }
 }
-
-const styles = StyleSheet.create({
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-});

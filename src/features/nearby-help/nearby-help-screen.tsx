@@ -1,4 +1,3 @@
-import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { CrosshairIcon } from 'phosphor-react-native/src/icons/Crosshair';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
@@ -8,7 +7,7 @@ import { useTranslation } from '@/core/i18n';
 import { useServices } from '@/core/services';
 import { useIsOffline } from '@/core/sync';
 import { SyncBanner } from '@/features/sync-status';
-import { Chip, ChipGroup, EmptyState, IconButton, Row, RowGroup, TabScreen, usePermission } from '@/ui';
+import { Chip, ChipGroup, IconButton, Row, RowGroup, TabScreen, usePermission } from '@/ui';
 
 import { toContactDetails, type Clinic } from './clinics/clinic';
 import { ClinicResults } from './clinics/clinic-results';
@@ -18,6 +17,7 @@ import { LocationNotice } from './places/location-notice';
 import { PlaceSearch } from './places/place-search';
 import { useDevicePosition } from './places/use-device-position';
 import type { Place } from './places/use-place-search';
+import { OfflineNotice } from './search-error';
 
 const FILTERS = ['all', 'open', 'emergency', 'saved'] as const;
 type Filter = (typeof FILTERS)[number];
@@ -43,14 +43,7 @@ export function NearbyHelpScreen(): ReactElement {
 
   function renderLocationOption(): ReactElement {
     if (isOffline) {
-      return (
-        <EmptyState
-          icon={CloudSlashIcon}
-          tone="other"
-          title={t('offline.title')}
-          message={t('offline.message')}
-        />
-      );
+      return <OfflineNotice />;
     }
     return position ? (
       <RowGroup>
@@ -62,17 +55,17 @@ export function NearbyHelpScreen(): ReactElement {
   }
 
   function renderContent(): ReactElement {
-    const filterChips = <FilterChips value={filter} onChange={setFilter} />;
-    if (filter === 'saved' && !isSearching) {
+    if (!isSearching && (filter === 'saved' || origin)) {
       return (
         <>
-          {filterChips}
-          <EditableContacts />
+          <FilterChips value={filter} onChange={setFilter} />
+          {filter === 'saved' ? (
+            <EditableContacts />
+          ) : (
+            origin && <ClinicResults origin={origin} filter={filter} onSaveClinic={setClinicToSave} />
+          )}
         </>
       );
-    }
-    if (filter !== 'saved' && !isSearching && origin) {
-      return <ClinicResults {...{ origin, filter, filterChips }} onSaveClinic={setClinicToSave} />;
     }
     return (
       <PlaceSearch

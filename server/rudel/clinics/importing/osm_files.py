@@ -49,7 +49,7 @@ def read_overpass(document: dict[str, Any]) -> Iterator[OsmElement]:
     elements_by_key = {(element["type"], element["id"]): element for element in document["elements"]}
 
     def list_positions(element: dict[str, Any]) -> list[Position]:
-        if "lat" in element:
+        if element.get("lat") is not None:
             return [parse_position(element["lat"], element["lon"])]
         if "center" in element:
             return list_positions(element["center"])
@@ -65,7 +65,11 @@ def read_overpass(document: dict[str, Any]) -> Iterator[OsmElement]:
         tags = clean_tags(element.get("tags") or {})
         if is_veterinary(tags):
             element_id = build_element_id(f"{element['type']}/{element['id']}")
-            yield OsmElement(element_id, tags, compute_center(list_positions(element)))
+            try:
+                position = compute_center(list_positions(element))
+            except ValueError as error:
+                raise ValueError(f"{element_id}: {error}") from error
+            yield OsmElement(element_id, tags, position)
 
 
 def read_geojson(document: dict[str, Any]) -> Iterator[OsmElement]:

@@ -1,5 +1,5 @@
 import { GlobeIcon } from 'phosphor-react-native/src/icons/Globe';
-import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
+import { ArrowBendUpRightIcon } from 'phosphor-react-native/src/icons/ArrowBendUpRight';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -50,7 +50,7 @@ export function ClinicActions({ clinic }: { clinic: Clinic }): ReactElement {
         <Button
           {...layout}
           variant="secondary"
-          icon={NavigationArrowIcon}
+          icon={ArrowBendUpRightIcon}
           label={t('directions')}
           accessibilityLabel={t('directionsLabel', { name })}
           onPress={() => openUrl(directionsUrl)}

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useServices, type Coordinates } from '@/core/services';
 import { createStyles, radii } from '@/ui';
 
 import { getClinicName, type Clinic } from './clinic';
+
+// Leaves room for the first clinic's Call button on a small phone.
+const WINDOW_HEIGHT_SHARE = 0.225;
 
 export interface ClinicMapProps {
   center: Coordinates;
@@ -17,6 +20,7 @@ export interface ClinicMapProps {
 export function ClinicMap({ center, clinics, selectedId, onSelect }: ClinicMapProps): ReactElement | null {
   const styles = useStyles();
   const { MapView } = useServices();
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_SHARE;
   if (!MapView) {
     return null;
   }
@@ -28,7 +32,7 @@ export function ClinicMap({ center, clinics, selectedId, onSelect }: ClinicMapPr
     isEmergency: clinic.is_emergency,
   }));
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { height }]}>
       <MapView center={center} markers={markers} selectedMarkerId={selectedId} onSelectMarker={onSelect} />
     </View>
   );
@@ -36,7 +40,7 @@ export function ClinicMap({ center, clinics, selectedId, onSelect }: ClinicMapPr
 
 const useStyles = createStyles(({ colors }) => ({
   frame: {
-    height: 190,
+    maxHeight: 190,
     overflow: 'hidden',
     borderRadius: radii.card,
     borderWidth: 1,

@@ -21,17 +21,10 @@ export interface ClinicResultsProps {
   /** `name` is set for a searched place. */
   origin: Coordinates & { name?: string };
   filter: ClinicFilter;
-  /** Shown between the map and the list. */
-  filterChips: ReactNode;
   onSaveClinic: (clinic: Clinic) => void;
 }
 
-export function ClinicResults({
-  origin,
-  filter,
-  filterChips,
-  onSaveClinic,
-}: ClinicResultsProps): ReactElement {
+export function ClinicResults({ origin, filter, onSaveClinic }: ClinicResultsProps): ReactElement {
   const nearestQuery = useClinics(origin, 'all');
   const query = useClinics(origin, filter);
   const [pinnedId, setPinnedId] = useState<string | null>(null);
@@ -75,7 +68,6 @@ export function ClinicResults({
           onSelect={setPinnedId}
         />
       )}
-      {filterChips}
       {renderList()}
       {clinics.length === 0 && <SavedContacts />}
       {openedClinic && (

@@ -1,4 +1,4 @@
-import { NavigationArrowIcon } from 'phosphor-react-native/src/icons/NavigationArrow';
+import { ArrowBendUpRightIcon } from 'phosphor-react-native/src/icons/ArrowBendUpRight';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -40,7 +40,7 @@ export function ContactRow({ contact, onPress }: ContactRowProps): ReactElement 
         <View style={styles.actions}>
           {directionsUrl && (
             <IconButton
-              icon={NavigationArrowIcon}
+              icon={ArrowBendUpRightIcon}
               accessibilityLabel={t('directionsLabel', { name })}
               onPress={() => openUrl(directionsUrl)}
             />

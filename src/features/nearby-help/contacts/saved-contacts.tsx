@@ -24,11 +24,14 @@ function useContactsByDog(): { dog: Dog; contacts: Contact[] }[] {
     .filter((group) => group.contacts.length > 0);
 }
 
-/** The contacts of all dogs, to call while there is no clinic list. */
+/** The contacts of all dogs, to call while there is no clinic list. Dogs with the same numbers share one list. */
 export function SavedContacts(): ReactElement[] {
   const { t } = useTranslation('nearbyHelp');
-  return useContactsByDog().map(({ dog, contacts }) => (
-    <Section key={dog.id} title={joinDetails([t('contacts.title'), dog.name])}>
+  const groups = useContactsByDog();
+  const phoneLists = groups.map(({ contacts }) => contacts.map(({ phone }) => phone).join());
+  const areAllAlike = new Set(phoneLists).size === 1;
+  return (areAllAlike ? groups.slice(0, 1) : groups).map(({ dog, contacts }) => (
+    <Section key={dog.id} title={joinDetails([t('contacts.title'), !areAllAlike && dog.name])}>
       <RowGroup>
         {contacts.map((contact) => (
           <ContactRow key={contact.id} contact={contact} />

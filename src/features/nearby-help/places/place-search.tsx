@@ -2,7 +2,7 @@ import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingG
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactElement, ReactNode } from 'react';
 
-import { getRegion, joinDetails } from '@/core/format';
+import { joinDetails } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { EmptyState, Row, RowGroup, SkeletonRows, TextField } from '@/ui';
 
@@ -55,6 +55,7 @@ export function PlaceSearch({
         />
       );
     }
+    const spansCountries = new Set(suggestions.map((place) => place.country_code)).size > 1;
     return (
       <RowGroup>
         {suggestions.map((place) => (
@@ -64,7 +65,7 @@ export function PlaceSearch({
             title={place.name}
             subtitle={joinDetails([
               place.nearby_city && t('search.near', { city: place.nearby_city }),
-              place.country_code !== getRegion().code && place.country_code,
+              spansCountries && place.country_code,
             ])}
             onPress={() => onSelect(place)}
           />
