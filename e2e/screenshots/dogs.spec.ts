@@ -23,9 +23,12 @@ test('the first dog', async ({ openSignedInPhone, capture, localize }) => {
   await pressButton('Add a photo', 'Foto hinzufügen');
   await pressButton('Take a photo', 'Foto aufnehmen');
   await pressButton('Take the photo', 'Auslösen');
+  await expect(
+    page.getByRole('img', { name: localize('The photo you took', 'Dein aufgenommenes Foto') }),
+  ).toBeVisible();
   await capture(page, 'dogs-camera');
 
-  await pressButton('Use photo', 'Foto verwenden');
+  await pressButton('Use photo', 'Verwenden');
   await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Bruno');
   await page.getByRole('radio', { name: localize('Male', 'Rüde'), exact: true }).click();
   await pressButton('Save', 'Speichern');

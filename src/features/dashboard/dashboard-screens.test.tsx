@@ -1,16 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { BRUNO, buildFeeding, buildTask, LUNA } from '../../../dev/fakes/api';
+import { pressControl } from '../../../test/interactions';
 import { advanceTime, renderApp } from '../../../test/render';
 
 const DASHBOARD_URL = `/dogs/${BRUNO.id}`;
 
 const buildTaskAt = (title, time) => buildTask({ title, due_at: `2027-01-15T${time}:00+01:00` });
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
 
 describe('Dog List', () => {
   const tasks = [

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useDogPhoto, type Dog } from '@/core/sync';
 import { brandColors, DogDrawing, selectBackdrop, selectCoat } from '@/ui';
@@ -26,8 +26,8 @@ export function DogCover({ dog, drawing, hasTopScrim = false }: DogCoverProps): 
         <>
           <Image
             source={{ uri: photo.uri }}
-            alt=""
-            contentPosition={{ top: '15%', left: '50%' }}
+            accessibilityLabel=""
+            contentPosition={{ top: '26%', left: '50%' }}
             style={StyleSheet.absoluteFill}
           />
           {hasTopScrim && (
@@ -61,18 +61,11 @@ export function DogCover({ dog, drawing, hasTopScrim = false }: DogCoverProps): 
   );
 }
 
-/** The style of the text column on a cover, which may lie over a photo but not over the drawing. */
-export function useCoverTextStyle(dog: Dog): ViewStyle {
-  return useDogPhoto(dog) ? styles.fullWidthText : styles.textBesideDrawing;
-}
-
 const styles = StyleSheet.create({
   cover: { overflow: 'hidden' },
   topScrim: { position: 'absolute', top: 0, left: 0, right: 0, height: '35%', opacity: 0.7 },
   bottomScrim: { position: 'absolute', bottom: 0, left: 0, right: 0, height: '62%' },
   drawing: { position: 'absolute' },
   foreground: { zIndex: 1 },
-  fullWidthText: { flex: 1 },
-  textBesideDrawing: { width: '47%' },
   halo: { position: 'absolute', top: 0, left: '-25%' },
 });

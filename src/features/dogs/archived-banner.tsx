@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/core/i18n';
 import { useIsOwner, type Dog } from '@/core/sync';
-import { Banner } from '@/ui';
+import { Button, PromptCard } from '@/ui';
 
 import { useOwnerActions } from './use-owner-actions';
 
@@ -12,10 +12,15 @@ export function ArchivedBanner({ dog }: { dog: Dog }): ReactElement {
   const { restoreDog } = useOwnerActions(dog);
   const isOwner = useIsOwner(dog.id);
   return (
-    <Banner
+    <PromptCard
       icon={ArchiveIcon}
-      message={t('archive.notice', { name: dog.name })}
-      action={isOwner ? { label: t('archive.restore'), onPress: restoreDog } : undefined}
-    />
+      tone="other"
+      title={t('archive.done', { name: dog.name })}
+      message={t('archive.notice')}
+    >
+      {isOwner && (
+        <Button variant="secondary" size="small" label={t('archive.restore')} onPress={restoreDog} />
+      )}
+    </PromptCard>
   );
 }

@@ -25,7 +25,7 @@ export function DogImage({
   return (
     <Image
       source={{ uri }}
-      alt=""
+      accessibilityLabel=""
       recyclingKey={seed}
       style={{ width: size, height: size, borderRadius: radius }}
     />

@@ -1,16 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { BEN, BRUNO } from '../../../dev/fakes/api';
+import { pressControl, typeText } from '../../../test/interactions';
 import { advanceTime, renderApp } from '../../../test/render';
 
 const EDIT_URL = `/dogs/${BRUNO.id}/edit`;
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
-
-const typeText = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
 test('a dog that is added offline opens on its Dashboard', async () => {
   const { setOnline } = await renderApp('/dogs/new');

@@ -25,16 +25,19 @@ export function Banner({ message, icon: BannerIcon, tone = 'other', action }: Ba
       style={[styles.banner, { backgroundColor: soft }]}
     >
       <BannerIcon color={strong} size={20} weight={isAlert ? 'fill' : 'regular'} />
-      <Text variant="captionStrong" color={tone} style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <PressableScale onPress={action.onPress} style={styles.action}>
-          <Text variant="captionStrong" color={tone} align="right" style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </PressableScale>
-      )}
+      <View style={styles.content}>
+        {' '}
+        <Text variant="captionStrong" color={tone} style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <PressableScale onPress={action.onPress} style={styles.action}>
+            <Text variant="captionStrong" color={tone} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </PressableScale>
+        )}
+      </View>{' '}
     </View>
   );
 }
@@ -48,11 +51,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.field,
   },
-  message: { flex: 1, paddingVertical: 10 },
+  // The action moves below the message when they do not fit side by side.
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', paddingVertical: 10 },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    maxWidth: '40%',
+    maxWidth: '100%',
     justifyContent: 'center',
   },
   actionLabel: { textDecorationLine: 'underline' },

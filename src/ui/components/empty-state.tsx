@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DEFAULT_COAT, DogDrawing } from '../dog-portrait';
 import { FadeInView } from '../motion';
-import { spacing, useTheme, type Tone } from '../theme';
+import { radii, spacing, useTheme, type Tone } from '../theme';
 
 import type { Icon } from './icon';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
 
-const ILLUSTRATION_SIZE = 190;
+const MIN_TALL_WINDOW_HEIGHT = 760;
 
 export interface EmptyStateProps {
   title: string;
@@ -29,13 +29,19 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { tones } = useTheme();
+  const illustrationSize = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT ? 190 : 112;
   return (
     <FadeInView style={[styles.container, !icon && styles.fullScreen]}>
       {icon ? (
         <IconTile icon={icon} tone={tone} size={64} />
       ) : (
-        <View style={[styles.illustration, { backgroundColor: tones[tone].soft }]}>
-          <DogDrawing coat={DEFAULT_COAT} size={ILLUSTRATION_SIZE * 0.92} />
+        <View
+          style={[
+            styles.illustration,
+            { width: illustrationSize, height: illustrationSize, backgroundColor: tones[tone].soft },
+          ]}
+        >
+          <DogDrawing coat={DEFAULT_COAT} size={illustrationSize * 0.92} />
         </View>
       )}
       <View style={styles.texts}>
@@ -55,11 +61,9 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xxl },
-  fullScreen: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
+  fullScreen: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, paddingVertical: 0 },
   illustration: {
-    width: ILLUSTRATION_SIZE,
-    height: ILLUSTRATION_SIZE,
-    borderRadius: ILLUSTRATION_SIZE / 2,
+    borderRadius: radii.pill,
     alignItems: 'center',
     justifyContent: 'flex-end',
     overflow: 'hidden',

@@ -14,7 +14,7 @@ export interface PromptCardProps {
   title: string;
   message: string;
   /** Buttons. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Suggests a next step and says why. */

@@ -1,10 +1,9 @@
 import { Picker } from '@react-native-picker/picker';
 import { CaretUpDownIcon } from 'phosphor-react-native/src/icons/CaretUpDown';
 import { useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, View } from 'react-native';
 
-import { Text } from '../components';
-import { fonts, useTheme } from '../theme';
+import { createStyles, fonts, sizes, useTheme } from '../theme';
 
 import { Field, FieldRow, useFieldStyles, type FieldProps } from './field';
 import { ValueButton } from './value-button';
@@ -22,6 +21,7 @@ export function PickerField<Value extends string | number>({
   onChange,
   ...fieldProps
 }: PickerFieldProps<Value>): ReactElement {
+  const styles = useStyles();
   const fieldStyles = useFieldStyles();
   const { colors } = useTheme();
   const [isWheelOpen, setIsWheelOpen] = useState(false);
@@ -37,7 +37,8 @@ export function PickerField<Value extends string | number>({
       selectedValue={value}
       onValueChange={(_, index) => onChange(options[index]?.value ?? value)}
       itemStyle={{ color: colors.text, fontFamily: fonts.body, fontSize: 18 }}
-      style={!isWheel && styles.touchOverlay}
+      dropdownIconColor={colors.text}
+      style={!isWheel && styles.dropdown}
     >
       {options.map((option) => (
         <Picker.Item key={option.value} {...option} />
@@ -64,16 +65,21 @@ export function PickerField<Value extends string | number>({
   }
   return (
     <Field {...fieldProps}>
-      <View style={[fieldStyles.box, isInvalid && fieldStyles.invalidBox]}>
-        <Text aria-hidden style={fieldStyles.value}>
-          {selectedLabel}
-        </Text>
-        <CaretUpDownIcon color={colors.text} size={20} />
-        <View style={StyleSheet.absoluteFill}>{picker}</View>
-      </View>
+      <View style={[fieldStyles.box, styles.dropdownBox, isInvalid && fieldStyles.invalidBox]}>{picker}</View>
     </Field>
   );
 }
 
-// TalkBack skips a view whose opacity is 0.
-const styles = StyleSheet.create({ touchOverlay: { flex: 1, opacity: 0.01 } });
+const useStyles = createStyles(({ colors }) => ({
+  dropdownBox: { paddingHorizontal: 10 },
+  dropdown: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.field - 2,
+    borderWidth: 0,
+    backgroundColor: colors.surface,
+    color: colors.text,
+    fontFamily: fonts.body,
+    fontSize: 16,
+  },
+}));

@@ -8,12 +8,13 @@ import { compareInstants, formatList, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useRecords, type Dog } from '@/core/sync';
 import { describeDog, MemberAvatar } from '@/features/dogs';
-import { BackButton, brandColors, IconButton, PressableScale, sizes, spacing, Text } from '@/ui';
+import { BackButton, IconButton, PressableScale, sizes, spacing } from '@/ui';
 
-import { DogCover, useCoverTextStyle } from '../dog-cover';
+import { CoverTitle } from '../cover-title';
+import { DogCover } from '../dog-cover';
 import { PassButton } from '../pass-button';
 
-export const HERO_HEIGHT = 222;
+const HERO_HEIGHT = 222;
 /** How far the first card lies over the hero. */
 export const HERO_OVERLAP = 28;
 const MAX_AVATAR_COUNT = 3;
@@ -23,7 +24,6 @@ export function DashboardHero({ dog, hasToolbar }: { dog: Dog; hasToolbar: boole
   const today = useToday();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const textStyle = useCoverTextStyle(dog);
   return (
     <View style={[styles.hero, { minHeight: insets.top + HERO_HEIGHT, paddingTop: insets.top + spacing.sm }]}>
       <DogCover
@@ -46,14 +46,7 @@ export function DashboardHero({ dog, hasToolbar }: { dog: Dog; hasToolbar: boole
         )}
       </View>
       <View style={styles.summary}>
-        <View style={textStyle}>
-          <Text role="heading" variant="title" numberOfLines={2} style={styles.text}>
-            {dog.name}
-          </Text>
-          <Text variant="caption" style={styles.text}>
-            {describeDog(dog, today)}
-          </Text>
-        </View>
+        <CoverTitle dog={dog} headingLevel={1} caption={describeDog(dog, today)} />
         <MemberAvatars dogId={dog.id} />
       </View>
     </View>
@@ -91,6 +84,5 @@ const styles = StyleSheet.create({
   toolbar: { height: sizes.touchTarget, flexDirection: 'row', gap: spacing.sm },
   spacer: { flex: 1 },
   summary: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', gap: spacing.md },
-  text: { color: brandColors.onForest },
   avatars: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
 });

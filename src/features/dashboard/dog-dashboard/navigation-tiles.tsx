@@ -16,7 +16,7 @@ const TILES = [
   { route: 'pack', icon: UsersThreeIcon },
 ] as const;
 
-const MIN_SINGLE_ROW_WIDTH = 360;
+const MIN_SINGLE_ROW_WIDTH = 375;
 
 export function NavigationTiles({ dogId }: { dogId: string }): ReactElement {
   const styles = useStyles();

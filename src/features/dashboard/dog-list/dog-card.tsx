@@ -9,9 +9,10 @@ import { useWeeklyProgress } from '@/features/activity';
 import { describeDog } from '@/features/dogs';
 import { useLastMealText } from '@/features/feeding';
 import { useTodayTasks } from '@/features/tasks';
-import { brandColors, FadeInView, ProgressRing, RowGroup, spacing, Text } from '@/ui';
+import { FadeInView, ProgressRing, RowGroup, spacing } from '@/ui';
 
-import { DogCover, useCoverTextStyle } from '../dog-cover';
+import { CoverTitle } from '../cover-title';
+import { DogCover } from '../dog-cover';
 import { PassButton } from '../pass-button';
 
 import { OpenTasks } from './open-tasks';
@@ -36,7 +37,6 @@ function CardCover({ dog }: { dog: Dog }): ReactElement {
   const { ratio } = useWeeklyProgress(dog.id);
   const lastMealText = useLastMealText(dog.id);
   const { width } = useWindowDimensions();
-  const textStyle = useCoverTextStyle(dog);
   return (
     <View style={styles.cover}>
       <Pressable
@@ -51,14 +51,7 @@ function CardCover({ dog }: { dog: Dog }): ReactElement {
         <PassButton dog={dog} />
       </View>
       <View style={styles.summary}>
-        <View style={textStyle}>
-          <Text role="heading" aria-level={2} variant="subtitle" numberOfLines={2} style={styles.name}>
-            {dog.name}
-          </Text>
-          <Text variant="caption" numberOfLines={2} style={styles.status}>
-            {lastMealText ?? describeDog(dog, today)}
-          </Text>
-        </View>
+        <CoverTitle dog={dog} headingLevel={2} caption={lastMealText ?? describeDog(dog, today)} />
         <ProgressRing
           isOnDark
           size={54}
@@ -85,6 +78,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
     pointerEvents: 'none',
   },
-  name: { fontSize: 26, lineHeight: 34, color: brandColors.onForest },
-  status: { color: brandColors.onForest },
 });

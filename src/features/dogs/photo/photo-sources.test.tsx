@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressControl } from '../../../../test/interactions';
 import { renderElement } from '../../../../test/render';
 
 import { PhotoSources } from './photo-sources';
 
 const pickedFile = { uri: 'file:///picked.jpg', name: 'picked.jpg', mimeType: 'image/jpeg', sizeBytes: 1 };
-const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 async function renderSources(options) {
   const onPhoto = jest.fn();
@@ -15,10 +15,10 @@ async function renderSources(options) {
 test('a photo is delivered after the permission, the shutter and the review', async () => {
   const { onPhoto } = await renderSources({ device: { permissions: { camera: 'undetermined' } } });
 
-  await pressButton('Take a photo');
-  await pressButton('Continue');
-  await pressButton('Take the photo');
-  await pressButton('Use photo');
+  await pressControl('Take a photo');
+  await pressControl('Continue');
+  await pressControl('Take the photo');
+  await pressControl('Use photo');
 
   expect(onPhoto).toHaveBeenCalledWith(expect.objectContaining({ uri: 'file:///cache/photo.jpg' }));
 });
@@ -26,8 +26,8 @@ test('a photo is delivered after the permission, the shutter and the review', as
 test('a denied camera offers the system settings', async () => {
   const { device } = await renderSources({ device: { permissions: { camera: 'denied' } } });
 
-  await pressButton('Take a photo');
-  await pressButton('Open Settings');
+  await pressControl('Take a photo');
+  await pressControl('Open Settings');
 
   expect(device.state.openedSettings).toEqual(['app']);
 });
@@ -35,7 +35,7 @@ test('a denied camera offers the system settings', async () => {
 test('the gallery works while the camera is denied', async () => {
   const { onPhoto } = await renderSources({ device: { permissions: { camera: 'denied' }, pickedFile } });
 
-  await pressButton('Choose from gallery');
+  await pressControl('Choose from gallery');
 
   expect(onPhoto).toHaveBeenCalledWith(pickedFile);
 });
@@ -45,7 +45,7 @@ test('a failure of the gallery is shown', async () => {
     services: { mediaPicker: { pickPhoto: () => Promise.reject(new Error('decode')) } },
   });
 
-  await pressButton('Choose from gallery');
+  await pressControl('Choose from gallery');
 
   expect(screen.getByText(/That photo couldn’t be loaded/)).toBeOnTheScreen();
 });

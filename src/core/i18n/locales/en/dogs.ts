@@ -79,7 +79,7 @@ export const dogs = {
       'Tasks and reminders stop for the whole pack. The history stays, and you can restore it any time.',
     confirm: 'Archive',
     done: '{{name}} is archived',
-    notice: '{{name}} is archived. Tasks and reminders are off.',
+    notice: 'Tasks and reminders are off. The history is still here.',
     restore: 'Restore',
     restoreAction: 'Restore {{name}}',
     restoreHint: 'Starts tasks and reminders again',

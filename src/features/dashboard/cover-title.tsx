@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useDogPhoto, type Dog } from '@/core/sync';
+import { brandColors, Text } from '@/ui';
+
+// The number of characters that fit on one line of large type at a width of 320 pt.
+const MAX_LARGE_NAME_LENGTH = { overPhoto: 11, besideDrawing: 7 };
+
+interface CoverTitleProps {
+  dog: Dog;
+  caption: string;
+  headingLevel: 1 | 2;
+}
+
+/** The text on a `DogCover`. It may lie over a photo, but stays beside the drawing. */
+export function CoverTitle({ dog, caption, headingLevel }: CoverTitleProps): ReactElement {
+  const placement = useDogPhoto(dog) ? 'overPhoto' : 'besideDrawing';
+  const isLarge = dog.name.length <= MAX_LARGE_NAME_LENGTH[placement];
+  return (
+    <View style={styles[placement]}>
+      <Text
+        role="heading"
+        aria-level={headingLevel}
+        variant={isLarge ? 'title' : 'heading'}
+        numberOfLines={3}
+        style={[styles.text, isLarge && headingLevel === 2 && styles.cardName]}
+      >
+        {dog.name}
+      </Text>
+      <Text variant="caption" numberOfLines={3} maxFontSizeMultiplier={1.5} style={styles.text}>
+        {caption}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overPhoto: { flex: 1 },
+  besideDrawing: { width: '47%' },
+  text: { color: brandColors.onForest },
+  cardName: { fontSize: 26, lineHeight: 34, letterSpacing: -0.4 },
+});
