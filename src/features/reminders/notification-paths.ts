@@ -2,7 +2,6 @@ import type { SyncNotification } from '@/core/sync';
 
 const SUBPATHS_BY_SUBJECT: Record<string, string> = {
   medication: '/health?tab=meds',
-  member: '/pack',
   vaccination: '/health?tab=vaccines',
 };
 
