@@ -69,5 +69,5 @@ test('an upload whose file is gone fails instead of blocking the outbox', async 
 
   await phone.runtime.synchronize();
 
-  expect(phone.state.writes).toMatchObject([{ status: 'failed', error: { code: 'file_unreadable' } }]);
+  expect(phone.state.writes).toMatchObject([{ status: 'failed', error: { code: 'upload_file_missing' } }]);
 });

@@ -75,7 +75,7 @@ export function createWriteSender(
       }
       return null;
     } catch (error) {
-      return error instanceof ApiError ? error : new ApiError({ status: 400, code: 'file_unreadable' });
+      return error instanceof ApiError ? error : new ApiError({ status: 400, code: 'upload_file_missing' });
     }
   }
 

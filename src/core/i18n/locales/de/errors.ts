@@ -8,7 +8,7 @@ export const errors: Translation<'errors'> = {
     server_error: 'Bei uns ist etwas schiefgelaufen. Bitte versuch es noch einmal.',
     storage_failed: 'Das wurde nicht gespeichert. Gib Speicherplatz frei und versuch es noch einmal.',
     dependency_failed: 'Das hängt von einer anderen Änderung ab, die nicht gespeichert wurde.',
-    file_unreadable: 'Die Datei lässt sich auf diesem Handy nicht mehr lesen.',
+    upload_file_missing: 'Die Datei lässt sich auf diesem Handy nicht mehr lesen.',
     unavailable: 'Rudel ist gerade nicht verfügbar. Bitte versuch es gleich noch einmal.',
     duplicate_record: 'Das wurde schon gespeichert.',
     not_found: 'Das gibt es nicht mehr.',

@@ -7,7 +7,7 @@ export const errors = {
     server_error: 'Something went wrong on our side. Please try again.',
     storage_failed: 'This wasn’t saved. Free up some storage on your phone and try again.',
     dependency_failed: 'This depends on another change that wasn’t saved.',
-    file_unreadable: 'The file can no longer be read on this phone.',
+    upload_file_missing: 'The file can no longer be read on this phone.',
     unavailable: 'Rudel is unavailable right now. Please try again in a moment.',
     duplicate_record: 'This was already saved.',
     not_found: 'This no longer exists.',
