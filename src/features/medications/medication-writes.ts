@@ -1,4 +1,4 @@
-import { addDays, toPlainDate, toPlainTime, type PlainDate } from '@/core/format';
+import { addDays, type PlainDate } from '@/core/format';
 import { createId } from '@/core/id';
 import {
   buildCreateWrite,
@@ -8,7 +8,7 @@ import {
   type WriteInput,
 } from '@/core/sync';
 import { buildTaskRemovalEffects, selectFutureOpenTasks } from '@/features/routines';
-import { summarizeCompletions, type Completion, type Task } from '@/features/tasks';
+import type { Task } from '@/features/tasks';
 
 import { getMedicationStatus, type Course, type Medication } from './courses';
 import type { MedicationFields } from './medication-form';
@@ -95,36 +95,6 @@ export function buildDeleteMedicationWrite(medication: Medication, dogTasks: rea
     label: medication.name,
     effects: buildTaskRemovalEffects(openTasks),
   });
-}
-
-/** The done task that stands for a dose outside the schedule. It has the id of its completion. */
-export function buildExtraDoseTask(medication: Medication, completion: Completion): Task {
-  return {
-    id: completion.id,
-    dog_id: medication.dog_id,
-    origin: 'extra_dose',
-    routine_id: null,
-    medication_id: medication.id,
-    category: 'medication',
-    title: medication.name,
-    dose: completion.dose,
-    due_at: completion.done_at,
-    due_on: toPlainDate(completion.done_at),
-    due_time: `${toPlainTime(completion.done_at)}:00`,
-    completions: [completion],
-    ...summarizeCompletions([completion]),
-  };
-}
-
-export function buildExtraDoseWrite(task: Task): WriteInput {
-  return {
-    dogId: task.dog_id,
-    label: task.title,
-    method: 'post',
-    path: `/dogs/${task.dog_id}/medications/${task.medication_id}/doses`,
-    body: { id: task.id, done_at: task.done_at, dose: task.dose },
-    effects: [{ type: 'insert', collection: 'tasks', record: task }],
-  };
 }
 
 function selectOwnTasks(medication: Medication, dogTasks: readonly Task[]): Task[] {

@@ -7,7 +7,7 @@ import { buildCompletionWrite, buildReopenWrite, type Completion } from '@/featu
 import { showToast } from '@/ui';
 
 import type { DosePlan } from './doses';
-import { buildExtraDoseTask, buildExtraDoseWrite } from './medication-writes';
+import { buildExtraDoseTask, buildExtraDoseWrite } from './extra-dose';
 
 /** Returns the function that saves a dose and offers Undo. It rejects when the phone's storage fails. */
 export function useRecordDose(): (plan: DosePlan, givenAt: Date) => Promise<void> {

@@ -7,6 +7,7 @@ import { collectionRoutes } from './collections';
 import { documentRoutes } from './documents';
 import { dogRoutes } from './dogs';
 import { memberRoutes } from './members';
+import { scheduleRoutes } from './schedule';
 import { syncRoutes } from './sync';
 import { taskRoutes } from './tasks';
 
@@ -19,6 +20,7 @@ export const ROUTES: FakeRoute[] = [
   ...clinicRoutes,
   ...dogRoutes,
   ...memberRoutes,
+  ...scheduleRoutes,
   ...syncRoutes,
   ...taskRoutes,
   ...collectionRoutes,

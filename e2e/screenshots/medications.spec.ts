@@ -1,0 +1,47 @@
+import type { Schemas } from '../support/api-client';
+
+import { test } from './fixtures';
+
+test('medications', async ({ openSignedInPhone, household, capture, localize }) => {
+  const { api, page } = await openSignedInPhone({ email: household.ownerEmail });
+  const dog = (await api.list<Schemas['Dog']>('/dogs')).find(({ name }) => name === 'Bruno')!;
+  const getButton = (english: string, german = english) =>
+    page.getByRole('button', { name: localize(english, german) }).last();
+  await page.goto(`/dogs/${dog.id}/health?tab=meds`);
+  await getButton('Prednisolone').waitFor();
+  await capture(page, 'medications-list');
+
+  await getButton('Prednisolone').click();
+  await getButton('Add next step', 'Nächste Stufe').waitFor();
+  await capture(page, 'medications-taper');
+  await getButton('Add next step', 'Nächste Stufe').click();
+  await getButton('Add a time', 'Weitere Uhrzeit').click();
+  await capture(page, 'medications-form-schedule');
+
+  await page.goto(`/dogs/${dog.id}`);
+  await getButton('Med given', 'Medikament').click();
+  await capture(page, 'medications-given');
+  await getButton('Save dose', 'Gabe speichern').click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+
+  await page.goto(`/dogs/${dog.id}/health?tab=meds`);
+  await getButton('Joint tablet').click();
+  await getButton('Med given', 'Medikament gegeben').click();
+  await capture(page, 'medications-given-warning');
+  await getButton('Save as another dose', 'Als weitere Gabe').click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await capture(page, 'medications-history');
+});
+
+test('no medication', async ({ openSignedInPhone, capture, localize }) => {
+  const { api, page } = await openSignedInPhone();
+  const dog = await api.createDog();
+  await page.goto(`/dogs/${dog.id}/health?tab=meds`);
+  const addButton = page.getByRole('button', { name: localize('Add medication', 'Medikament hinzufügen') });
+  await addButton.waitFor();
+  await capture(page, 'medications-empty');
+
+  await addButton.click();
+  await page.getByRole('button', { name: localize('Save', 'Speichern') }).click();
+  await capture(page, 'medications-form-errors');
+});

@@ -1,0 +1,103 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { selectRecords } from '@/core/sync';
+
+import { BRUNO, buildTask } from '../../../dev/fakes/api';
+import { buildRoutine } from '../../../dev/fakes/api/schedule-builders';
+import { advanceTime, renderApp } from '../../../test/render';
+
+const DINNER = buildRoutine({ next_due_on: '2027-01-15' });
+
+async function pressButton(name) {
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await advanceTime();
+}
+
+function listBodies(api, method) {
+  return api.requests
+    .filter((request) => request.method === method && request.path.includes('/routines'))
+    .map(({ body }) => body);
+}
+
+describe('Routines', () => {
+  const renderList = (records = {}) => renderApp(`/dogs/${BRUNO.id}/routines`, { records });
+
+  test('a routine shows its rule in words and its next date', async () => {
+    await renderList({
+      routines: [buildRoutine({ rrule: 'FREQ=MONTHLY;INTERVAL=3', next_due_on: '2027-04-01' })],
+    });
+
+    expect(screen.getByText('Every 3 months at 18:00')).toBeOnTheScreen();
+    expect(screen.getByText(/^Next: Thu,? 1 Apr$/)).toBeOnTheScreen();
+  });
+
+  test('a routine saved offline shows as pending', async () => {
+    const { setOnline } = await renderList();
+    await setOnline(false);
+    await pressButton('Add routine');
+
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Brushing');
+    fireEvent.press(screen.getByRole('radio', { name: 'Weekly' }));
+    await pressButton('Save');
+
+    expect(screen.getByText('Every Friday at 08:00')).toBeOnTheScreen();
+    expect(screen.getByText('Not synced yet')).toBeOnTheScreen();
+  });
+
+  test('an edit sends only the changed field', async () => {
+    const { api } = await renderList({ routines: [DINNER] });
+    await pressButton(/Dinner/);
+
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Supper');
+    await pressButton('Save');
+
+    expect(listBodies(api, 'patch')).toEqual([{ title: 'Supper' }]);
+  });
+
+  test('pausing offline withdraws the future tasks at once', async () => {
+    const tasks = [buildTask({ routine_id: DINNER.id })];
+    const { runtime, setOnline } = await renderList({ routines: [DINNER], tasks });
+    await setOnline(false);
+    await pressButton(/Dinner/);
+
+    fireEvent.press(screen.getByRole('switch', { name: /Paused/ }));
+    await pressButton('Save');
+
+    expect(selectRecords(runtime.sync.store.getState(), 'tasks', BRUNO.id)).toEqual([]);
+  });
+
+  test('deleting asks first and leaves the empty state', async () => {
+    await renderList({ routines: [DINNER] });
+    await pressButton(/Dinner/);
+    await pressButton('Delete');
+    expect(screen.getByText('Delete Dinner?')).toBeOnTheScreen();
+
+    await pressButton('Delete');
+
+    expect(screen.getByText('No routines yet')).toBeOnTheScreen();
+  });
+});
+
+describe('Templates', () => {
+  const renderTemplates = (records = {}) => renderApp(`/dogs/${BRUNO.id}/routine-templates`, { records });
+
+  test('repeated taps add the selected templates once', async () => {
+    const { api } = await renderTemplates();
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Deworming' }));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Add 3 routines' }));
+    await pressButton('Add 3 routines');
+
+    expect(listBodies(api, 'post').map(({ title, starts_on }) => [title, starts_on])).toEqual([
+      ['Breakfast', '2027-01-15'],
+      ['Dinner', '2027-01-15'],
+      ['Deworming', '2027-01-16'],
+    ]);
+  });
+
+  test('a template that a member added in the other language is not offered', async () => {
+    await renderTemplates({ routines: [buildRoutine({ title: 'Frühstück' })] });
+
+    expect(screen.queryByText('Breakfast')).toBeNull();
+  });
+});
