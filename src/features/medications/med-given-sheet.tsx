@@ -56,7 +56,7 @@ function DoseSheet({ courses, course, onSelectCourse, onClose }: DoseSheetProps)
   const form = useZodForm(doseFormSchema, { at: openedAt });
   const at = useWatch({ control: form.control, name: 'at' });
   // The last dose of a quarterly medication is older than the synced window.
-  const { records: tasks } = useRecordHistory('tasks', course.step.dog_id);
+  const { records: tasks } = useRecordHistory('tasks', course.step.dog_id, { course_id: course.id });
   const plan = planDose(course, tasks, at);
 
   return (

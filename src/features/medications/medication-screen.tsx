@@ -57,7 +57,7 @@ function CourseDetails({ dog, course }: { dog: Dog; course: Course }): ReactElem
   const { t } = useTranslation('medications');
   const now = useNow();
   const { deleteStep } = useCourseActions(course);
-  const history = useRecordHistory('tasks', dog.id);
+  const history = useRecordHistory('tasks', dog.id, { course_id: course.id });
   const doses = useMemo(
     () => selectDoseHistory(selectCourseTasks(course, history.records), now),
     [course, history.records, now],

@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { selectRecords } from '@/core/sync';
 
 import { ANNA, BEN, BRUNO, buildDoneTask, buildTask } from '../../../dev/fakes/api';
 import { buildMedication, getDoseFields } from '../../../dev/fakes/api/schedule-builders';
-import { advanceTime, renderApp, renderElement } from '../../../test/render';
+import { pressControl, typeText } from '../../../test/interactions';
+import { renderApp, renderElement } from '../../../test/render';
 
 import { AddMedicationButton } from './add-medication-button';
 import { MedGivenSheet } from './med-given-sheet';
@@ -13,11 +14,6 @@ import { MedicationsTab } from './medications-tab';
 const INSULIN = buildMedication();
 const MORNING_FIELDS = getDoseFields(INSULIN, '2027-01-15T07:00:00+01:00');
 const GIVEN_BY_BEN = buildDoneTask(BEN, '2027-01-15T07:02:00+01:00', MORNING_FIELDS);
-
-async function pressButton(name) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await advanceTime();
-}
 
 function listWrites(api) {
   return api.requests.filter(({ method, path }) => method !== 'get' && path.startsWith('/dogs/'));
@@ -48,12 +44,12 @@ describe('Meds tab', () => {
 
   test('a medication with two times is one write', async () => {
     const { api } = await renderElement(<AddMedicationButton dogId={BRUNO.id} />);
-    await pressButton('Add medication');
-    fireEvent.changeText(screen.getByLabelText('Name'), 'Insulin');
-    fireEvent.changeText(screen.getByLabelText('Dose'), '8 IU');
-    await pressButton('Add a time');
+    await pressControl('Add medication');
+    typeText('Name', 'Insulin');
+    typeText('Dose', '8 IU');
+    await pressControl('Add a time');
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(listWrites(api)).toMatchObject([{ body: { name: 'Insulin', times: ['08:00:00', '20:00:00'] } }]);
   });
@@ -70,7 +66,7 @@ describe('Med given', () => {
     const { api } = await renderSheet({ tasks: [task] });
     expect(screen.getByText('Counts as the dose due today at 07:00')).toBeOnTheScreen();
 
-    await pressButton('Save dose');
+    await pressControl('Save dose');
 
     expect(listWrites(api)).toMatchObject([
       { path: `/dogs/${BRUNO.id}/tasks/${task.id}/complete`, body: { dose: '8 IU' } },
@@ -81,7 +77,7 @@ describe('Med given', () => {
     const { api } = await renderSheet({ tasks: [GIVEN_BY_BEN] });
     expect(screen.getByText('Ben already gave Insulin today at 07:02, 2 h 39 min ago.')).toBeOnTheScreen();
 
-    await pressButton('Save as another dose');
+    await pressControl('Save as another dose');
 
     expect(api.records.find('tasks', GIVEN_BY_BEN.id).completions).toHaveLength(2);
   });
@@ -106,10 +102,10 @@ describe('Med given', () => {
     const { runtime, setOnline } = await renderSheet({});
     const listTasks = () => selectRecords(runtime.sync.store.getState(), 'tasks', BRUNO.id);
     await setOnline(false);
-    await pressButton('Save dose');
+    await pressControl('Save dose');
     expect(listTasks()).toMatchObject([{ origin: 'extra_dose', done_by_id: ANNA.id }]);
 
-    await pressButton('Undo');
+    await pressControl('Undo');
 
     expect(listTasks()).toEqual([]);
   });
@@ -117,7 +113,7 @@ describe('Med given', () => {
   test('without a current medication it offers to add one', async () => {
     await renderSheet({ medications: [] });
 
-    await pressButton('Add medication');
+    await pressControl('Add medication');
 
     expect(screen.getByLabelText('Dose')).toBeOnTheScreen();
   });
@@ -144,20 +140,20 @@ describe('Medication screen', () => {
     const { api } = await renderScreen({
       medications: [{ ...INSULIN, supply_count: 3, is_supply_low: true }],
     });
-    await pressButton('Refill');
+    await pressControl('Refill');
 
-    fireEvent.changeText(screen.getByLabelText('Doses left'), '60');
-    await pressButton('Save');
+    typeText('Doses left', '60');
+    await pressControl('Save');
 
     expect(listWrites(api).map(({ body }) => body)).toEqual([{ supply_count: 60 }]);
   });
 
   test('a stopped medication can be resumed', async () => {
     const { api } = await renderScreen({});
-    await pressButton('Stop medication');
-    await pressButton('Stop');
+    await pressControl('Stop medication');
+    await pressControl('Stop');
 
-    await pressButton('Resume medication');
+    await pressControl('Resume medication');
 
     expect(listWrites(api).map(({ body }) => body)).toEqual([
       { stopped_at: '2027-01-15T08:41:00.000Z' },

@@ -4,14 +4,10 @@ import { selectRecords } from '@/core/sync';
 
 import { BRUNO, buildTask } from '../../../dev/fakes/api';
 import { buildRoutine } from '../../../dev/fakes/api/schedule-builders';
-import { advanceTime, renderApp } from '../../../test/render';
+import { pressControl, typeText } from '../../../test/interactions';
+import { renderApp } from '../../../test/render';
 
 const DINNER = buildRoutine({ next_due_on: '2027-01-15' });
-
-async function pressButton(name) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await advanceTime();
-}
 
 function listBodies(api, method) {
   return api.requests
@@ -34,11 +30,11 @@ describe('Routines', () => {
   test('a routine saved offline shows as pending', async () => {
     const { setOnline } = await renderList();
     await setOnline(false);
-    await pressButton('Add routine');
+    await pressControl('Add routine');
 
-    fireEvent.changeText(screen.getByLabelText('Name'), 'Brushing');
+    typeText('Name', 'Brushing');
     fireEvent.press(screen.getByRole('radio', { name: 'Weekly' }));
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Every Friday at 08:00')).toBeOnTheScreen();
     expect(screen.getByText('Not synced yet')).toBeOnTheScreen();
@@ -46,10 +42,10 @@ describe('Routines', () => {
 
   test('an edit sends only the changed field', async () => {
     const { api } = await renderList({ routines: [DINNER] });
-    await pressButton(/Dinner/);
+    await pressControl(/Dinner/);
 
-    fireEvent.changeText(screen.getByLabelText('Name'), 'Supper');
-    await pressButton('Save');
+    typeText('Name', 'Supper');
+    await pressControl('Save');
 
     expect(listBodies(api, 'patch')).toEqual([{ title: 'Supper' }]);
   });
@@ -58,21 +54,21 @@ describe('Routines', () => {
     const tasks = [buildTask({ routine_id: DINNER.id })];
     const { runtime, setOnline } = await renderList({ routines: [DINNER], tasks });
     await setOnline(false);
-    await pressButton(/Dinner/);
+    await pressControl(/Dinner/);
 
     fireEvent.press(screen.getByRole('switch', { name: /Paused/ }));
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(selectRecords(runtime.sync.store.getState(), 'tasks', BRUNO.id)).toEqual([]);
   });
 
   test('deleting asks first and leaves the empty state', async () => {
     await renderList({ routines: [DINNER] });
-    await pressButton(/Dinner/);
-    await pressButton('Delete');
+    await pressControl(/Dinner/);
+    await pressControl('Delete');
     expect(screen.getByText('Delete Dinner?')).toBeOnTheScreen();
 
-    await pressButton('Delete');
+    await pressControl('Delete');
 
     expect(screen.getByText('No routines yet')).toBeOnTheScreen();
   });
@@ -86,7 +82,7 @@ describe('Templates', () => {
     fireEvent.press(screen.getByRole('checkbox', { name: 'Deworming' }));
 
     fireEvent.press(screen.getByRole('button', { name: 'Add 3 routines' }));
-    await pressButton('Add 3 routines');
+    await pressControl('Add 3 routines');
 
     expect(listBodies(api, 'post').map(({ title, starts_on }) => [title, starts_on])).toEqual([
       ['Breakfast', '2027-01-15'],
