@@ -45,8 +45,8 @@ describe('Meds tab', () => {
   test('a medication with two times is one write', async () => {
     const { api } = await renderElement(<AddMedicationButton dogId={BRUNO.id} />);
     await pressControl('Add medication');
-    typeText('Name', 'Insulin');
-    typeText('Dose', '8 IU');
+    await typeText('Name', 'Insulin');
+    await typeText('Dose', '8 IU');
     await pressControl('Add a time');
 
     await pressControl('Save');
@@ -142,7 +142,7 @@ describe('Medication screen', () => {
     });
     await pressControl('Refill');
 
-    typeText('Doses left', '60');
+    await typeText('Doses left', '60');
     await pressControl('Save');
 
     expect(listWrites(api).map(({ body }) => body)).toEqual([{ supply_count: 60 }]);

@@ -1,11 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { selectRecords } from '@/core/sync';
 
 import { BRUNO, buildTask } from '../../../dev/fakes/api';
 import { buildRoutine } from '../../../dev/fakes/api/schedule-builders';
 import { pressControl, typeText } from '../../../test/interactions';
-import { renderApp } from '../../../test/render';
+import { advanceTime, renderApp } from '../../../test/render';
 
 const DINNER = buildRoutine({ next_due_on: '2027-01-15' });
 
@@ -32,7 +32,7 @@ describe('Routines', () => {
     await setOnline(false);
     await pressControl('Add routine');
 
-    typeText('Name', 'Brushing');
+    await typeText('Name', 'Brushing');
     fireEvent.press(screen.getByRole('radio', { name: 'Weekly' }));
     await pressControl('Save');
 
@@ -44,7 +44,7 @@ describe('Routines', () => {
     const { api } = await renderList({ routines: [DINNER] });
     await pressControl(/Dinner/);
 
-    typeText('Name', 'Supper');
+    await typeText('Name', 'Supper');
     await pressControl('Save');
 
     expect(listBodies(api, 'patch')).toEqual([{ title: 'Supper' }]);
@@ -68,7 +68,8 @@ describe('Routines', () => {
     await pressControl('Delete');
     expect(screen.getByText('Delete Dinner?')).toBeOnTheScreen();
 
-    await pressControl('Delete');
+    fireEvent.press(within(screen.getByRole('alertdialog')).getByRole('button', { name: 'Delete' }));
+    await advanceTime();
 
     expect(screen.getByText('No routines yet')).toBeOnTheScreen();
   });
