@@ -91,7 +91,7 @@ test('a taper of three steps gives 13 tasks with the dose of each step', async (
   await saveSheet(page);
   await page.getByRole('button', { name: 'Add next step' }).click();
   await page.getByRole('textbox', { name: 'Dose', exact: true }).fill('5 mg');
-  await page.getByRole('radio', { name: 'Custom' }).click();
+  await page.getByRole('radio', { name: 'Other interval' }).click();
   await pickValue(page, /^First day,/, '2027-02-01');
   await pickValue(page, /^Last day,/, '2027-02-05');
   await saveSheet(page);

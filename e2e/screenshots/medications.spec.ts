@@ -19,7 +19,7 @@ test('medications', async ({ openSignedInPhone, household, capture, localize }) 
   await capture(page, 'medications-form-schedule');
 
   await page.goto(`/dogs/${dog.id}`);
-  await getButton('Med given', 'Medikament').click();
+  await getButton('Med given', 'Medizin').click();
   await capture(page, 'medications-given');
   await getButton('Save dose', 'Gabe speichern').click();
   await page.getByRole('dialog').waitFor({ state: 'hidden' });

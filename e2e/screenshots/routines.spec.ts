@@ -13,8 +13,8 @@ test('routines', async ({ openSignedInPhone, household, capture, localize }) => 
   await capture(page, 'routines-edit');
 
   await context.setOffline(true);
-  await page.getByRole('radio', { name: localize('Custom', 'Anderer Abstand') }).click();
-  await page.getByRole('combobox').selectOption('WEEKLY');
+  await page.getByRole('radio', { name: localize('Other interval', 'Anderer Abstand') }).click();
+  await page.getByRole('radio', { name: localize('Weeks', 'Wochen') }).click();
   await page.getByRole('radio', { name: localize('On a date', 'An einem Datum') }).click();
   await capture(page, 'routines-edit-custom');
 

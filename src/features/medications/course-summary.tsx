@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { joinDetails, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
-import { Banner, Card, IconTile, Row, RowGroup, Section, spacing, Tag, Text } from '@/ui';
+import { Banner, Card, IconTile, radii, Row, RowGroup, Section, sizes, spacing, Text, useTheme } from '@/ui';
 
 import { CourseProgress } from './course-progress';
 import {
@@ -19,7 +19,7 @@ import {
   type Medication,
 } from './courses';
 import { FORM_ICONS } from './medication-icons';
-import { describeDoseAndSchedule, describeMedicationSchedule, formatPeriod } from './medication-text';
+import { describeMedicationSchedule, formatPeriod } from './medication-text';
 import { useCourseActions } from './use-course-actions';
 
 interface CourseSummaryProps {
@@ -130,17 +130,29 @@ function StepRow({ step, number, onPress }: StepRowProps): ReactElement {
   const { t } = useTranslation('medications');
   const today = useToday();
   const isCurrent = getMedicationStatus(step, today) === 'current';
+  const tone = isCurrent ? 'medication' : 'other';
+  const { tones } = useTheme();
   return (
     <Row
-      leading={<Tag label={String(number)} tone={isCurrent ? 'medication' : 'other'} />}
-      title={describeDoseAndSchedule(step)}
-      subtitle={joinDetails([
-        formatPeriod(step.start_date, step.end_date, today),
-        isCurrent && t('statuses.current'),
-        step.stopped_at !== null && t('statuses.stopped'),
-      ])}
+      leading={
+        <View style={[styles.stepNumber, { backgroundColor: tones[tone].soft }]}>
+          <Text variant="rowTitle" color={tone}>
+            {number}
+          </Text>
+        </View>
+      }
+      title={step.dose}
+      subtitle={describeMedicationSchedule(step)}
       onPress={onPress}
-    />
+    >
+      <Text variant={isCurrent ? 'captionStrong' : 'caption'} color={isCurrent ? tone : 'muted'}>
+        {joinDetails([
+          formatPeriod(step.start_date, step.end_date, today),
+          isCurrent && t('statuses.current'),
+          step.stopped_at !== null && t('statuses.stopped'),
+        ])}
+      </Text>
+    </Row>
   );
 }
 
@@ -148,4 +160,11 @@ const styles = StyleSheet.create({
   container: { gap: spacing.lg },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   headingTexts: { flex: 1 },
+  stepNumber: {
+    minWidth: sizes.tile,
+    minHeight: sizes.tile,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+  },
 });

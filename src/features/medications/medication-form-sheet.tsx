@@ -56,6 +56,7 @@ export function MedicationFormSheet({
         control={control}
         name="form"
         label={t('form.form')}
+        isStretched
         options={MEDICATION_FORMS.map((value) => ({
           value,
           label: t(`forms.${value}`),

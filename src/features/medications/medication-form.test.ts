@@ -25,6 +25,16 @@ test('"as needed" saves no times', () => {
   expect(parseForm({ isAsNeeded: true }).data.times).toEqual([]);
 });
 
+test('"as needed" ignores an invalid hidden rule', () => {
+  const recurrence = { repeat: 'WEEKLY', interval: '2', unit: 'DAILY', weekdays: [] };
+
+  expect(parseForm({ isAsNeeded: true, recurrence }).success).toBe(true);
+});
+
+test('the step after a long finished one starts today', () => {
+  expect(getNextStepFields(STEP, '2027-06-01').start_date).toBe('2027-06-01');
+});
+
 test('a repeated time is an error at its second field', () => {
   const result = parseForm({ times: [{ time: '07:00' }, { time: '07:00' }] });
 

@@ -10,7 +10,13 @@ import {
   type PlainDate,
 } from '@/core/format';
 import { getTranslator } from '@/core/i18n';
-import { formatRule, getRecurrenceInput, recurrenceSchema, toApiTime } from '@/features/routines';
+import {
+  formatRule,
+  getRecurrenceInput,
+  parseRecurrence,
+  recurrenceInputSchema,
+  toApiTime,
+} from '@/features/routines';
 
 import { getLastDate, type Medication } from './courses';
 import { MEDICATION_FORMS } from './medication-icons';
@@ -19,6 +25,7 @@ export const MAX_TIME_COUNT = 12;
 const MAX_NAME_LENGTH = 80;
 const MAX_DOSE_LENGTH = 60;
 const MINUTES_PER_DAY = 24 * 60;
+const DEFAULT_RULE = 'FREQ=DAILY';
 const DEFAULT_TIME = '08:00';
 
 export type MedicationFields = Pick<
@@ -33,7 +40,7 @@ const inputSchema = z.object({
   dose: createRequiredTextSchema(MAX_DOSE_LENGTH),
   form: z.enum(MEDICATION_FORMS),
   isAsNeeded: z.boolean(),
-  recurrence: recurrenceSchema,
+  recurrence: recurrenceInputSchema,
   times: z.array(z.object({ time: z.string() })),
   startDate: z.string(),
   endDate: z.string().nullable(),
@@ -71,7 +78,7 @@ export function createMedicationFormSchema(
       dose: input.dose,
       form: input.form,
       note: input.note || null,
-      rrule: formatRule(input.recurrence),
+      rrule: input.isAsNeeded ? DEFAULT_RULE : formatRule(parseRecurrence(input.recurrence, context)),
       times: times.sort(),
       start_date: startDate,
       end_date: endDate,
@@ -110,7 +117,7 @@ export function getNewMedicationFields(today: PlainDate): MedicationFields {
     dose: '',
     form: 'tablet',
     note: null,
-    rrule: 'FREQ=DAILY',
+    rrule: DEFAULT_RULE,
     times: [DEFAULT_TIME],
     start_date: today,
     end_date: null,
@@ -121,7 +128,8 @@ export function getNewMedicationFields(today: PlainDate): MedicationFields {
 /** Follows `lastStep` for as many days. The dose is left empty, because the user must take it from the vet. */
 export function getNextStepFields(lastStep: Medication, today: PlainDate): MedicationFields {
   const { start_date, end_date } = lastStep;
-  const startDate = addDays(getLastDate(lastStep) ?? (start_date > today ? start_date : today), 1);
+  const followingDate = addDays(getLastDate(lastStep) ?? getLaterDate(start_date, today), 1);
+  const startDate = getLaterDate(followingDate, today);
   return {
     ...lastStep,
     dose: '',
@@ -129,6 +137,10 @@ export function getNextStepFields(lastStep: Medication, today: PlainDate): Medic
     end_date: end_date === null ? null : addDays(startDate, countDaysBetween(start_date, end_date)),
     supply_count: null,
   };
+}
+
+function getLaterDate(first: PlainDate, second: PlainDate): PlainDate {
+  return first > second ? first : second;
 }
 
 /** 12 hours after a single time, and otherwise the middle of the longest gap between `times` (`HH:mm`). */

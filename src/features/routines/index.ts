@@ -1,5 +1,5 @@
 export { RecurrenceFields } from './recurrence-fields';
-export { getRecurrenceInput, recurrenceSchema } from './recurrence-form';
+export { getRecurrenceInput, parseRecurrence, recurrenceInputSchema } from './recurrence-form';
 export { toApiTime } from './routine-form';
 export { buildTaskRemovalEffects, selectFutureOpenTasks } from './routine-writes';
 export { RoutinesScreen } from './routines-screen';

@@ -46,6 +46,7 @@ export function RoutineFormSheet({ dog, initialFields, ...sheetProps }: RoutineF
         control={control}
         name="category"
         label={t('form.category')}
+        isStretched
         hint={category === 'medication' ? t('form.medicationHint') : undefined}
         options={TASK_CATEGORIES.map((value) => ({
           value,
@@ -66,6 +67,7 @@ export function RoutineFormSheet({ dog, initialFields, ...sheetProps }: RoutineF
         control={control}
         name="end"
         label={t('form.end')}
+        isStretched
         options={END_OPTIONS.map((value) => ({ value, label: t(`form.endOptions.${value}`) }))}
       />
       {end === 'date' && (

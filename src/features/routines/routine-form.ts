@@ -4,7 +4,12 @@ import { addDays, createRequiredTextSchema, type PlainDate } from '@/core/format
 import { getTranslator } from '@/core/i18n';
 import { TASK_CATEGORIES } from '@/features/tasks';
 
-import { getRecurrenceInput, parseIntegerField, recurrenceSchema } from './recurrence-form';
+import {
+  getRecurrenceInput,
+  parseIntegerField,
+  parseRecurrence,
+  recurrenceInputSchema,
+} from './recurrence-form';
 import type { RoutineFields } from './routines';
 import { formatRule, getWeekday, parseRule, WEEKDAYS, type Rule } from './rule';
 
@@ -17,7 +22,7 @@ export const routineFormSchema = z
   .object({
     title: createRequiredTextSchema(MAX_TITLE_LENGTH),
     category: z.enum(TASK_CATEGORIES),
-    recurrence: recurrenceSchema,
+    recurrence: recurrenceInputSchema,
     time: z.string(),
     startsOn: z.string(),
     end: z.enum(END_OPTIONS),
@@ -25,9 +30,10 @@ export const routineFormSchema = z
     count: z.string(),
     isPaused: z.boolean(),
   })
-  .transform(({ title, category, recurrence, time, startsOn, end, ...input }, context): RoutineFields => {
+  .transform(({ title, category, time, startsOn, end, ...input }, context): RoutineFields => {
+    const recurrence = parseRecurrence(input.recurrence, context);
     const until = end === 'date' ? input.until : null;
-    const count = end === 'count' ? parseIntegerField(input.count, MAX_COUNT, 'count', context) : null;
+    const count = end === 'count' ? parseIntegerField(input.count, MAX_COUNT, ['count'], context) : null;
     if (until !== null && until < getFirstDate(recurrence, startsOn)) {
       const message = getTranslator('routines')('errors.end_before_start');
       context.addIssue({ code: 'custom', path: ['until'], message });

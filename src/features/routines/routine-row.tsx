@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { formatDay, useNow } from '@/core/format';
+import { formatDay, joinDetails, useNow } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useIsPending } from '@/core/sync';
 import { CATEGORY_ICONS, type Task } from '@/features/tasks';
@@ -38,7 +38,7 @@ function useRoutineStatus(
   routine: Routine,
   tasks: readonly Task[],
 ): { text: string; color: Tone | 'muted' } | null {
-  const { t } = useTranslation(['routines', 'common']);
+  const { t } = useTranslation(['routines', 'common', 'tasks']);
   const now = useNow();
   const isPending = useIsPending(routine.id);
   const nextDue = getNextDue(routine, tasks, now);
@@ -52,7 +52,7 @@ function useRoutineStatus(
   if (nextDue) {
     const day = formatDay(nextDue.date, now);
     return nextDue.isOverdue
-      ? { text: t('overdue', { day }), color: 'danger' }
+      ? { text: joinDetails([t('tasks:statuses.overdue'), day]), color: 'danger' }
       : { text: t('nextDue', { day }), color: 'primary' };
   }
   return routine.next_due_on === null ? { text: t('ended'), color: 'muted' } : null;

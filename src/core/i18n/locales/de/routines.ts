@@ -6,7 +6,6 @@ export const routines: Translation<'routines'> = {
   paused: 'Pausiert',
   ended: 'Beendet',
   nextDue: 'Fällig: {{day}}',
-  overdue: 'Überfällig: {{day}}',
   deleted: '{{title}} gelöscht',
   empty: {
     title: 'Noch keine Routinen',
@@ -34,7 +33,7 @@ export const routines: Translation<'routines'> = {
     pausedHint: 'Keine Aufgaben und Erinnerungen, bis du sie fortsetzt',
     title: 'Name',
     category: 'Kategorie',
-    medicationHint: 'Für Dosis und Vorrat legst du es besser unter Gesundheit › Medikamente an.',
+    medicationHint: 'Für Dosis und Vorrat legst du es besser unter Gesundheit › Medizin an.',
     repeat: 'Wiederholung',
     repeatOptions: {
       DAILY: 'Täglich',
@@ -86,8 +85,7 @@ export const routines: Translation<'routines'> = {
     end_before_start: 'Der letzte Tag liegt vor dem ersten Termin.',
     routine_limit_reached:
       'Ein Hund kann bis zu {{limit}} Routinen und Medikamentenzeiten haben. Lösche zuerst eine.',
-    routine_not_editable:
-      'Diese Routine gehört zu einem Medikament. Ändere sie unter Gesundheit › Medikamente.',
+    routine_not_editable: 'Diese Routine gehört zu einem Medikament. Ändere sie unter Gesundheit › Medizin.',
     task_not_editable: 'Diese Aufgabe änderst du über ihre Routine oder ihren Eintrag.',
   },
 };

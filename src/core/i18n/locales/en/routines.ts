@@ -4,7 +4,6 @@ export const routines = {
   paused: 'Paused',
   ended: 'Ended',
   nextDue: 'Next: {{day}}',
-  overdue: 'Overdue: {{day}}',
   deleted: '{{title}} deleted',
   empty: {
     title: 'No routines yet',
@@ -38,7 +37,7 @@ export const routines = {
       WEEKLY: 'Weekly',
       MONTHLY: 'Monthly',
       YEARLY: 'Yearly',
-      CUSTOM: 'Custom',
+      CUSTOM: 'Other interval',
     },
     interval: 'Every',
     unit: 'Unit',
