@@ -1,11 +1,11 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { selectRecords } from '@/core/sync';
 
 import { BRUNO, buildTask } from '../../../dev/fakes/api';
 import { buildRoutine } from '../../../dev/fakes/api/schedule-builders';
 import { pressControl, typeText } from '../../../test/interactions';
-import { advanceTime, renderApp } from '../../../test/render';
+import { renderApp } from '../../../test/render';
 
 const DINNER = buildRoutine({ next_due_on: '2027-01-15' });
 
@@ -68,8 +68,7 @@ describe('Routines', () => {
     await pressControl('Delete');
     expect(screen.getByText('Delete Dinner?')).toBeOnTheScreen();
 
-    fireEvent.press(within(screen.getByRole('alertdialog')).getByRole('button', { name: 'Delete' }));
-    await advanceTime();
+    await pressControl('Delete');
 
     expect(screen.getByText('No routines yet')).toBeOnTheScreen();
   });
