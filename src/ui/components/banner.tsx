@@ -26,7 +26,6 @@ export function Banner({ message, icon: BannerIcon, tone = 'other', action }: Ba
     >
       <BannerIcon color={strong} size={20} weight={isAlert ? 'fill' : 'regular'} />
       <View style={styles.content}>
-        {' '}
         <Text variant="captionStrong" color={tone} style={styles.message}>
           {message}
         </Text>
@@ -37,7 +36,7 @@ export function Banner({ message, icon: BannerIcon, tone = 'other', action }: Ba
             </Text>
           </PressableScale>
         )}
-      </View>{' '}
+      </View>
     </View>
   );
 }

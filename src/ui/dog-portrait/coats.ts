@@ -1,4 +1,4 @@
-import { selectVariant } from '../theme';
+import { selectVariant } from './select-variant';
 
 export interface Coat {
   fur: string;

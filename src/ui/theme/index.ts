@@ -1,6 +1,5 @@
 export { brandColors, type Tone } from './colors';
 export * from './metrics';
-export * from './select-variant';
 export * from './theme';
 export * from './typography';
 export * from './use-app-fonts';
