@@ -36,7 +36,7 @@ test('filled tabs and the document viewer', async ({ openSignedInPhone, househol
   await capture(page, 'health-document-pdf');
 
   await page.goto(`/dogs/${dog?.id}/health?tab=vaccines`);
-  await pressButton(localize('Record booster', 'Auffrischung eintragen'));
+  await pressButton(localize('Record booster', 'Auffrischung'));
   await capture(page, 'health-booster-form');
 });
 

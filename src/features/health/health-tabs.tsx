@@ -1,41 +1,62 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import { useTranslation } from '@/core/i18n';
-import { Chip, ChipGroup, spacing, useScaledWidth } from '@/ui';
+import { createStyles, PressableScale, radii, spacing, Text } from '@/ui';
 
 export const HEALTH_TABS = ['meds', 'vaccines', 'visits', 'symptoms', 'weight', 'documents'] as const;
 
 export type HealthTab = (typeof HEALTH_TABS)[number];
-
-// Below this width three labels do not fit a line, and more lines would crowd out the list.
-const MIN_GRID_WIDTH = 320;
 
 interface HealthTabsProps {
   value: HealthTab;
   onChange: (tab: HealthTab) => void;
 }
 
+/** Two lines of three tabs. They are not `Chip`s, whose padding leaves no room for a label at 320 pt. */
 export function HealthTabs({ value, onChange }: HealthTabsProps): ReactElement {
   const { t } = useTranslation('health');
-  const isGrid = useScaledWidth() >= MIN_GRID_WIDTH;
+  const styles = useStyles();
   return (
-    <ChipGroup role="tablist" isScrollable={!isGrid} style={isGrid && styles.grid}>
+    <View role="tablist" style={styles.grid}>
       {HEALTH_TABS.map((tab) => (
-        <Chip
+        <PressableScale
           key={tab}
           role="tab"
-          label={t(`tabs.${tab}`)}
-          isSelected={tab === value}
+          aria-selected={tab === value}
+          haptic="selection"
           onPress={() => onChange(tab)}
-          style={isGrid && styles.gridTab}
-        />
+          style={styles.touchTarget}
+        >
+          <View style={[styles.pill, tab === value && styles.selectedPill]}>
+            <Text
+              variant="label"
+              color={tab === value ? 'primary' : 'text'}
+              align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {t(`tabs.${tab}`)}
+            </Text>
+          </View>
+        </PressableScale>
       ))}
-    </ChipGroup>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  grid: { marginVertical: spacing.xs },
-  gridTab: { flexGrow: 1, flexBasis: '30%' },
-});
+const useStyles = createStyles(({ colors, tones }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginVertical: spacing.xs },
+  touchTarget: { flexGrow: 1, flexBasis: '30%', paddingVertical: spacing.xs },
+  pill: {
+    flexGrow: 1,
+    minHeight: 36,
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selectedPill: { borderColor: tones.primary.strong, backgroundColor: tones.primary.soft },
+}));

@@ -19,7 +19,7 @@ export const health: Translation<'health'> = {
   vaccines: {
     add: 'Impfung eintragen',
     edit: 'Impfung bearbeiten',
-    recordBooster: 'Auffrischung eintragen',
+    recordBooster: 'Auffrischung',
     current: 'Aktuell',
     earlier: 'Früher',
     name: 'Impfung',
