@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
+    alignItems: 'flex-end',
     justifyContent: 'center',
   },
   actionLabel: { textDecorationLine: 'underline' },
