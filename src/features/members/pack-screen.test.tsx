@@ -1,15 +1,10 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ANNA, BEN, BRUNO, buildMember, createErrorResponse } from '../../../dev/fakes/api';
 import { pressControl } from '../../../test/interactions';
-import { advanceTime, renderApp } from '../../../test/render';
+import { renderApp } from '../../../test/render';
 
 const PACK_URL = `/dogs/${BRUNO.id}/pack`;
-
-async function confirmDialog(name: string) {
-  fireEvent.press(within(screen.getByRole('alertdialog')).getByRole('button', { name }));
-  await advanceTime();
-}
 
 test('the list shows roles and end dates, and no former member', async () => {
   const members = [
@@ -43,7 +38,7 @@ test('a revoked invite is no longer shown', async () => {
   await pressControl('Invite someone');
 
   await pressControl('Revoke this invite');
-  await confirmDialog('Revoke');
+  await pressControl('Revoke');
 
   expect(screen.queryByRole('button', { name: 'Share invite link' })).toBeNull();
 });
@@ -54,7 +49,7 @@ test('a removal without a connection says so and changes nothing', async () => {
 
   await pressControl(/Ben/);
   await pressControl('Remove from the pack');
-  await confirmDialog('Remove');
+  await pressControl('Remove');
 
   expect(screen.getAllByText(/can’t be reached/).length).toBeGreaterThan(0);
   expect(screen.getByText('2 of 10')).toBeOnTheScreen();
@@ -65,7 +60,7 @@ test('after a transfer the former owner can leave but not invite', async () => {
 
   await pressControl(/Ben/);
   await pressControl('Make owner');
-  await confirmDialog('Make owner');
+  await pressControl('Make owner');
 
   expect(screen.getByRole('button', { name: 'Leave the pack' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Invite someone' })).toBeNull();
@@ -75,7 +70,7 @@ test('a caregiver who leaves returns to the Dog List without the dog', async () 
   await renderApp(PACK_URL, { user: BEN });
 
   await pressControl('Leave the pack');
-  await confirmDialog('Leave');
+  await pressControl('Leave');
 
   expect(screen.getByText('Add your first dog')).toBeOnTheScreen();
 });
