@@ -53,7 +53,7 @@ export const members = {
   },
   transfer: {
     action: 'Make owner',
-    title: 'Make {{name}} the owner?',
+    title: 'Make {{name}} the owner of {{dog}}?',
     message:
       'You stay as a caregiver. Only {{name}} can then invite people, remove them or delete {{dog}}. Open invites stop working.',
     confirm: 'Make owner',
