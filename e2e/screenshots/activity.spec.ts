@@ -18,7 +18,11 @@ test('activity', async ({ openSignedInPhone, household, capture, localize, serve
   await getButton('Save', 'Speichern').click();
   await capture(page, 'activity-entry-error');
 
-  await page.reload();
+  await page.goto(`/dogs/${dog.id}`);
+  await getButton('Walk', 'Gassi').first().click();
+  await capture(page, 'activity-quick-entry');
+
+  await page.goto(`/dogs/${dog.id}/activity`);
   await getButton('Start walk', 'Spaziergang starten').click();
   await context.clock.setSystemTime(server.getTime().getTime() + 18 * 60_000);
   await expect(page.getByRole('timer')).toContainText('18:');
@@ -28,6 +32,12 @@ test('activity', async ({ openSignedInPhone, household, capture, localize, serve
     .getByRole('heading', { name: localize('Yesterday', 'Gestern') })
     .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
   await capture(page, 'activity-log');
+
+  await page.goto(`/dogs/${dog.id}`);
+  await getButton('All challenges and badges', 'Alle Challenges und Abzeichen').evaluate((link) =>
+    link.scrollIntoView({ block: 'center' }),
+  );
+  await capture(page, 'activity-dashboard');
 
   await page.goto('/');
   await page.getByRole('timer').waitFor();

@@ -6,7 +6,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/core/i18n';
 import { useDog } from '@/core/sync';
-import { createStyles, FadeInView, IconButton, playHaptic, radii, shadows, spacing, Text } from '@/ui';
+import {
+  FadeInView,
+  IconButton,
+  playHaptic,
+  radii,
+  shadows,
+  spacing,
+  Text,
+  useScaledWidth,
+  useTheme,
+} from '@/ui';
 
 import { BadgeMedal } from './badge-medal';
 import { BADGE_SYMBOLS, type Badge } from './badge-symbols';
@@ -25,7 +35,9 @@ interface BadgeCelebrationProps {
 /** It blocks nothing and ends by itself, since it may arrive while the user is busy or at the vet. */
 export function BadgeCelebration({ badge, onShown, onEnd }: BadgeCelebrationProps): ReactElement {
   const { t } = useTranslation(['achievements', 'common']);
-  const styles = useStyles();
+  const { tone } = BADGE_SYMBOLS[badge.code];
+  const { strong, soft } = useTheme().tones[tone];
+  const isNarrow = useScaledWidth() < 360;
   const insets = useSafeAreaInsets();
   const heading = t('badges.celebration', { name: useDog(badge.dog_id)?.name ?? '' });
   const name = t(`badgeTexts.${badge.code}.name`);
@@ -49,15 +61,19 @@ export function BadgeCelebration({ badge, onShown, onEnd }: BadgeCelebrationProp
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer, { paddingTop: insets.top + HEADER_HEIGHT }]}>
-      <FadeInView role="status" aria-label={heading} style={styles.card}>
+      <FadeInView
+        role="status"
+        aria-label={heading}
+        style={[styles.card, { backgroundColor: soft, borderColor: strong }]}
+      >
         <Animated.View style={medalStyle}>
-          <BadgeMedal code={badge.code} isEarned size={72} />
+          <BadgeMedal code={badge.code} isEarned size={isNarrow ? 52 : 72} />
         </Animated.View>
         <View style={styles.texts}>
-          <Text variant="captionStrong" color={BADGE_SYMBOLS[badge.code].tone}>
+          <Text variant="captionStrong" color={tone}>
             {heading}
           </Text>
-          <Text variant="subtitle">{name}</Text>
+          <Text variant={isNarrow ? 'heading' : 'subtitle'}>{name}</Text>
         </View>
         <IconButton icon={XIcon} accessibilityLabel={t('common:close')} onPress={onEnd} />
       </FadeInView>
@@ -66,7 +82,7 @@ export function BadgeCelebration({ badge, onShown, onEnd }: BadgeCelebrationProp
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   layer: { paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
   card: {
     flexDirection: 'row',
@@ -74,10 +90,8 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.md,
     padding: spacing.lg,
     borderRadius: radii.sheet,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    borderWidth: 1.5,
     boxShadow: shadows.floating,
   },
   texts: { flex: 1 },
-}));
+});

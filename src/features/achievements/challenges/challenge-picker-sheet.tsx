@@ -1,8 +1,9 @@
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { TrophyIcon } from 'phosphor-react-native/src/icons/Trophy';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/core/i18n';
-import { Button, EmptyState, Row, RowGroup, Sheet } from '@/ui';
+import { EmptyState, IconButton, Row, RowGroup, Sheet } from '@/ui';
 
 import type { Challenge } from './challenge-state';
 import { getChallengeTitle, METRIC_SYMBOLS } from './challenge-text';
@@ -36,10 +37,9 @@ export function ChallengePickerSheet({
               title={getChallengeTitle(challenge)}
               subtitle={t('challenges.period', { periodDays: challenge.period_days })}
               trailing={
-                <Button
-                  variant="secondary"
-                  size="small"
-                  label={t('challenges.start')}
+                <IconButton
+                  icon={PlusIcon}
+                  tone="primary"
                   accessibilityLabel={t('challenges.startNamed', { title: getChallengeTitle(challenge) })}
                   onPress={() => pickChallenge(challenge)}
                 />

@@ -2,7 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 
 import { HOUR_MS } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
-import { Button, type ButtonProps } from '@/ui';
+import { Button, useScaledWidth, type ButtonProps } from '@/ui';
 
 import { EndTimeSheet } from './end-time-sheet';
 import { FinishIcon } from './timer-icons';
@@ -18,6 +18,7 @@ interface FinishWalkButtonProps extends Pick<ButtonProps, 'size' | 'style'> {
 export function FinishWalkButton({ startAt, size, style }: FinishWalkButtonProps): ReactElement {
   const { t } = useTranslation('activity');
   const { saveWalk } = useWalkTimer();
+  const isNarrow = useScaledWidth() < 360;
   const [isAskingEndTime, setIsAskingEndTime] = useState(false);
   // A ref, because several taps can arrive before the next render.
   const isSavingRef = useRef(false);
@@ -40,7 +41,7 @@ export function FinishWalkButton({ startAt, size, style }: FinishWalkButtonProps
         variant="onBrand"
         size={size}
         icon={size === 'small' ? undefined : FinishIcon}
-        label={size === 'small' ? t('timer.finishShort') : t('timer.finish')}
+        label={size === 'small' || isNarrow ? t('timer.finishShort') : t('timer.finish')}
         accessibilityLabel={t('timer.finish')}
         onPress={() => void finishWalk()}
         style={style}

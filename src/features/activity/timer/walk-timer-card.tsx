@@ -2,7 +2,7 @@ import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatDuration, formatTime, useToday } from '@/core/format';
+import { formatTime, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import type { Dog } from '@/core/sync';
 import {
@@ -42,9 +42,7 @@ function IdleTimer({ dog }: { dog: Dog }): ReactElement {
     <>
       <TimerHeader overline={t('timer.dailyGoal')} dogIds={dogIds} onDogsChange={setDogIds}>
         <Text variant={isNarrow ? 'subtitle' : 'figure'} style={styles.headline}>
-          {remainingMin > 0
-            ? t('timer.remaining', { duration: formatDuration(remainingMin) })
-            : t('timer.goalMet')}
+          {remainingMin > 0 ? t('timer.remaining', { minutes: remainingMin }) : t('timer.goalMet')}
         </Text>
       </TimerHeader>
       <Button variant="onBrand" icon={StartIcon} label={t('timer.start')} onPress={() => startWalk(dogIds)} />

@@ -23,7 +23,6 @@ export const achievements = {
     startsTomorrow: 'Starts tomorrow',
     completed: 'Completed',
     expired: 'Time ran out',
-    start: 'Start',
     startNamed: 'Start {{title}}',
     started: 'Challenge started',
     repeat: 'Do it again',

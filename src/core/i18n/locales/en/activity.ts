@@ -45,7 +45,7 @@ export const activity = {
   },
   timer: {
     dailyGoal: 'Today’s goal',
-    remaining: '{{duration}} to go',
+    remaining: '{{minutes}} min to go',
     goalMet: 'Goal reached!',
     dogs: 'Dogs on this walk',
     start: 'Start walk',
