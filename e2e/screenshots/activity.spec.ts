@@ -19,7 +19,7 @@ test('activity', async ({ openSignedInPhone, household, capture, localize, serve
   await capture(page, 'activity-entry-error');
 
   await page.goto(`/dogs/${dog.id}`);
-  await getButton('Walk', 'Gassi').first().click();
+  await page.getByRole('button', { name: localize('Walk', 'Gassi'), exact: true }).click();
   await capture(page, 'activity-quick-entry');
 
   await page.goto(`/dogs/${dog.id}/activity`);

@@ -3,7 +3,6 @@ from decimal import Decimal
 from typing import Any
 from uuid import uuid4
 
-from rudel.activity.badges import BADGE_CODES
 from rudel.activity.models import Activity, Badge, ChallengeProgress
 from rudel.activity.services import abandon_challenge, rebuild_progress, start_challenge
 from rudel.dogs.writes import DogWrite, open_dog_write
@@ -14,6 +13,7 @@ SATURDAY, SUNDAY = 5, 6
 WALKING_KM_PER_MIN = Decimal("0.08")
 # Every twelfth day misses the goal, which leaves a running streak of eleven days.
 REST_DAY_INTERVAL = 12
+NEWEST_BADGE_CODES = {"distance_100", "streak_7", "team_effort"}
 CHALLENGE_AGES_IN_DAYS = {"walks_5": 20, "streak_14": 11, "walks_20": 5, "minutes_300": 3}
 
 
@@ -75,7 +75,10 @@ def seed_challenges(write: DogWrite, *, history_days: int) -> None:
 
 def spread_badge_dates(write: DogWrite, *, history_days: int) -> None:
     """The history is inserted at once, so all of its badges would be from today."""
-    badges = sorted(Badge.objects.filter(dog=write.dog), key=lambda badge: BADGE_CODES.index(badge.code))
+    badges = sorted(
+        Badge.objects.filter(dog=write.dog).order_by("code"),
+        key=lambda badge: (badge.code != "first_walk", badge.code in NEWEST_BADGE_CODES),
+    )
     for index, badge in enumerate(badges):
         days_ago = (history_days - 1) * (len(badges) - index) // len(badges)
         write.update_record(badge, earned_at=write.now - timedelta(days=days_ago))

@@ -61,6 +61,7 @@ export function BadgeCelebration({ badge, onShown, onEnd }: BadgeCelebrationProp
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer, { paddingTop: insets.top + HEADER_HEIGHT }]}>
+      <Confetti />
       <FadeInView
         role="status"
         aria-label={heading}
@@ -77,7 +78,6 @@ export function BadgeCelebration({ badge, onShown, onEnd }: BadgeCelebrationProp
         </View>
         <IconButton icon={XIcon} accessibilityLabel={t('common:close')} onPress={onEnd} />
       </FadeInView>
-      <Confetti />
     </View>
   );
 }
