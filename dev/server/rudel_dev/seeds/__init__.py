@@ -1,11 +1,10 @@
-from importlib import import_module
-from importlib.util import find_spec
-
 from django.db import transaction
 
+from rudel_dev.seeds.activity import seed_activity
+from rudel_dev.seeds.clinics import seed_clinics
+from rudel_dev.seeds.health import seed_health
 from rudel_dev.seeds.household import create_household
-
-SEED_MODULES = ["schedule", "activity", "health", "clinics"]
+from rudel_dev.seeds.schedule import seed_schedule
 
 
 @transaction.atomic
@@ -16,6 +15,7 @@ def seed_household(*, owner_email: str, caregiver_email: str, dog_count: int, hi
         dog_count=dog_count,
         history_days=history_days,
     )
-    for name in SEED_MODULES:
-        if find_spec(f"{__name__}.{name}"):
-            getattr(import_module(f"{__name__}.{name}"), f"seed_{name}")(household)
+    seed_schedule(household)
+    seed_activity(household)
+    seed_health(household)
+    seed_clinics(household)
