@@ -1,3 +1,4 @@
+from functools import cache
 from typing import Any, TypeVar
 
 from django.db import models
@@ -24,9 +25,18 @@ class ModelSerializer(serializers.ModelSerializer[ModelT]):
     }
 
 
+@cache
+def get_shared_serializer(
+    serializer_class: type[serializers.BaseSerializer[Any]], *, partial: bool = False
+) -> serializers.BaseSerializer[Any]:
+    """Returns one instance for all requests, since building a serializer's fields costs as much as a query.
+
+    It has no `instance`, `initial_data` or `context`, so call only run_validation and to_representation.
+    """
+    return serializer_class(partial=partial)
+
+
 def validate_input(
     serializer_class: type[serializers.BaseSerializer[Any]], data: Any, *, partial: bool = False
 ) -> dict[str, Any]:
-    serializer = serializer_class(data=data, partial=partial)
-    serializer.is_valid(raise_exception=True)
-    return dict(serializer.validated_data)
+    return dict(get_shared_serializer(serializer_class, partial=partial).run_validation(data))

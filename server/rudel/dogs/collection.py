@@ -7,6 +7,7 @@ from uuid import UUID
 from django.db.models import Q, QuerySet
 from rest_framework.serializers import BaseSerializer
 
+from rudel.common.serializers import get_shared_serializer
 from rudel.dogs.models import SyncedModel
 
 SNAPSHOT_WINDOW = timedelta(days=45)
@@ -33,3 +34,6 @@ class Collection(Generic[SyncedT]):
 
     def filter_by_dogs(self, dog_ids: list[UUID]) -> QuerySet[SyncedT]:
         return self.queryset.filter(**{f"{self.dog_id_field}__in": dog_ids})
+
+    def serialize_record(self, record: SyncedT) -> dict[str, Any]:
+        return dict(get_shared_serializer(self.serializer_class).to_representation(record))

@@ -59,7 +59,7 @@ class ReadOnlyRecordViewSet(GenericViewSet[RecordT]):
         return record
 
     def render_record(self, record: RecordT, *, status: int = 200) -> Response:
-        return Response(self.collection.serializer_class(record).data, status=status)
+        return Response(self.collection.serialize_record(record), status=status)
 
     def run_write(self, handler: Callable[[DogWrite], Response], *, owner_only: bool = False) -> Response:
         return run_dog_write(self.request, self.kwargs["dog_id"], handler, owner_only=owner_only)

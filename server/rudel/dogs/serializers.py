@@ -79,11 +79,12 @@ class DogUpdateSerializer(DogSerializer):
             "remove_conditions",
         ]
 
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+    def to_internal_value(self, data: Any) -> Any:
+        fields = super().to_internal_value(data)
         for name in ("allergies", "conditions"):
-            if name in self.initial_data:
+            if name in data:
                 raise serializers.ValidationError({name: f"Send add_{name} and remove_{name} instead."})
-        return attrs
+        return fields
 
 
 class MemberSerializer(RecordSerializer[Membership]):

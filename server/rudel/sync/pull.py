@@ -13,7 +13,7 @@ from django.db.models import Q
 
 from rudel.accounts.models import User
 from rudel.dogs.collection import Collection
-from rudel.dogs.models import Change, DogRevision, Membership
+from rudel.dogs.models import Change, Membership
 from rudel.sync.cursors import format_cursor, parse_cursor
 from rudel.sync.registry import ALL_COLLECTIONS
 
@@ -60,16 +60,18 @@ def pull_dogs(*, user: User, cursors: dict[str, str], window_start: datetime) ->
 
 def plan_pulls(*, user: User, cursors: dict[str, str]) -> list[DogPull]:
     """Decides for each of the user's dogs between a snapshot and a delta, and lists a delta's ids."""
-    dog_ids = Membership.objects.filter_active().filter(user=user).values("dog_id")
+    memberships = Membership.objects.filter_active().filter(user=user)
+    revisions = memberships.values_list("dog_id", "dog__revision__number", "dog__revision__min_delta_number")
     pulls: dict[UUID, DogPull] = {}
     change_filter = Q()
-    for revision in DogRevision.objects.filter(dog_id__in=dog_ids):
-        pull = pulls[revision.dog_id] = DogPull(id=revision.dog_id, cursor=format_cursor(revision))
-        client_number = parse_cursor(cursors.get(str(revision.dog_id)), revision)
-        if client_number is None or revision.number - client_number > MAX_DELTA_REVISIONS:
+    for dog_id, number, min_delta_number in revisions:
+        pull = pulls[dog_id] = DogPull(id=dog_id, cursor=format_cursor(number))
+        client_number = parse_cursor(cursors.get(str(dog_id)))
+        min_client_number = max(min_delta_number, number - MAX_DELTA_REVISIONS)
+        if client_number is None or not min_client_number <= client_number <= number:
             pull.is_snapshot = True
-        elif client_number < revision.number:
-            change_filter |= Q(dog_id=revision.dog_id, revision__gt=client_number)
+        elif client_number < number:
+            change_filter |= Q(dog_id=dog_id, revision__gt=client_number)
 
     if change_filter:
         changes = Change.objects.filter(change_filter).values_list("dog_id", "collection", "record_id")
@@ -89,12 +91,9 @@ def load_collection(collection: Collection[Any], pulls: list[DogPull], window_st
     if not affected_pulls:
         return
 
-    records = query_records(collection, affected_pulls, window_start)
     representations_by_dog_id: dict[UUID, dict[UUID, Any]] = defaultdict(dict)
-    for record, representation in zip(
-        records, collection.serializer_class(records, many=True).data, strict=True
-    ):
-        representations_by_dog_id[record.dog_id][record.id] = representation
+    for record in query_records(collection, affected_pulls, window_start):
+        representations_by_dog_id[record.dog_id][record.id] = collection.serialize_record(record)
 
     for pull in affected_pulls:
         representations = representations_by_dog_id[pull.id]

@@ -31,6 +31,4 @@ class SyncDogSerializer(Serializer):
 class SyncResponseSerializer(Serializer):
     dogs = SyncDogSerializer(many=True)
     notifications = NotificationSerializer(many=True)
-    window_start = serializers.DateTimeField(
-        help_text="Snapshots omit older log entries and tasks."
-    )
+    window_start = serializers.DateTimeField(help_text="Snapshots omit older log entries and tasks.")
