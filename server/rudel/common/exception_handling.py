@@ -46,7 +46,9 @@ def convert_validation_error(exception: ValidationError) -> ApiError:
     for field, detail in flatten_details(exception.detail, path=[]):
         field_errors.setdefault(field, []).append(detail.code or "invalid")
         messages.append(f"{field}: {detail}")
-    return ApiError(400, "invalid", " ".join(messages), field_errors=field_errors)
+    # A message can quote the input, and the renderer cannot encode a lone surrogate.
+    message = " ".join(messages).encode(errors="replace").decode()
+    return ApiError(400, "invalid", message, field_errors=field_errors)
 
 
 def flatten_details(detail: Any, *, path: list[str]) -> Iterator[tuple[str, ErrorDetail]]:

@@ -10,7 +10,7 @@ from rest_framework.viewsets import GenericViewSet
 
 from rudel.accounts.authentication import get_user
 from rudel.accounts.idempotency import respond_once
-from rudel.accounts.models import User
+from rudel.accounts.sessions import lock_user
 from rudel.common.serializers import validate_input
 from rudel.dogs.access import get_membership
 from rudel.dogs.models import Dog, Membership
@@ -35,22 +35,21 @@ class DogViewSet(GenericViewSet[Dog]):
         return self.get_paginated_response(DogSerializer(dogs, many=True).data)
 
     def retrieve(self, request: Request, dog_id: UUID) -> Response:
-        return Response(DogSerializer(get_membership(user=get_user(request), dog_id=dog_id).dog).data)
+        return render_dog(get_membership(user=get_user(request), dog_id=dog_id).dog)
 
     def create(self, request: Request) -> Response:
         fields = validate_input(DogSerializer, request.data)
         with transaction.atomic():
-            owner = User.objects.select_for_update().get(id=get_user(request).id)
+            owner = lock_user(get_user(request))
             return respond_once(
-                request,
-                lambda: Response(DogSerializer(create_dog(owner=owner, fields=fields)).data, status=201),
+                request, lambda: render_dog(create_dog(owner=owner, fields=fields), status=201)
             )
 
     @extend_schema(request=DogUpdateSerializer)
     def partial_update(self, request: Request, dog_id: UUID) -> Response:
         def handle_write(write: DogWrite) -> Response:
             fields = validate_input(DogUpdateSerializer, request.data, partial=True)
-            return Response(DogSerializer(update_dog(write, fields=fields)).data)
+            return render_dog(update_dog(write, fields=fields))
 
         return run_dog_write(request, dog_id, handle_write)
 
@@ -73,8 +72,9 @@ class DogViewSet(GenericViewSet[Dog]):
 
     def run_owner_change(self, dog_id: UUID, change_dog: Callable[[DogWrite], Dog]) -> Response:
         return run_dog_write(
-            self.request,
-            dog_id,
-            lambda write: Response(DogSerializer(change_dog(write)).data),
-            owner_only=True,
+            self.request, dog_id, lambda write: render_dog(change_dog(write)), owner_only=True
         )
+
+
+def render_dog(dog: Dog, *, status: int = 200) -> Response:
+    return Response(DOGS.serialize_record(dog), status=status)

@@ -1,6 +1,7 @@
 from unittest.mock import patch
 from uuid import uuid4
 
+import pytest
 from django.db import OperationalError
 
 
@@ -27,6 +28,19 @@ def test_malformed_json_gets_400(owner_client):
     response = post_raw(owner_client, "/dogs", "{")
 
     assert (response.status_code, response.json()["code"]) == (400, "parse_error")
+
+
+@pytest.mark.parametrize("body", ["null", "[]", "7", '"Bruno"'])
+def test_body_that_is_no_object_gets_400(owner_client, dog, body):
+    response = owner_client.generic("PATCH", f"/dogs/{dog.id}", body, content_type="application/json")
+
+    assert (response.status_code, list(response.json()["field_errors"])) == (400, ["non_field_errors"])
+
+
+def test_lone_surrogate_in_a_rejected_value_gets_a_field_error(owner_client):
+    response = post_raw(owner_client, "/dogs", r'{"sex": "\ud83d"}')
+
+    assert response.json()["field_errors"]["sex"] == ["invalid_choice"]
 
 
 def test_deeply_nested_json_gets_400(owner_client):

@@ -1,9 +1,12 @@
+from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
 
+from rudel.accounts.models import User
+from rudel.accounts.tokens import authenticate_token
 from rudel.dogs.files import generate_file_path
 from tests.support.factories import create_test_dog
 
@@ -124,3 +127,15 @@ def test_deleting_a_dog_deletes_its_files(owner_client, dog):
     owner_client.delete(f"/dogs/{dog.id}")
 
     assert not default_storage.exists(path)
+
+
+def test_creating_a_dog_while_the_account_is_deleted_gets_401(owner_client):
+    def authenticate_and_delete_user(raw_token):
+        device = authenticate_token(raw_token)
+        User.objects.filter(id=device.user_id).delete()
+        return device
+
+    with patch("rudel.accounts.authentication.authenticate_token", authenticate_and_delete_user):
+        response = post_dog(owner_client)
+
+    assert (response.status_code, response.json()["code"]) == (401, "device_revoked")
