@@ -26,7 +26,7 @@ test('nearby help', async ({ openSignedInPhone, household, capture, localize, se
   await capture(page, 'nearby-contact-form');
 
   await page.reload();
-  await selectFilter('Saved', 'Gespeichert');
+  await selectFilter('Saved', 'Kontakte');
   await capture(page, 'nearby-saved');
 
   await searchPlace('Mün');

@@ -56,6 +56,11 @@ class Clinic(models.Model):
     hours_expression = models.TextField(null=True)
     # One character per UTC hour from Monday 00:00: "1" if the clinic can be open during that hour.
     open_hour_mask = models.CharField(max_length=HOURS_PER_WEEK)
+    # The bounds of `open_hour_mask`, null if it has no "1". At night and on Sundays, when a search finds
+    # few open clinics in a wide area, their indexes select far fewer rows than the position does.
+    first_open_hour_of_day = models.PositiveSmallIntegerField(null=True, db_index=True)
+    last_open_hour_of_day = models.PositiveSmallIntegerField(null=True, db_index=True)
+    last_open_hour_of_week = models.PositiveSmallIntegerField(null=True, db_index=True)
     time_zone = models.CharField(max_length=64)
     # The countries and German states in which the clinic may lie, space-separated: "BW BY" near their border.
     country_codes = models.CharField(max_length=48)

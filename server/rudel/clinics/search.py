@@ -33,10 +33,15 @@ def find_nearest_clinics(
 ) -> list[NearbyClinic]:
     candidates = Clinic.objects.defer("open_hour_mask")
     if only_emergency:
-        candidates = candidates.filter(is_emergency__in=[True])
+        candidates = candidates.filter(is_emergency=True)
     if only_open:
-        mask_character = Substr("open_hour_mask", get_hour_index(now) + 1, 1)
-        candidates = candidates.alias(can_be_open=mask_character).filter(can_be_open="1")
+        hour_index = get_hour_index(now)
+        candidates = candidates.alias(can_be_open=Substr("open_hour_mask", hour_index + 1, 1)).filter(
+            can_be_open="1",
+            first_open_hour_of_day__lte=hour_index % 24,
+            last_open_hour_of_day__gte=hour_index % 24,
+            last_open_hour_of_week__gte=hour_index,
+        )
 
     results = []
     for clinic, distance_km in iterate_by_distance(candidates, convert_to_vector(lat, lng)):

@@ -82,6 +82,18 @@ def test_open_filter_looks_past_any_number_of_closed_clinics(import_elements, bu
     assert search_names(only_open=True) == ["Night Clinic"]
 
 
+@pytest.mark.parametrize(
+    "instant", ["2027-02-01T09:00+01:00", "2027-02-05T17:59+01:00", "2027-07-05T09:00+02:00"]
+)
+def test_open_filter_includes_the_first_and_last_minute(
+    import_elements, build_node, search_names, set_clock, instant
+):
+    import_elements(build_node(name="Practice", opening_hours="Mo-Fr 09:00-18:00"))
+    set_clock(instant)
+
+    assert search_names(only_open=True) == ["Practice"]
+
+
 def test_emergency_filter_keeps_tagged_clinics(import_elements, build_node, search_names):
     import_elements(build_node(name="Practice"), build_node(54, name="Hospital", emergency="yes"))
 

@@ -32,6 +32,8 @@ class ClinicBuilder:
         time_zone = find_time_zone(lat, lng, self._now)
         opening_hours = tags.get("opening_hours")
         hours_expression = build_hours_expression(opening_hours, self._now)
+        open_hour_mask = build_open_hour_mask(hours_expression, time_zone, self._now)
+        open_hours = [index for index, character in enumerate(open_hour_mask) if character == "1"]
         return Clinic(
             id=element.id,
             name=osm_tags.read_name(tags),
@@ -45,7 +47,10 @@ class ClinicBuilder:
             **vector._asdict(),
             opening_hours=opening_hours and opening_hours[:MAX_HOURS_LENGTH],
             hours_expression=hours_expression,
-            open_hour_mask=build_open_hour_mask(hours_expression, time_zone, self._now),
+            open_hour_mask=open_hour_mask,
+            first_open_hour_of_day=min((index % 24 for index in open_hours), default=None),
+            last_open_hour_of_day=max((index % 24 for index in open_hours), default=None),
+            last_open_hour_of_week=max(open_hours, default=None),
             time_zone=time_zone,
             country_codes=" ".join(list_country_codes(tags, towns)),
             state_codes=" ".join(sorted({town.state_code for town in towns if town.state_code})),

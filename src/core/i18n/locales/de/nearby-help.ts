@@ -4,7 +4,7 @@ export const nearbyHelp: Translation<'nearbyHelp'> = {
   title: 'Tierärzte',
   nearYou: 'In deiner Nähe',
   filterLabel: 'Anzeigen',
-  filters: { all: 'Alle', open: 'Geöffnet', emergency: 'Notdienst', saved: 'Gespeichert' },
+  filters: { all: 'Alle', open: 'Geöffnet', emergency: 'Notdienst', saved: 'Kontakte' },
   search: {
     open: 'Ort suchen',
     close: 'Suche schließen',
@@ -26,7 +26,7 @@ export const nearbyHelp: Translation<'nearbyHelp'> = {
   },
   offline: {
     title: 'Keine Verbindung',
-    message: 'Die Suche braucht Internet. Deine gespeicherten Kontakte kannst du trotzdem anrufen.',
+    message: 'Die Suche braucht Internet, deine Kontakte nicht.',
   },
   noData: {
     title: 'Keine Daten für diese Gegend',

@@ -23,7 +23,7 @@ export const nearbyHelp = {
   },
   offline: {
     title: 'No connection',
-    message: 'The search needs the internet. You can still call your saved contacts.',
+    message: 'The search needs the internet. Saved contacts don’t.',
   },
   noData: {
     title: 'No data for this area',
