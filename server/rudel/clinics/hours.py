@@ -17,6 +17,7 @@ ALWAYS_OPEN_EXPRESSION = "24/7"
 LOOKAHEAD_DAYS = 8
 
 HOLIDAY_HOURS_PATTERN = re.compile(r"\bPH[^;:]*\d:\d\d")
+TIME_RANGE_PATTERN = re.compile(r"(\d\d:\d\d)-(\d\d:\d\d)")
 FALLBACK_COMMENT_PATTERN = re.compile(r' \|\| 24/7 (?:unknown )?"([^"]*)"')
 
 
@@ -48,7 +49,7 @@ class OpeningStatus:
 def parse_expression(expression: str, country_codes: str = "") -> OpeningHours:
     """Applies PH rules only if `country_codes` is a single country."""
     country = country_codes if has_holiday_calendar(country_codes) else None
-    # opening-hours-py skips whole days after a fallback rule such as || "on call"; list_periods applies it.
+    # opening-hours-py skips whole days after a fallback rule such as || "on call"; evaluate_day applies it.
     return OpeningHours(FALLBACK_COMMENT_PATTERN.sub("", expression), country=country)
 
 
@@ -62,8 +63,27 @@ def is_uncertain_holiday(clinic: Clinic, day: date) -> bool:
     return is_holiday_eve(day) or is_state_holiday(day, clinic.state_codes)
 
 
+def list_overnight_ranges(expression: str) -> list[tuple[str, str]]:
+    """Returns the start and end, as HH:MM, of each time range that continues on the next day."""
+    time_ranges = TIME_RANGE_PATTERN.findall(expression)
+    return [(start, end) for start, end in time_ranges if "00:00" < end <= start or end > "24:00"]
+
+
 def list_periods(clinic: Clinic, day: date) -> list[Period]:
     """Returns the periods that cover `day` without a gap."""
+    first_period, *later_periods = evaluate_day(clinic, day)
+    # opening-hours-py keeps the end of an overnight range whose evening a holiday or a later rule cancels.
+    if (
+        first_period.state == OpenState.OPEN
+        and later_periods
+        and list_overnight_ranges(clinic.hours_expression or "")
+        and evaluate_day(clinic, day - timedelta(days=1))[-1].state != OpenState.OPEN
+    ):
+        first_period = first_period._replace(state=OpenState.UNKNOWN)
+    return [first_period, *later_periods]
+
+
+def evaluate_day(clinic: Clinic, day: date) -> list[Period]:
     day_start = datetime.combine(day, time.min)
     day_end = day_start + timedelta(days=1)
     expression = clinic.hours_expression

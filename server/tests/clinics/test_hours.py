@@ -81,6 +81,8 @@ def test_weekday_list_with_spaces_is_not_open_at_night():
         "Mo;Tu 09:00-18:00",
         "Mo-Fr 09:00+",
         "Mo-Fr 09:00-05:00",
+        "Mo-Fr 09:00-08:00",
+        "Mo-Fr 09:00-09:00",
         "Mo-Fr 03:00-19:00",
         "Mo-Fr 10:00-24:00,16:00-20:00",
         "Mo-Fr 09:00-12:00; SH off",
@@ -116,6 +118,22 @@ def test_fallback_comment_applies_outside_the_regular_hours():
 )
 def test_holidays(opening_hours, day, state_codes, expected_state):
     assert get_status(opening_hours, f"{day}T11:00+01:00", state_codes=state_codes).state == expected_state
+
+
+@pytest.mark.parametrize(
+    ("opening_hours", "instant", "expected_state"),
+    [
+        ("Mo-Fr 20:00-06:00; PH off", "2027-03-30T03:00+02:00", "unknown"),
+        ("Mo-Fr 20:00-06:00", "2027-03-30T03:00+02:00", "unknown"),
+        ("Mo-Fr 20:00-06:00; We off", "2027-02-04T03:00+01:00", "unknown"),
+        ("Mo-Fr 20:00-30:00; We off", "2027-02-04T03:00+01:00", "unknown"),
+        ("Mo-Fr 20:00-06:00; We off", "2027-02-04T21:00+01:00", "open"),
+        ("Mo-Th 20:00-06:00; Sa 00:00-24:00", "2027-02-06T03:00+01:00", "open"),
+        ("Sa 00:00-12:00", "2027-02-06T03:00+01:00", "open"),
+    ],
+)
+def test_overnight_range_is_open_only_if_it_began_open(opening_hours, instant, expected_state):
+    assert get_status(opening_hours, instant).state == expected_state
 
 
 def test_holidays_of_both_countries_count_at_a_border():

@@ -6,7 +6,12 @@ from zoneinfo import ZoneInfo
 
 from opening_hours import OpeningHours, State, validate
 
-from rudel.clinics.hours import ALWAYS_OPEN_EXPRESSION, HOLIDAY_HOURS_PATTERN, parse_expression
+from rudel.clinics.hours import (
+    ALWAYS_OPEN_EXPRESSION,
+    HOLIDAY_HOURS_PATTERN,
+    list_overnight_ranges,
+    parse_expression,
+)
 from rudel.clinics.models import HOURS_PER_WEEK, MAX_HOURS_LENGTH
 from rudel.clinics.search import get_hour_index
 
@@ -32,11 +37,12 @@ DOUBTFUL_TIME_PATTERN = re.compile(
     (?<![-\d])\d\d:\d\d\+                             # No closing time.
     | dawn | dusk | sunrise | sunset
     | 0[1-5]:\d\d-                                    # 03:00-19:00, meant as 15:00-19:00.
-    | (?:0[6-9]|1[0-4]):\d\d-(?:0[1-7]:|00:[1-5])     # 09:00-05:00, meant as 09:00-17:00.
     | -(?:24|00):00,(?:1[2-9])                        # 10:00-24:00,16:00-20:00, meant as 10:00-12:00.
     """,
     re.VERBOSE,
 )
+# An overnight range that starts earlier uses a 12-hour clock: 09:00-05:00 is meant as 09:00-17:00.
+EARLIEST_OVERNIGHT_START = "15:00"
 DATE_SELECTOR_PATTERN = re.compile(r"Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec|easter|week|\[|\d{4}")
 
 
@@ -66,7 +72,11 @@ def build_hours_expression(text: str | None, now: datetime) -> str | None:
 
 
 def mark_doubtful_rule(rule: str) -> str:
-    is_doubtful = not HAS_TIME_PATTERN.search(rule) or DOUBTFUL_TIME_PATTERN.search(rule)
+    is_doubtful = (
+        not HAS_TIME_PATTERN.search(rule)
+        or DOUBTFUL_TIME_PATTERN.search(rule)
+        or any(start < EARLIEST_OVERNIGHT_START for start, _ in list_overnight_ranges(rule))
+    )
     if is_doubtful and not HAS_MODIFIER_PATTERN.search(rule):
         return f"{rule.rstrip()} unknown" + (" " if rule.endswith(" ") else "")
     return rule
