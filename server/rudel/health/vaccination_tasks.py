@@ -1,7 +1,8 @@
 """Keeps one prevention task for each vaccination that is due soon."""
 
 from datetime import date, timedelta
-from uuid import UUID, uuid4
+from typing import Any
+from uuid import UUID
 
 from django.db.models import F
 
@@ -9,8 +10,8 @@ from rudel.common.localization import LocalizedText
 from rudel.dogs.writes import DogWrite
 from rudel.health.models import Vaccination
 from rudel.notifications.services import PushTemplate, queue_push
+from rudel.schedule.due_times import DueTime
 from rudel.schedule.models import Category, Task
-from rudel.schedule.tasks import delete_linked_task, save_linked_task
 
 REMINDER_LEAD = timedelta(days=14)
 
@@ -47,20 +48,38 @@ def refresh_vaccination_tasks(write: DogWrite) -> dict[UUID, Vaccination]:
 def refresh_task(write: DogWrite, vaccination: Vaccination) -> None:
     due_on = get_task_date(write, vaccination)
     task = vaccination.task
-    # A done or skipped task settles only its own date, so another due_on gets a new task.
-    if task and (due_on is None or (task.state != Task.State.OPEN and task.due_on != due_on)):
-        delete_linked_task(write, task_id=task.id)
-        write.update_record(vaccination, task=None)
+    is_closed = task is not None and task.state != Task.State.OPEN
+
+    # A done or skipped task settles its own date for good, and no other date.
+    if task and is_closed and task.due_on == vaccination.due_on:
+        revise_task(write, task, title=vaccination.name, is_deleted=due_on is None)
+        return
+    if is_closed or due_on is None:
+        delete_task(write, vaccination)
     if due_on is None:
         return
 
-    if vaccination.task is None:
-        write.update_record(
-            vaccination, task=save_task(write, uuid4(), title=vaccination.name, due_on=due_on)
+    fields = {"title": vaccination.name, **DueTime.from_date(due_on, write.dog.zone).to_fields()}
+    if vaccination.task:
+        revise_task(write, vaccination.task, is_deleted=False, **fields)
+    else:
+        task = write.create_record(
+            Task, origin=Task.Origin.VACCINATION, category=Category.PREVENTION, **fields
         )
+        write.update_record(vaccination, task=task)
         queue_reminder(write, vaccination, due_on=due_on)
-    elif (vaccination.task.title, vaccination.task.due_on) != (vaccination.name, due_on):
-        save_task(write, vaccination.task.id, title=vaccination.name, due_on=due_on)
+
+
+def revise_task(write: DogWrite, task: Task, **fields: Any) -> None:
+    if any(getattr(task, name) != value for name, value in fields.items()):
+        write.update_record(task, **fields)
+
+
+def delete_task(write: DogWrite, vaccination: Vaccination) -> None:
+    """Deletes the task of `vaccination`, if it has one. A done task stays visible."""
+    if vaccination.task:
+        write.update_record(vaccination.task, is_deleted=True)
+        write.update_record(vaccination, task=None)
 
 
 def get_task_date(write: DogWrite, vaccination: Vaccination) -> date | None:
@@ -72,17 +91,6 @@ def get_task_date(write: DogWrite, vaccination: Vaccination) -> date | None:
 
 def is_due_soon(due_on: date | None, *, today: date) -> bool:
     return due_on is not None and due_on <= today + REMINDER_LEAD
-
-
-def save_task(write: DogWrite, task_id: UUID, *, title: str, due_on: date) -> Task:
-    return save_linked_task(
-        write,
-        task_id=task_id,
-        origin=Task.Origin.VACCINATION,
-        category=Category.PREVENTION,
-        title=title,
-        due=due_on,
-    )
 
 
 def queue_reminder(write: DogWrite, vaccination: Vaccination, *, due_on: date) -> None:

@@ -3,8 +3,7 @@ from typing import Any
 from rudel.common.errors import FieldError
 from rudel.dogs.writes import DogWrite
 from rudel.health.models import Document, Vaccination
-from rudel.health.vaccination_tasks import refresh_vaccination_tasks
-from rudel.schedule.tasks import delete_linked_task
+from rudel.health.vaccination_tasks import delete_task, refresh_vaccination_tasks
 
 
 def create_vaccination(write: DogWrite, *, fields: dict[str, Any]) -> Vaccination:
@@ -20,8 +19,7 @@ def update_vaccination(write: DogWrite, vaccination: Vaccination, *, fields: dic
 
 
 def delete_vaccination(write: DogWrite, vaccination: Vaccination) -> None:
-    if vaccination.task_id:
-        delete_linked_task(write, task_id=vaccination.task_id)
+    delete_task(write, vaccination)
     write.delete_record(vaccination)
     refresh_vaccination_tasks(write)
 

@@ -8,7 +8,7 @@ from rudel.accounts.models import Device, User
 from rudel.common.localization import LocalizedText
 from rudel.dogs.writes import DogWrite
 from rudel.notifications.jobs import send_push_messages
-from rudel.notifications.models import PushMessage, PushToken
+from rudel.notifications.models import DeviceNotification, PushMessage, PushToken
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -54,6 +54,15 @@ def queue_push(
         )
     PushMessage.objects.bulk_create(messages)
     transaction.on_commit(send_push_messages.delay, robust=True)
+
+
+def withdraw_pushes(write: DogWrite, *, record_id: UUID) -> None:
+    """Deletes the undelivered pushes about `record_id`, for a write that makes them untrue."""
+    messages = PushMessage.objects.filter(dog=write.dog, record_id=record_id)
+    # A locked message is being sent, and a write must not wait for the PushSender.
+    message_ids = list(messages.select_for_update(skip_locked=True).values_list("id", flat=True))
+    PushMessage.objects.filter(id__in=message_ids).delete()
+    DeviceNotification.objects.filter(dog=write.dog, record_id=record_id).delete()
 
 
 @transaction.atomic

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from rudel.accounts.models import User
 from rudel.dogs.writes import DogWrite
-from rudel.notifications.services import queue_push
+from rudel.notifications.services import queue_push, withdraw_pushes
 from rudel.schedule import pushes
 from rudel.schedule.generation import save_routines
 from rudel.schedule.models import Category, Completion, Task
@@ -54,7 +54,10 @@ def reopen_task(write: DogWrite, task: Task, *, completion_ids: Collection[UUID]
     task.completions.filter(id__in=completion_ids).delete()
     if task.medication and (dose_count := sum(item.is_deducted for item in removed_completions)):
         change_supply(write, task.medication, dose_count=dose_count)
+    was_done = task.state == Task.State.DONE
     apply_completions(write, task, [item for item in completions if item.id not in completion_ids])
+    if was_done:
+        notify_undo(write, task)
 
     if task.state == Task.State.OPEN and task.routine and task.due_at >= write.now:
         # Edits of the routine passed over this task while it was closed.
@@ -65,21 +68,6 @@ def reopen_task(write: DogWrite, task: Task, *, completion_ids: Collection[UUID]
 def move_completion(write: DogWrite, task: Task, *, completion_id: UUID, done_at: datetime) -> None:
     if task.completions.filter(id=completion_id).update(done_at=min(done_at, write.now)):
         apply_completions(write, task, task.completions.all())
-
-
-def complete_linked_task(write: DogWrite, *, task_id: UUID, completion_id: UUID, done_at: datetime) -> None:
-    """Marks the task of another app's record as done by the actor, without a push, if it is open."""
-    task = Task.objects.filter(dog=write.dog, id=task_id, state=Task.State.OPEN, is_deleted=False).first()
-    if task:
-        completion = build_completion(write, task, [], completion_id=completion_id, done_at=done_at)
-        completion.save(force_insert=True)
-        apply_completions(write, task, [completion])
-
-
-def withdraw_completion(write: DogWrite, *, completion_id: UUID) -> None:
-    """Undoes the completion `completion_id`, if the dog has one."""
-    if task := Task.objects.filter(dog=write.dog, completions__id=completion_id).first():
-        reopen_task(write, task, completion_ids=[completion_id])
 
 
 def build_completion(
@@ -142,3 +130,11 @@ def notify_completion(
     elif select_winner(completions) is completion:
         user_ids = (member_ids & involved_user_ids) - {write.user.id}
         queue_push(write, pushes.TASK_ALREADY_DONE, values=values, record_id=task.id, user_ids=user_ids)
+
+
+def notify_undo(write: DogWrite, task: Task) -> None:
+    """A member who has read that a dose was given would otherwise leave it out."""
+    withdraw_pushes(write, record_id=task.id)
+    if task.category == Category.MEDICATION and task.state != Task.State.DONE:
+        values: dict[str, object] = {"dog": write.dog.name, "title": task.title}
+        queue_push(write, pushes.DOSE_UNDONE, values=values, record_id=task.id)

@@ -45,6 +45,8 @@ def delete_medication(write: DogWrite, medication: Medication) -> None:
         routine.is_deleted = True
     save_routines(write, routines)
     delete_open_tasks(write, medication.tasks.all())
+    # A done task stays visible, so phones need no change; the flag hides it once it is undone.
+    medication.tasks.filter(state=Task.State.DONE).update(is_deleted=True)
 
 
 def record_dose(

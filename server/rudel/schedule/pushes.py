@@ -13,6 +13,14 @@ DOSE_GIVEN = PushTemplate(
     title=TASK_TITLE,
     body=LocalizedText(en="{member} gave {dose}.", de="{member} hat {dose} gegeben."),
 )
+DOSE_UNDONE = PushTemplate(
+    kind="task_dose_undone",
+    title=TASK_TITLE,
+    body=LocalizedText(
+        en="No longer marked as given. Please check whether it was.",
+        de="Nicht mehr als gegeben eingetragen. Bitte prüfe, ob die Dosis noch fehlt.",
+    ),
+)
 TASK_ALREADY_DONE = PushTemplate(
     kind="task_already_done",
     title=TASK_TITLE,

@@ -1,15 +1,15 @@
-"""Tasks that no routine generates: a member's own, and those that follow a record of another app."""
+"""Tasks that no routine generates."""
 
 from datetime import date, datetime
 from typing import Any
-from uuid import UUID
 
 from django.db.models import QuerySet
 
 from rudel.common.errors import ApiError, FieldError
 from rudel.dogs.writes import DogWrite
+from rudel.notifications.services import withdraw_pushes
 from rudel.schedule.due_times import DueTime
-from rudel.schedule.models import MAX_TITLE_LENGTH, Category, Task
+from rudel.schedule.models import Task
 
 
 def create_task(write: DogWrite, *, fields: dict[str, Any]) -> Task:
@@ -26,6 +26,7 @@ def update_task(write: DogWrite, task: Task, *, fields: dict[str, Any]) -> Task:
 def delete_task(write: DogWrite, task: Task) -> None:
     check_is_manual(task)
     task.completions.all().delete()
+    withdraw_pushes(write, record_id=task.id)
     write.update_record(task, is_deleted=True, state=Task.State.OPEN, done_by=None, done_at=None)
 
 
@@ -60,36 +61,3 @@ def realign_one_off_tasks(write: DogWrite) -> None:
         task.due_on, task.due_time, task.due_at = due_time.due_on, due_time.due_time, due_time.due_at
     Task.objects.bulk_update(tasks, ["due_on", "due_time", "due_at"], batch_size=500)
     write.mark_changed(*tasks)
-
-
-def save_linked_task(
-    write: DogWrite,
-    *,
-    task_id: UUID,
-    origin: Task.Origin,
-    category: Category,
-    title: str,
-    due: date | datetime,
-) -> Task:
-    """Creates, moves or revives the task of another app's record. A date as `due` makes it all-day.
-
-    A done or skipped task keeps its state.
-    """
-    fields = {
-        "category": category,
-        "title": title[:MAX_TITLE_LENGTH],
-        "is_deleted": False,
-        **build_due_time(write, due).to_fields(),
-    }
-    task = Task.objects.filter(dog=write.dog, id=task_id, origin=origin).first()
-    if task is None:
-        return write.create_record(Task, id=task_id, origin=origin, **fields)
-    if any(getattr(task, name) != value for name, value in fields.items()):
-        write.update_record(task, **fields)
-    return task
-
-
-def delete_linked_task(write: DogWrite, *, task_id: UUID) -> None:
-    """Deletes the task of another app's record, if there is one. A done task stays visible."""
-    if task := Task.objects.filter(dog=write.dog, id=task_id, routine=None, is_deleted=False).first():
-        write.update_record(task, is_deleted=True)

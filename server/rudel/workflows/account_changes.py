@@ -6,7 +6,6 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Q
 
 from rudel.accounts.email_codes import hash_email
 from rudel.accounts.models import EmailCode, User
@@ -14,6 +13,7 @@ from rudel.accounts.sessions import lock_user
 from rudel.common.live_updates import disconnect_devices
 from rudel.dogs.writes import DogWrite, lock_dog, open_dog_write
 from rudel.notifications.models import DeviceNotification, PushMessage
+from rudel.schedule.models import Completion
 from rudel.workflows.dogs import delete_dog
 
 
@@ -61,8 +61,7 @@ def delete_account(user: User) -> None:
 
 
 def delete_pushes_naming(user: User, *, dog_ids: list[UUID]) -> None:
-    if not user.display_name:
-        return
-    has_name = Q(title__contains=user.display_name) | Q(body__contains=user.display_name)
-    PushMessage.objects.filter(has_name, dog_id__in=dog_ids).delete()
-    DeviceNotification.objects.filter(has_name, dog_id__in=dog_ids).delete()
+    """A push names only members who have a completion of its task, since an undo withdraws it."""
+    task_ids = Completion.objects.filter(user=user).values("task_id")
+    PushMessage.objects.filter(dog_id__in=dog_ids, record_id__in=task_ids).delete()
+    DeviceNotification.objects.filter(dog_id__in=dog_ids, record_id__in=task_ids).delete()

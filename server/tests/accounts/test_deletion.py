@@ -12,6 +12,7 @@ from tests.support.authenticator import SoftwareAuthenticator
 from tests.support.client import ApiClient, UserClient
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import UserFactory, add_caregiver, create_test_dog
+from tests.support.schedule import ScheduleClient
 from tests.support.write_contract import Replica
 
 LOG_TIME = "2027-02-01T05:30:00+01:00"
@@ -58,6 +59,38 @@ def test_no_row_holds_the_address_name_or_id(owner_client, leaving_client, dog, 
 
     database = dump_database()
     assert [text for text in ("Quirin", "leaving@", str(leaving_client.user.id)) if text in database] == []
+
+
+def test_no_push_holds_an_earlier_name(owner_client, leaving_client, dog, settings):
+    settings.PUSH_SENDER = "rudel.notifications.senders.DeviceQueueSender"
+    log_entries(leaving_client, dog)
+    leaving_client.patch("/me", {"display_name": "Mara"})
+
+    leaving_client.delete("/me")
+
+    assert "Quirin" not in dump_database()
+
+
+def test_no_push_holds_the_name_after_its_task_was_deleted(owner_client, leaving_client, dog, settings):
+    settings.PUSH_SENDER = "rudel.notifications.senders.DeviceQueueSender"
+    member = ScheduleClient(leaving_client, dog)
+    task = member.create_task(due_on="2027-02-01")
+    member.complete(task)
+    member.delete("tasks", task)
+
+    leaving_client.delete("/me")
+
+    assert "Quirin" not in dump_database()
+
+
+def test_push_that_only_resembles_the_name_stays(owner_client, caregiver_client, dog, settings):
+    settings.PUSH_SENDER = "rudel.notifications.senders.DeviceQueueSender"
+    ScheduleClient(owner_client, dog).create_medication(name="Benazepril", supply_count=1)
+
+    caregiver_client.delete("/me")
+
+    notifications = owner_client.post("/sync", {}).json()["notifications"]
+    assert [item["title"] for item in notifications] == ["Bruno: Benazepril is running low"]
 
 
 def test_entries_on_other_dogs_stay_without_an_author(owner_client, leaving_client, dog):

@@ -6,6 +6,7 @@ from rudel.accounts.models import User
 from rudel.health.jobs import create_due_vaccination_tasks
 from rudel.health.models import Document
 from tests.support.factories import create_test_dog
+from tests.support.schedule import ScheduleClient
 
 
 @pytest.fixture
@@ -208,6 +209,26 @@ def test_restoring_the_dog_restores_the_task(owner_client, dog, add_vaccination,
     owner_client.post(f"/dogs/{dog.id}/restore")
 
     assert get_open_dates() == ["2027-02-11"]
+
+
+def test_restoring_the_dog_does_not_repeat_a_done_task(owner_client, dog, add_vaccination, get_tasks):
+    add_vaccination(due_on="2027-02-11")
+    complete_task(owner_client, get_tasks()[0])
+    owner_client.post(f"/dogs/{dog.id}/archive")
+
+    owner_client.post(f"/dogs/{dog.id}/restore")
+
+    assert [task["state"] for task in get_tasks()] == ["done"]
+
+
+def test_undoing_the_task_after_its_booster_leaves_no_task(owner_client, dog, add_vaccination, get_tasks):
+    add_vaccination(due_on="2027-02-11")
+    complete_task(owner_client, get_tasks()[0])
+    add_vaccination(given_on="2027-02-01")
+
+    ScheduleClient(owner_client, dog).reopen(get_tasks()[0])
+
+    assert get_tasks() == []
 
 
 def test_given_on_cannot_be_moved_past_due_on(owner_client, add_vaccination):

@@ -2,6 +2,7 @@ from functools import partial
 
 import pytest
 
+from rudel.notifications.models import PushMessage
 from tests.support.client import UserClient
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import UserFactory, add_caregiver
@@ -167,3 +168,19 @@ def test_undo_does_not_reach_the_completions_of_another_task(anna, task):
     anna.reopen({**done_task, "id": anna.get_task("2027-02-02")["id"]})
 
     assert anna.get("tasks", task) == done_task
+
+
+def test_undo_withdraws_the_push_that_a_phone_has_not_pulled(anna, ben, task, settings):
+    settings.PUSH_SENDER = "rudel.notifications.senders.DeviceQueueSender"
+
+    ben.reopen(ben.complete(task).json())
+
+    assert anna.client.post("/sync", {}).json()["notifications"] == []
+
+
+def test_undo_withdraws_the_push_that_awaits_a_retry(ben, task, settings):
+    settings.PUSH_SENDER = "tests.support.push.FailingPushSender"
+
+    ben.reopen(ben.complete(task).json())
+
+    assert PushMessage.objects.count() == 0

@@ -83,3 +83,40 @@ def test_offline_dose_of_a_deleted_medication_is_kept(anna, ben, insulin):
     ben.give_dose(insulin, "2027-02-01T06:00+01:00")
 
     assert [(task["title"], task["state"]) for task in anna.list_tasks()] == [("Insulin", "done")]
+
+
+def test_undoing_a_dose_tells_the_other_members(ben, owner, insulin, sent_pushes):
+    task = ben.give_dose(insulin, "2027-02-01T06:00+01:00").json()
+    sent_pushes.clear()
+
+    ben.reopen(task)
+
+    assert [(push.user_id, push.title, push.body) for push in sent_pushes] == [
+        (owner.id, "Bruno: Insulin", "No longer marked as given. Please check whether it was.")
+    ]
+
+
+def test_undoing_one_of_two_completions_sends_no_push(anna, ben, insulin, sent_pushes):
+    task_seen_by_ben = ben.give_dose(insulin, "2027-02-01T06:00+01:00").json()
+    anna.give_dose(insulin, "2027-02-01T06:00+01:00")
+    sent_pushes.clear()
+
+    ben.reopen(task_seen_by_ben)
+
+    assert sent_pushes == []
+
+
+def test_undoing_a_skipped_dose_sends_no_push(ben, insulin, sent_pushes):
+    ben.reopen(ben.skip(ben.list_tasks()[0]).json())
+
+    assert sent_pushes == []
+
+
+def test_undone_dose_of_a_deleted_medication_leaves_no_open_task(anna, insulin, set_clock):
+    set_clock("2027-02-01T07:05+01:00")
+    task = anna.give_dose(insulin, "2027-02-01T07:05+01:00").json()
+    anna.delete("medications", insulin)
+
+    anna.reopen(task)
+
+    assert anna.list_tasks() == []
