@@ -26,5 +26,5 @@ vars().update(env.email_url("EMAIL_URL", default="consolemail://"))
 
 REDIS_URL = env.str("REDIS_URL", default="") or None
 CHANNEL_LAYERS = get_channel_layers(REDIS_URL)
-CELERY_BROKER_URL = REDIS_URL or "memory://"
+CELERY_BROKER_URL = REDIS_URL or "memory://localhost"
 CELERY_TASK_ALWAYS_EAGER = REDIS_URL is None

@@ -21,7 +21,7 @@ from webauthn.helpers.structs import (
 from rudel.accounts.models import Device, Passkey, PasskeyChallenge, User
 from rudel.accounts.rate_limits import RateLimit
 from rudel.accounts.relying_party import get_allowed_origins, get_relying_party_id
-from rudel.common.errors import ApiError, NotFoundError
+from rudel.common.errors import ApiError, LimitReachedError, NotFoundError
 
 CHALLENGE_LIFETIME = timedelta(minutes=5)
 MAX_PASSKEYS_PER_USER = 20
@@ -37,8 +37,7 @@ class PasskeyOptions:
 def create_registration_options(*, user: User, client_address: str) -> PasskeyOptions:
     credential_ids = list(user.passkeys.values_list("credential_id", flat=True))
     if len(credential_ids) >= MAX_PASSKEYS_PER_USER:
-        message = f"User {user.id} already has {MAX_PASSKEYS_PER_USER} passkeys."
-        raise ApiError(409, "passkey_limit_reached", message, params={"limit": MAX_PASSKEYS_PER_USER})
+        raise LimitReachedError("passkey_limit_reached", limit=MAX_PASSKEYS_PER_USER)
 
     challenge = create_challenge(user=user, client_address=client_address)
     options = webauthn.generate_registration_options(

@@ -44,3 +44,9 @@ class NotFoundError(ApiError):
 class FieldError(ApiError):
     def __init__(self, field: str, code: str, message: str) -> None:
         super().__init__(400, "invalid", f"{field}: {message}", field_errors={field: [code]})
+
+
+class LimitReachedError(ApiError):
+    def __init__(self, code: str, *, limit: int) -> None:
+        message = f"The limit of {limit} is reached."
+        super().__init__(409, code, message, params={"limit": limit})

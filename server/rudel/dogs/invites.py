@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 from django.conf import settings
 from django.utils.crypto import get_random_string
 
-from rudel.common.errors import ApiError, NotFoundError
+from rudel.common.errors import ApiError, LimitReachedError, NotFoundError
 from rudel.dogs.members import add_member, check_end_date, check_member_limit, get_access_end
 from rudel.dogs.models import Invite, Membership
 from rudel.dogs.writes import DogWrite
@@ -36,8 +36,7 @@ def create_invite(write: DogWrite, *, id: UUID | None = None, ends_on: date | No
     check_end_date(write, ends_on)
     check_member_limit(write)
     if Invite.objects.filter_open().filter(dog=write.dog).count() >= MAX_OPEN_INVITES_PER_DOG:
-        message = f"Dog {write.dog.id} already has {MAX_OPEN_INVITES_PER_DOG} open invites."
-        raise ApiError(409, "invite_limit_reached", message, params={"limit": MAX_OPEN_INVITES_PER_DOG})
+        raise LimitReachedError("invite_limit_reached", limit=MAX_OPEN_INVITES_PER_DOG)
 
     expires_at = write.now + INVITE_LIFETIME
     return Invite.objects.create(

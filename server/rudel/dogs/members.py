@@ -1,7 +1,7 @@
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 
 from rudel.accounts.models import User
-from rudel.common.errors import ApiError, FieldError
+from rudel.common.errors import ApiError, FieldError, LimitReachedError
 from rudel.common.limits import MAX_MEMBERS_PER_DOG
 from rudel.common.live_updates import signal_users
 from rudel.dogs.access import select_membership
@@ -11,9 +11,7 @@ from rudel.dogs.writes import DogWrite
 
 def get_access_end(dog: Dog, ends_on: date | None) -> datetime | None:
     """Returns the instant at which the day `ends_on` is over in the dog's time zone."""
-    if ends_on is None:
-        return None
-    return datetime.combine(ends_on + timedelta(days=1), time.min, tzinfo=dog.zone)
+    return dog.get_day_start(ends_on + timedelta(days=1)) if ends_on else None
 
 
 def check_end_date(write: DogWrite, ends_on: date | None) -> None:
@@ -23,8 +21,7 @@ def check_end_date(write: DogWrite, ends_on: date | None) -> None:
 
 def check_member_limit(write: DogWrite) -> None:
     if len(write.memberships) >= MAX_MEMBERS_PER_DOG:
-        message = f"Dog {write.dog.id} already has {MAX_MEMBERS_PER_DOG} members."
-        raise ApiError(409, "member_limit_reached", message, params={"limit": MAX_MEMBERS_PER_DOG})
+        raise LimitReachedError("member_limit_reached", limit=MAX_MEMBERS_PER_DOG)
 
 
 def check_is_active_caregiver(write: DogWrite, membership: Membership) -> None:

@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import UTC, date, datetime, time
 from typing import ClassVar
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
@@ -57,6 +57,9 @@ class Dog(SyncedModel):
 
     def get_local_date(self, instant: datetime) -> date:
         return instant.astimezone(self.zone).date()
+
+    def get_day_start(self, day: date) -> datetime:
+        return datetime.combine(day, time.min, self.zone).astimezone(UTC)
 
 
 class DogRecord(SyncedModel):

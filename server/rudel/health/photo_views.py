@@ -13,6 +13,7 @@ from rudel.common.serializers import validate_input
 from rudel.dogs.access import get_membership
 from rudel.dogs.models import Dog
 from rudel.dogs.serializers import DogSerializer
+from rudel.dogs.sync_collections import DOGS
 from rudel.dogs.writes import DogWrite, run_dog_write
 from rudel.health.photos import save_photo_file, set_dog_photo
 from rudel.health.serializers import UploadSerializer
@@ -39,7 +40,7 @@ class DogPhotoView(APIView):
                 return run_dog_write(
                     request,
                     dog_id,
-                    lambda write: Response(DogSerializer(set_dog_photo(write, path=path)).data),
+                    lambda write: Response(DOGS.serialize_record(set_dog_photo(write, path=path))),
                 )
 
         return run_upload(request, dog_id, handle_upload)

@@ -2,7 +2,7 @@ from typing import Any
 
 from django.db.models import Q
 
-from rudel.common.errors import ApiError, FieldError
+from rudel.common.errors import ApiError, FieldError, LimitReachedError
 from rudel.common.limits import MAX_ROUTINES_PER_DOG
 from rudel.dogs.writes import DogWrite
 from rudel.schedule.generation import save_routines
@@ -59,5 +59,4 @@ def check_routine_limit(write: DogWrite) -> None:
     """Call it after the write. The routines of finished medications do not count."""
     is_counted = Q(medication=None) | Q(next_due_on__isnull=False)
     if Routine.objects.filter(is_counted, dog=write.dog, is_deleted=False).count() > MAX_ROUTINES_PER_DOG:
-        message = f"Dog {write.dog.id} may have at most {MAX_ROUTINES_PER_DOG} routines."
-        raise ApiError(409, "routine_limit_reached", message, params={"limit": MAX_ROUTINES_PER_DOG})
+        raise LimitReachedError("routine_limit_reached", limit=MAX_ROUTINES_PER_DOG)

@@ -4,7 +4,6 @@ from datetime import timedelta
 
 from rudel.dogs.writes import DogWrite
 from rudel.notifications.services import queue_push
-from rudel.schedule.due_times import DueTime
 from rudel.schedule.models import Medication, Task
 from rudel.schedule.pushes import SUPPLY_LOW
 
@@ -41,7 +40,7 @@ def is_supply_low(write: DogWrite, medication: Medication) -> bool:
     upcoming_doses = medication.tasks.filter(
         state=Task.State.OPEN,
         is_deleted=False,
-        due_at__gte=DueTime.from_date(write.today, write.dog.zone).due_at,
+        due_at__gte=write.dog.get_day_start(write.today),
         due_on__lte=write.today + WARNING_PERIOD,
     )
     return medication.supply_count < upcoming_doses.count()

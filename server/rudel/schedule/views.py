@@ -60,7 +60,7 @@ class MedicationViewSet(RecordViewSet[Medication]):
                 raise NotFoundError(f"Record {id} was not found in medications.")
             fields = validate_input(CompleteSerializer, request.data)
             task = medications.record_dose(write, medication, dose_id=fields.pop("id"), **fields)
-            return Response(TaskSerializer(task).data, status=201)
+            return Response(TASKS.serialize_record(task), status=201)
 
         return self.run_write(handle_write)
 

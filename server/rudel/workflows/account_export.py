@@ -93,9 +93,8 @@ def build_entry_name(title: str, record_id: UUID) -> str:
 
 
 def read_records(collection: Collection[Any], dog: Dog) -> Iterator[dict[str, Any]]:
-    serializer = collection.serializer_class()
     records = collection.filter_by_dogs([dog.id]).order_by(collection.time_field, "id")
-    return map(serializer.to_representation, records.iterator(chunk_size=RECORD_BATCH_SIZE))
+    return map(collection.serialize_record, records.iterator(chunk_size=RECORD_BATCH_SIZE))
 
 
 def format_json(value: Any) -> str:

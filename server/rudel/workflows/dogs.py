@@ -5,7 +5,7 @@ from typing import Any
 
 from rudel.accounts.models import User
 from rudel.activity.services import apply_goal_change, initialize_progress, rebuild_progress
-from rudel.common.errors import ApiError, FieldError
+from rudel.common.errors import FieldError, LimitReachedError
 from rudel.common.limits import MAX_DOGS_PER_USER
 from rudel.dogs.files import delete_dog_directory_after_commit
 from rudel.dogs.members import update_access_ends
@@ -20,8 +20,7 @@ TEXT_LIST_FIELDS = ("allergies", "conditions")
 
 def check_dog_limit(user: User) -> None:
     if Membership.objects.filter_active().filter(user=user).count() >= MAX_DOGS_PER_USER:
-        message = f"User {user.id} already has {MAX_DOGS_PER_USER} dogs."
-        raise ApiError(409, "dog_limit_reached", message, params={"limit": MAX_DOGS_PER_USER})
+        raise LimitReachedError("dog_limit_reached", limit=MAX_DOGS_PER_USER)
 
 
 def create_dog(*, owner: User, fields: dict[str, Any]) -> Dog:

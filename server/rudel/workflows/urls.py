@@ -1,9 +1,15 @@
+from django.urls import path
 from rest_framework.routers import SimpleRouter
 
-from rudel.workflows import account_urls
+from rudel.workflows.account_views import AcceptInviteView, ExportView, MeView
 from rudel.workflows.dog_views import DogViewSet
 
 router = SimpleRouter(trailing_slash=False, use_regex_path=False)
 router.register("dogs", DogViewSet, basename="dogs")
 
-urlpatterns = [*router.urls, *account_urls.urlpatterns]
+urlpatterns = [
+    *router.urls,
+    path("me", MeView.as_view()),
+    path("me/export", ExportView.as_view()),
+    path("invites/accept", AcceptInviteView.as_view()),
+]

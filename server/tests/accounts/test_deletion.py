@@ -1,3 +1,4 @@
+from functools import partial
 from uuid import uuid4
 
 import pytest
@@ -12,6 +13,7 @@ from tests.support.authenticator import SoftwareAuthenticator
 from tests.support.client import ApiClient, UserClient
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import UserFactory, add_caregiver, create_test_dog
+from tests.support.feedings import post_meal
 from tests.support.schedule import ScheduleClient
 from tests.support.write_contract import Replica
 
@@ -153,14 +155,11 @@ def test_deletion_during_writes_gives_no_server_error(owner, leaving_client, dog
     own_dog = create_test_dog(leaving_client.user)
     add_caregiver(own_dog, owner)
 
-    def build_write(user, target_dog):
-        client = UserClient(user)
-        meal = {"id": str(uuid4()), "kind": "meal", "at": LOG_TIME}
-        return lambda: client.post(
-            f"/dogs/{target_dog.id}/feedings", meal, headers={"Idempotency-Key": meal["id"]}
-        )
-
-    writes = [build_write(user, item) for user in (owner, leaving_client.user) for item in (dog, own_dog) * 3]
+    writes = [
+        partial(post_meal, UserClient(user), item, key=str(uuid4()))
+        for user in (owner, leaving_client.user)
+        for item in (dog, own_dog) * 3
+    ]
 
     responses = run_concurrently([*writes, lambda: leaving_client.delete("/me")])
 

@@ -2,7 +2,6 @@ import csv
 import io
 import json
 import random
-from uuid import uuid4
 from zipfile import ZipFile
 
 import pytest
@@ -12,6 +11,7 @@ from django.core.files.storage import default_storage
 from rudel.feeding.models import FeedingEntry
 from rudel.sync.registry import ALL_COLLECTIONS
 from tests.support.factories import create_test_dog
+from tests.support.feedings import post_meal
 from tests.support.uploads import build_image, build_pdf, upload_document, upload_photo
 
 
@@ -29,11 +29,6 @@ def read_csv(archive, dog, name):
     )
 
 
-def log_meal(client, dog, **fields):
-    meal = {"id": str(uuid4()), "kind": "meal", "at": "2027-02-01T05:30:00+01:00"} | fields
-    return client.post(f"/dogs/{dog.id}/feedings", meal).json()
-
-
 def test_export_has_the_account_and_each_collection_as_json_and_csv(owner, owner_client, dog):
     archive = download_export(owner_client)
 
@@ -42,22 +37,22 @@ def test_export_has_the_account_and_each_collection_as_json_and_csv(owner, owner
 
 
 def test_json_equals_the_api_record_however_old(owner_client, dog):
-    meal = log_meal(
+    meal = post_meal(
         owner_client, dog, at="2020-01-01T08:00:00Z", label="Rind & Möhre 🥕", amount=180.5, unit="g"
-    )
+    ).json()
 
     assert json.loads(read_dog_entry(download_export(owner_client), dog, "json/feedings.json")) == [meal]
 
 
 def test_csv_keeps_quotes_commas_and_umlauts(owner_client, dog):
-    log_meal(owner_client, dog, label='Möhre, "fein"')
+    post_meal(owner_client, dog, label='Möhre, "fein"')
 
     assert read_csv(download_export(owner_client), dog, "feedings")[0]["label"] == 'Möhre, "fein"'
 
 
 @pytest.mark.parametrize("label", ["=1+1", "+49 40 123", "-2", "@SUM(A1)"])
 def test_csv_keeps_a_formula_as_text(owner_client, dog, label):
-    log_meal(owner_client, dog, label=label)
+    post_meal(owner_client, dog, label=label)
 
     assert read_csv(download_export(owner_client), dog, "feedings")[0]["label"] == f"'{label}"
 

@@ -55,6 +55,15 @@ def test_existing_id_with_a_new_key_gets_409(owner_client, dog):
     assert (response.status_code, response.json()["code"]) == (409, "duplicate_record")
 
 
+def test_key_of_another_route_is_rejected_without_effect(owner_client, dog):
+    post_meal(owner_client, dog, key="a")
+
+    response = owner_client.delete(f"/dogs/{dog.id}", headers={"Idempotency-Key": "a"})
+
+    assert (response.status_code, response.json()["code"]) == (409, "idempotency_key_reused")
+    assert owner_client.get(f"/dogs/{dog.id}").status_code == 200
+
+
 def test_overlong_key_gets_400(owner_client, dog):
     assert post_meal(owner_client, dog, key="a" * 65).status_code == 400
 

@@ -1,11 +1,10 @@
-from uuid import uuid4
-
 import pytest
 
 from rudel.dogs.jobs import flag_ended_memberships
 from tests.support.client import UserClient
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import UserFactory, add_caregiver, create_test_dog
+from tests.support.feedings import post_meal
 from tests.support.write_contract import Replica
 
 
@@ -19,11 +18,7 @@ def get_roles(client, dog):
 
 
 def get_access_statuses(client, dog):
-    meal = {"id": str(uuid4()), "kind": "meal", "at": "2027-02-01T05:30:00+01:00"}
-    return [
-        client.get(f"/dogs/{dog.id}").status_code,
-        client.post(f"/dogs/{dog.id}/feedings", meal).status_code,
-    ]
+    return [client.get(f"/dogs/{dog.id}").status_code, post_meal(client, dog).status_code]
 
 
 def test_removed_member_loses_access(owner_client, caregiver, caregiver_client, dog):
