@@ -20,7 +20,7 @@ export function HealthConnectionRow(): ReactElement {
         icon={HeartbeatIcon}
         tone="prevention"
         title={t('health.title')}
-        value={status === 'loading' ? undefined : t(`health.statuses.${status}`)}
+        subtitle={status === 'loading' ? undefined : t(`health.statuses.${status}`)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
