@@ -8,6 +8,7 @@ import type { Weight } from './weights';
 
 const MARGIN = { top: 10, right: 38, bottom: 24, left: 8 };
 const DATE_TICK_SPACING = 64;
+const VALUE_TICK_SPACING = 40;
 // Keeps a centred date label inside the chart.
 const DATE_LABEL_INSET = 22;
 // The axis spans at least this share of the weight, so that a scale's noise does not look like a trend.
@@ -48,13 +49,14 @@ export function buildChartGeometry(
   const [firstDate, lastDate] = [dates[0] as Date, dates.at(-1) as Date];
   const [right, bottom] = [width - MARGIN.right, height - MARGIN.bottom];
 
+  const valueTickCount = Math.floor(height / VALUE_TICK_SPACING);
   const scaleX = scaleTime([firstDate, lastDate], [MARGIN.left, right - MARGIN.left]);
-  const scaleY = scaleLinear(getValueDomain(values), [bottom, MARGIN.top]).nice(3);
+  const scaleY = scaleLinear(getValueDomain(values), [bottom, MARGIN.top]).nice(valueTickCount);
   const points = dates.map((date, index): [number, number] => [
     scaleX(date),
     scaleY(values[index] as number),
   ]);
-  const valueTicks = scaleY.ticks(3);
+  const valueTicks = scaleY.ticks(valueTickCount);
   const dateTicks = scaleX
     .ticks(Math.max(Math.floor(right / DATE_TICK_SPACING), 2))
     .filter((tick) => tick.getHours() === 0);
