@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { formatDay, joinDetails, useNow } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
-import { useIsPending } from '@/core/sync';
+import { useDog, useIsPending } from '@/core/sync';
 import { CATEGORY_ICONS, type Task } from '@/features/tasks';
 import { Row, Text, type Tone } from '@/ui';
 
@@ -41,9 +41,11 @@ function useRoutineStatus(
   const { t } = useTranslation(['routines', 'common', 'tasks']);
   const now = useNow();
   const isPending = useIsPending(routine.id);
+  // The routines of an archived dog have no next date, but continue when it is restored.
+  const isArchived = Boolean(useDog(routine.dog_id)?.archived_at);
   const nextDue = getNextDue(routine, tasks, now);
 
-  if (!routine.active) {
+  if (!routine.active || isArchived) {
     return { text: t('paused'), color: 'muted' };
   }
   if (isPending) {

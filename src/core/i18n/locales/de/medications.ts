@@ -80,7 +80,7 @@ export const medications: Translation<'medications'> = {
     save: 'Gabe speichern',
     saveAnyway: 'Als weitere Gabe speichern',
     alreadyGiven: '{{member}} hat {{name}} schon {{when}} gegeben ({{timeAgo}}).',
-    scheduledDose: 'Zählt für die Dosis, die {{when}} fällig ist',
+    scheduledDose: 'Zählt als Dosis {{when}}',
     extraDose: 'Um diese Zeit ist keine Dosis fällig. Zählt als zusätzliche Gabe.',
     asNeededDose: 'Gabe bei Bedarf',
     noMedication: 'Kein aktuelles Medikament',
