@@ -13,7 +13,6 @@ import {
   ChoiceField,
   DateField,
   DateTimeField,
-  MultiChoiceField,
   PickerField,
   SwitchRow,
   TextField,
@@ -21,7 +20,6 @@ import {
   type ChoiceFieldProps,
   type DateFieldProps,
   type DateTimeFieldProps,
-  type MultiChoiceFieldProps,
   type PickerFieldProps,
   type SwitchRowProps,
   type TextFieldProps,
@@ -72,14 +70,6 @@ export function FormChoiceField<Input extends FieldValues, Output>({
   ...props
 }: BoundProps<ChoiceFieldProps<string | number>, Input, Output>): ReactElement {
   return <ChoiceField {...props} {...useBinding({ control, name })} />;
-}
-
-export function FormMultiChoiceField<Input extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: BoundProps<MultiChoiceFieldProps<string | number>, Input, Output>): ReactElement {
-  return <MultiChoiceField {...props} {...useBinding({ control, name })} />;
 }
 
 export function FormPickerField<Input extends FieldValues, Output>({
