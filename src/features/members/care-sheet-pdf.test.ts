@@ -60,6 +60,21 @@ test('routines are listed by time, without paused ones and those of a medication
   );
 });
 
+test('a routine that is not daily names its next date', () => {
+  const routines = [buildRoutine({ rrule: 'FREQ=MONTHLY;INTERVAL=3', next_due_on: '2027-04-01' })];
+
+  expect(renderText({ routines })).toContain('· next on 1 Apr 2027');
+});
+
+test('a dose on every second day names its next date', () => {
+  const rrule = 'FREQ=DAILY;INTERVAL=2';
+  const routines = [buildRoutine({ rrule, medication_id: 'medication' })];
+
+  expect(renderText({ routines, medications: [buildMedication({ rrule })] })).toContain(
+    'at 08:00 · next on 16 Jan 2027',
+  );
+});
+
 test('a taper shows its current and next step with their dates', () => {
   const medications = [
     buildMedication({ dose: '5 mg', start_date: '2027-01-18' }),

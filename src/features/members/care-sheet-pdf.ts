@@ -28,6 +28,8 @@ const FOOD_HISTORY_DAYS = 7;
 type Routine = RecordOf<'routines'>;
 type ColumnName = 'what' | 'when' | 'amount' | 'lastGiven' | 'dose' | 'note' | 'name' | 'phone' | 'address';
 
+const COLUMN_WIDTH_PERCENTS: Partial<Record<ColumnName, number>> = { what: 28, name: 40, dose: 14, note: 20 };
+
 export interface CareSheet {
   dog: Dog;
   routines: readonly Routine[];
@@ -74,23 +76,35 @@ export function renderCareSheet(sheet: CareSheet): string {
 
 function renderTable(title: string, columnNames: ColumnName[], rows: (string | null)[][]): Html {
   const t = getTranslator('members');
-  const columns = columnNames.map((name, index) => ({
+  const columns = columnNames.map((name) => ({
     title: t(`careSheet.columns.${name}`),
-    widthPercent: index === 0 ? 32 : undefined,
+    widthPercent: COLUMN_WIDTH_PERCENTS[name],
   }));
   return renderPdfSection(title, renderPdfTable({ columns, rows, emptyText: t('careSheet.noneRecorded') }));
 }
 
+/** "Every 2 days" or "monthly" does not tell a reader on which day to start. Null when every day is due. */
+function describeNextDate(routines: Routine[], today: PlainDate): string | null {
+  const [nextDate] = routines
+    .filter(({ rrule, starts_on }) => rrule !== 'FREQ=DAILY' || starts_on > today)
+    .flatMap(({ next_due_on }) => next_due_on ?? [])
+    .sort();
+  return nextDate ? getTranslator('members')('careSheet.nextOn', { date: formatDate(nextDate) }) : null;
+}
+
 /** A medication's routines are left out, so that no dose is listed twice. */
-function listRoutines({ routines }: CareSheet): string[][] {
+function listRoutines({ routines, today }: CareSheet): string[][] {
   return routines
     .filter((routine) => routine.active && routine.next_due_on !== null && routine.medication_id === null)
     .sort((first, second) => first.time.localeCompare(second.time))
-    .map((routine) => [routine.title, describeRoutineSchedule(routine)]);
+    .map((routine) => [
+      routine.title,
+      joinDetails([describeRoutineSchedule(routine), describeNextDate([routine], today)]),
+    ]);
 }
 
 /** Includes medications that start later, such as a taper's next step, since the sheet is read for days. */
-function listMedications({ medications, today }: CareSheet): (string | null)[][] {
+function listMedications({ medications, routines, today }: CareSheet): (string | null)[][] {
   const t = getTranslator('members');
   return medications
     .filter(({ stopped_at, end_date }) => stopped_at === null && (end_date === null || end_date >= today))
@@ -102,7 +116,12 @@ function listMedications({ medications, today }: CareSheet): (string | null)[][]
       const { name, dose, note, start_date, end_date } = medication;
       const schedule = joinDetails([
         describeMedicationSchedule(medication),
-        start_date > today && t('careSheet.startsOn', { date: formatDate(start_date) }),
+        start_date > today
+          ? t('careSheet.startsOn', { date: formatDate(start_date) })
+          : describeNextDate(
+              routines.filter(({ medication_id }) => medication_id === medication.id),
+              today,
+            ),
         end_date !== null && t('careSheet.endsOn', { date: formatDate(end_date) }),
       ]);
       return [name, dose, schedule, note];

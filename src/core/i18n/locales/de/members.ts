@@ -75,8 +75,7 @@ export const members: Translation<'members'> = {
   careSheet: {
     title: 'Betreuungsplan',
     action: 'Betreuungsplan teilen',
-    explanation:
-      'Routinen, Futter, Medikamente und Kontakte auf einem Blatt, für Sitter oder Pension ohne App.',
+    explanation: 'Routinen, Futter, Medikamente und Kontakte als PDF, für Sitter oder Pension ohne App.',
     allergies: 'Allergien',
     conditions: 'Erkrankungen',
     chipNumber: 'Mikrochip',
@@ -87,6 +86,7 @@ export const members: Translation<'members'> = {
     medications: 'Medikamente',
     contacts: 'Kontakte',
     noneRecorded: 'Nichts eingetragen',
+    nextOn: 'nächstes Mal am {{date}}',
     startsOn: 'ab {{date}}',
     endsOn: 'bis {{date}}',
     columns: {

@@ -72,8 +72,7 @@ export const members = {
   careSheet: {
     title: 'Care sheet',
     action: 'Share care sheet',
-    explanation:
-      'Routines, food, medication and contacts on one page, for a sitter or kennel without the app.',
+    explanation: 'Routines, food, medication and contacts as a PDF, for a sitter or kennel without the app.',
     allergies: 'Allergies',
     conditions: 'Conditions',
     chipNumber: 'Microchip',
@@ -84,6 +83,7 @@ export const members = {
     medications: 'Medication',
     contacts: 'Contacts',
     noneRecorded: 'None recorded',
+    nextOn: 'next on {{date}}',
     startsOn: 'from {{date}}',
     endsOn: 'until {{date}}',
     columns: {
