@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from datetime import date
 from uuid import UUID
 
-from rudel.activity.models import ONE_DAY, Activity, ActivitySummary, get_day_start
+from rudel.activity.models import ONE_DAY, Activity, ActivitySummary
 
 
 @dataclass
@@ -28,7 +28,7 @@ def load_day_totals(summary: ActivitySummary, *, day_range: tuple[date, date] | 
     if day_range:
         first_day, last_day = day_range
         activities = activities.filter(
-            start_at__gte=get_day_start(dog, first_day), start_at__lt=get_day_start(dog, last_day + ONE_DAY)
+            start_at__gte=dog.get_day_start(first_day), start_at__lt=dog.get_day_start(last_day + ONE_DAY)
         )
 
     totals_by_day: TotalsByDay = defaultdict(DayTotals)

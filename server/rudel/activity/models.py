@@ -1,4 +1,4 @@
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 from decimal import Decimal
 
 from django.core.validators import MaxValueValidator, MinValueValidator
@@ -11,10 +11,6 @@ ONE_DAY = timedelta(days=1)
 MAX_DURATION_MIN = 24 * 60
 MAX_DISTANCE_KM = Decimal(200)
 MAX_SAMPLE_ID_LENGTH = 100
-
-
-def get_day_start(dog: Dog, day: date) -> datetime:
-    return datetime.combine(day, time.min, tzinfo=dog.zone)
 
 
 class Activity(DogRecord):
@@ -91,7 +87,7 @@ class ActivitySummary(DogRecord):
     @property
     def streak_expires_at(self) -> datetime | None:
         """The end of the day after `streak_ends_on`: an unfinished day does not end a streak."""
-        return get_day_start(self.dog, self.streak_ends_on + 2 * ONE_DAY) if self.streak_ends_on else None
+        return self.dog.get_day_start(self.streak_ends_on + 2 * ONE_DAY) if self.streak_ends_on else None
 
     def get_goal_min(self, day: date) -> int:
         for past_goal in self.past_goals:
@@ -129,11 +125,11 @@ class ChallengeProgress(DogRecord):
 
     @property
     def period_start_at(self) -> datetime:
-        return get_day_start(self.dog, self.starts_on)
+        return self.dog.get_day_start(self.starts_on)
 
     @property
     def period_end_at(self) -> datetime:
-        return get_day_start(self.dog, self.ends_on + ONE_DAY)
+        return self.dog.get_day_start(self.ends_on + ONE_DAY)
 
 
 class Badge(DogRecord):

@@ -123,7 +123,7 @@ def initialize_progress(write: DogWrite) -> None:
 
 def apply_goal_change(write: DogWrite, *, previous_goal_min: int) -> None:
     """Applies the dog's new goal from today on; earlier days keep `previous_goal_min`."""
-    today = write.dog.get_local_date(write.now)
+    today = write.today
     yesterday = (today - ONE_DAY).isoformat()
     with open_progress_update(write) as progress:
         past_goals = progress.summary.past_goals

@@ -9,6 +9,8 @@ from rudel.dogs.models import Dog
 
 def update_streaks(summary: ActivitySummary, *, day: date, is_goal_met: bool) -> None:
     """Adds `day` to the streaks or removes it, and updates the streak fields of `summary` in memory."""
+    if is_day_up_to_date(summary, day=day, is_goal_met=is_goal_met):
+        return
     candidates = Streak.objects.filter(dog=summary.dog, ends_on__gte=day - ONE_DAY).order_by("ends_on")[:2]
     adjacent_streaks = [streak for streak in candidates if streak.starts_on <= day + ONE_DAY]
     containing_streak = next(
@@ -25,6 +27,13 @@ def update_streaks(summary: ActivitySummary, *, day: date, is_goal_met: bool) ->
             (day + ONE_DAY, containing_streak.ends_on),
         ]
         replace_streaks(summary, old_streaks=[containing_streak], day_ranges=day_ranges)
+
+
+def is_day_up_to_date(summary: ActivitySummary, *, day: date, is_goal_met: bool) -> bool:
+    """Saves most writes a query. `summary` knows only the latest streak, so an earlier `day` gives False."""
+    if summary.streak_ends_on is None or day > summary.streak_ends_on:
+        return not is_goal_met
+    return is_goal_met and (summary.streak_ends_on - day).days < summary.streak_days
 
 
 def rebuild_streaks(summary: ActivitySummary, totals_by_day: TotalsByDay) -> None:

@@ -17,18 +17,16 @@ def complete_task(
     write: DogWrite, task: Task, *, completion_id: UUID, done_at: datetime, dose: str | None = None
 ) -> bool:
     """Records a completion, and returns whether it is the task's earliest. A later one is kept too."""
-    completions = list(task.completions.all())
-    if all(completion.id != completion_id for completion in completions):
-        completion = build_completion(write, task, completions, completion_id=completion_id, done_at=done_at)
+    if not has_completion(task, completion_id):
+        completion = build_completion(write, task, completion_id=completion_id, done_at=done_at)
         completion.dose = dose or task.dose
         if task.medication and task.medication.supply_count:
             completion.is_deducted = True
             change_supply(write, task.medication, dose_count=-1)
         completion.save(force_insert=True)
-        completions.append(completion)
-        apply_completions(write, task, completions)
-        notify_completion(write, task, completion, completions)
-    winner = select_winner(completions)
+        apply_completions(write, task, [*task.ordered_completions, completion])
+        notify_completion(write, task, completion)
+    winner = select_winner(task)
     return winner is not None and winner.id == completion_id
 
 
@@ -36,18 +34,17 @@ def skip_task(write: DogWrite, task: Task, *, completion_id: UUID, done_at: date
     """Records a skip and returns True, unless the task is done."""
     if task.state == Task.State.DONE:
         return False
-    completions = list(task.completions.all())
-    if all(completion.id != completion_id for completion in completions):
-        completion = build_completion(write, task, completions, completion_id=completion_id, done_at=done_at)
+    if not has_completion(task, completion_id):
+        completion = build_completion(write, task, completion_id=completion_id, done_at=done_at)
         completion.state = Completion.State.SKIPPED
         completion.save(force_insert=True)
-        apply_completions(write, task, [*completions, completion])
+        apply_completions(write, task, [*task.ordered_completions, completion])
     return True
 
 
 def reopen_task(write: DogWrite, task: Task, *, completion_ids: Collection[UUID]) -> None:
     """Removes the completions in `completion_ids` only, so that an undo never erases a newer one."""
-    completions = list(task.completions.all())
+    completions = task.ordered_completions
     removed_completions = [completion for completion in completions if completion.id in completion_ids]
     if not removed_completions:
         return
@@ -70,30 +67,29 @@ def move_completion(write: DogWrite, task: Task, *, completion_id: UUID, done_at
         apply_completions(write, task, task.completions.all())
 
 
-def build_completion(
-    write: DogWrite, task: Task, completions: list[Completion], *, completion_id: UUID, done_at: datetime
-) -> Completion:
+def has_completion(task: Task, completion_id: UUID) -> bool:
+    return any(completion.id == completion_id for completion in task.ordered_completions)
+
+
+def build_completion(write: DogWrite, task: Task, *, completion_id: UUID, done_at: datetime) -> Completion:
     return Completion(
         id=completion_id,
         task=task,
         user=write.actor,
         state=Completion.State.DONE,
         done_at=min(done_at, write.now),
-        sequence_number=max((completion.sequence_number + 1 for completion in completions), default=0),
+        sequence_number=max((item.sequence_number + 1 for item in task.ordered_completions), default=0),
     )
 
 
-def select_winner(completions: Iterable[Completion]) -> Completion | None:
+def select_winner(task: Task) -> Completion | None:
     """Returns the earliest done completion, or else the earliest skip."""
-    return min(
-        completions,
-        key=lambda item: (item.state != Completion.State.DONE, item.done_at, item.sequence_number),
-        default=None,
-    )
+    return min(task.ordered_completions, key=lambda item: item.state != Completion.State.DONE, default=None)
 
 
 def apply_completions(write: DogWrite, task: Task, completions: Iterable[Completion]) -> None:
-    if winner := select_winner(completions):
+    task.ordered_completions = sorted(completions, key=lambda item: (item.done_at, item.sequence_number))
+    if winner := select_winner(task):
         write.update_record(
             task,
             state=winner.state,
@@ -107,16 +103,14 @@ def apply_completions(write: DogWrite, task: Task, completions: Iterable[Complet
         refresh_supply_warning(write, task.medication)
 
 
-def notify_completion(
-    write: DogWrite, task: Task, completion: Completion, completions: list[Completion]
-) -> None:
+def notify_completion(write: DogWrite, task: Task, completion: Completion) -> None:
     values: dict[str, object] = {
         "dog": write.dog.name,
         "title": task.title,
         "member": write.user.display_name,
         "dose": completion.dose,
     }
-    done_completions = [item for item in completions if item.state == Completion.State.DONE]
+    done_completions = [item for item in task.ordered_completions if item.state == Completion.State.DONE]
     involved_user_ids = {item.user_id for item in done_completions if item.user_id}
     member_ids = {membership.user_id for membership in write.memberships}
 
@@ -127,7 +121,7 @@ def notify_completion(
         users = User.objects.filter(id__in=involved_user_ids).order_by("display_name")
         values |= {"count": len(done_completions), "members": ", ".join(user.display_name for user in users)}
         queue_push(write, pushes.DOUBLE_DOSE, values=values, record_id=task.id, user_ids=member_ids)
-    elif select_winner(completions) is completion:
+    elif select_winner(task) is completion:
         user_ids = (member_ids & involved_user_ids) - {write.user.id}
         queue_push(write, pushes.TASK_ALREADY_DONE, values=values, record_id=task.id, user_ids=user_ids)
 

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 from django.core.validators import MaxValueValidator
 from django.db import models
+from django.utils.functional import cached_property
 
 from rudel.accounts.models import User
 from rudel.common.limits import MAX_NOTE_LENGTH
@@ -115,6 +116,11 @@ class Task(DogRecord):
             models.Index(fields=["dog", "state", "category"]),
             models.Index(fields=["medication", "due_at"]),
         ]
+
+    @cached_property
+    def ordered_completions(self) -> list["Completion"]:
+        """An open task has none. `apply_completions` keeps the list current, so a response needs no query."""
+        return [] if self.state == Task.State.OPEN else list(self.completions.all())
 
 
 # A deleted task is visible for as long as it is done, so that nothing that was really given is lost.

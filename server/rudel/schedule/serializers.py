@@ -105,7 +105,7 @@ class TaskSerializer(RecordSerializer[Task]):
     routine_id = serializers.UUIDField(read_only=True, allow_null=True)
     medication_id = serializers.UUIDField(read_only=True, allow_null=True)
     done_by_id = serializers.UUIDField(read_only=True, allow_null=True)
-    completions = CompletionSerializer(many=True, read_only=True)
+    completions = CompletionSerializer(source="ordered_completions", many=True, read_only=True)
 
     class Meta:
         model = Task

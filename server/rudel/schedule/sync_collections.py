@@ -1,6 +1,6 @@
 from typing import Any
 
-from django.db.models import Q
+from django.db.models import Prefetch, Q
 
 from rudel.dogs.collection import Collection
 from rudel.schedule.models import CARRIED_OVER_CATEGORIES, VISIBLE_TASK_FILTER, Medication, Routine, Task
@@ -12,7 +12,9 @@ ROUTINES = Collection(
     time_field="starts_on",
 )
 TASKS = Collection(
-    queryset=Task.objects.filter(VISIBLE_TASK_FILTER).prefetch_related("completions"),
+    queryset=Task.objects.filter(VISIBLE_TASK_FILTER).prefetch_related(
+        Prefetch("completions", to_attr="ordered_completions")
+    ),
     serializer_class=TaskSerializer,
     time_field="due_at",
     get_window_filter=lambda window_start: (

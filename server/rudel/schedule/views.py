@@ -1,7 +1,6 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models import QuerySet
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework.decorators import action
 from rest_framework.request import Request
@@ -123,7 +122,7 @@ class TaskViewSet(RecordViewSet[Task]):
 
 def get_completable_task(write: DogWrite, task_id: UUID) -> Task:
     """Finds deleted tasks too, and the scheduled task that received an offline phone's extra dose."""
-    dog_tasks: QuerySet[Task] = Task.objects.filter(dog=write.dog).select_related("medication")
+    dog_tasks = Task.objects.filter(dog=write.dog)
     task = dog_tasks.filter(id=task_id).first() or dog_tasks.filter(completions__id=task_id).first()
     if task is None:
         raise NotFoundError(f"Record {task_id} was not found in tasks.")

@@ -48,3 +48,11 @@ def test_catching_up_on_a_day_of_two_dogs_takes_at_most_12_queries(
 def test_get_me_takes_one_query(owner_client, django_assert_num_queries):
     with django_assert_num_queries(1):
         owner_client.get("/me")
+
+
+def test_completing_a_task_takes_8_queries_and_a_transaction(owner_client, dog, django_assert_num_queries):
+    path = f"/dogs/{dog.id}/tasks"
+    task = create_record(owner_client, path, title="Brush", category="other", due_on="2027-02-01")
+
+    with django_assert_num_queries(10):
+        create_record(owner_client, f"{path}/{task['id']}/complete", done_at="2027-02-01T05:00:00Z")
