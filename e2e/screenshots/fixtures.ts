@@ -19,7 +19,7 @@ const VARIANTS = [
 ] as const;
 
 // Layout callbacks and sheets react to a resize over several frames.
-const SETTLE_DURATION_MS = 250;
+const SETTLE_FRAME_COUNT = 12;
 
 interface ScreenshotFixtures {
   /** Returns the text of the project's language. */
@@ -28,6 +28,14 @@ interface ScreenshotFixtures {
   capture: (page: Page, name: string) => Promise<void>;
   /** A new copy of the sample household. */
   household: SeededHousehold;
+}
+
+function waitForFrames(page: Page, frameCount: number): Promise<void> {
+  return page.evaluate(async (count) => {
+    for (let index = 0; index < count; index++) {
+      await new Promise(requestAnimationFrame);
+    }
+  }, frameCount);
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
@@ -47,8 +55,9 @@ export const test = base.extend<ScreenshotFixtures>({
       await emulateSafeArea(page);
       for (const { colorScheme, viewport } of VARIANTS) {
         await page.emulateMedia({ colorScheme });
+        await waitForFrames(page, 2);
         await page.setViewportSize(viewport);
-        await page.waitForTimeout(SETTLE_DURATION_MS);
+        await waitForFrames(page, SETTLE_FRAME_COUNT);
         const fileName = `${name}.${project.name}.${colorScheme}.${viewport.width}.png`;
         await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
       }
