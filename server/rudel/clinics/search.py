@@ -1,8 +1,10 @@
 from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import UTC, datetime
+from itertools import count, islice
 
-from django.db.models import F, QuerySet
+from django.db.models import QuerySet
+from django.db.models.expressions import RawSQL
 from django.db.models.functions import Substr
 
 from rudel.clinics.geometry import Vector, compute_distance_km, convert_to_vector
@@ -10,9 +12,9 @@ from rudel.clinics.hours import OpeningStatus, OpenState, get_opening_status
 from rudel.clinics.models import Clinic
 
 MAX_RESULT_COUNT = 20
-MAX_DISTANCE_KM = 100
-# The small radius answers most searches and keeps the database from sorting a whole region.
-SEARCH_RADII_KM = (25, MAX_DISTANCE_KM)
+# A search widens to the next radius only while it has fewer than MIN_RESULT_COUNT results.
+MIN_RESULT_COUNT = 5
+SEARCH_RADII_KM = (30, 100)
 
 
 @dataclass(frozen=True)
@@ -43,42 +45,44 @@ def find_nearest_clinics(
             last_open_hour_of_week__gte=hour_index,
         )
 
-    results = []
-    for clinic, distance_km in iterate_by_distance(candidates, convert_to_vector(lat, lng)):
-        status = get_opening_status(clinic, now)
-        if not only_open or status.state == OpenState.OPEN:
-            results.append(NearbyClinic(clinic, distance_km, status))
-        if len(results) == MAX_RESULT_COUNT:
+    center = convert_to_vector(lat, lng)
+    # The mask has whole hours and covers both UTC offsets of a year, so some candidates are closed.
+    page_size = MAX_RESULT_COUNT + (10 if only_open else 0)
+    for radius_km in SEARCH_RADII_KM:
+        nearby_clinics = (
+            NearbyClinic(clinic, distance_km, get_opening_status(clinic, now))
+            for clinic, distance_km in iterate_by_distance(candidates, center, radius_km, page_size)
+        )
+        matches = (match for match in nearby_clinics if not only_open or match.status.state == OpenState.OPEN)
+        results = list(islice(matches, MAX_RESULT_COUNT))
+        if len(results) >= MIN_RESULT_COUNT:
             break
     return results
 
 
-def iterate_by_distance(candidates: QuerySet[Clinic], center: Vector) -> Iterator[tuple[Clinic, float]]:
-    """Yields the `candidates` within MAX_DISTANCE_KM, nearest first, and queries only as far as is read."""
-    # On a sphere, the dot product of two positions falls as their distance grows.
-    dot_product = F("x") * center.x + F("y") * center.y + F("z") * center.z
-    yielded_count = 0
-    for radius_km in SEARCH_RADII_KM:
-        clinics_in_cube = candidates.filter(
-            x__range=(center.x - radius_km, center.x + radius_km),
-            y__range=(center.y - radius_km, center.y + radius_km),
-            z__range=(center.z - radius_km, center.z + radius_km),
-        ).order_by(dot_product.desc(), "id")
-        for clinic in iterate_in_pages(clinics_in_cube, offset=yielded_count):
-            distance_km = compute_distance_km(center, Vector(clinic.x, clinic.y, clinic.z))
-            # A clinic outside the cube can be nearer than one in its corners.
-            if distance_km > radius_km:
-                break
-            yielded_count += 1
-            yield clinic, distance_km
+def iterate_by_distance(
+    candidates: QuerySet[Clinic], center: Vector, radius_km: float, page_size: int
+) -> Iterator[tuple[Clinic, float]]:
+    """Yields the `candidates` within `radius_km`, nearest first, and queries only as far as is read."""
+    # On a sphere, the dot product of two positions falls as their distance grows. Built from F()
+    # expressions, it takes longer to compile than the query takes to run.
+    dot_product = RawSQL("x * %s + y * %s + z * %s", center)
+    clinics_in_cube = candidates.filter(
+        x__range=(center.x - radius_km, center.x + radius_km),
+        y__range=(center.y - radius_km, center.y + radius_km),
+        z__range=(center.z - radius_km, center.z + radius_km),
+    ).order_by(dot_product.desc(), "id")
+    for clinic in iterate_in_pages(clinics_in_cube, page_size):
+        distance_km = compute_distance_km(center, Vector(clinic.x, clinic.y, clinic.z))
+        # A clinic outside the cube can be nearer than one in its corners.
+        if distance_km > radius_km:
+            return
+        yield clinic, distance_km
 
 
-def iterate_in_pages(clinics: QuerySet[Clinic], *, offset: int) -> Iterator[Clinic]:
-    page_size = MAX_RESULT_COUNT
-    while True:
+def iterate_in_pages(clinics: QuerySet[Clinic], page_size: int) -> Iterator[Clinic]:
+    for offset in count(step=page_size):
         page = list(clinics[offset : offset + page_size])
         yield from page
         if len(page) < page_size:
             return
-        offset += page_size
-        page_size *= 4

@@ -1,5 +1,5 @@
-import { GlobeIcon } from 'phosphor-react-native/src/icons/Globe';
 import { ArrowBendUpRightIcon } from 'phosphor-react-native/src/icons/ArrowBendUpRight';
+import { GlobeIcon } from 'phosphor-react-native/src/icons/Globe';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
