@@ -1,4 +1,3 @@
-from functools import cache
 from typing import Any, TypeVar
 
 from django.db import models
@@ -7,6 +6,9 @@ from rest_framework import serializers
 from rudel.common.fields import IdField, InstantField, PlainDateField, TextField
 
 ModelT = TypeVar("ModelT", bound=models.Model)
+
+# By class and `partial`.
+_shared_serializers: dict[tuple[type, bool], serializers.BaseSerializer[Any]] = {}
 
 
 # Base serializers have no docstring, which would become the description of every schema.
@@ -25,7 +27,6 @@ class ModelSerializer(serializers.ModelSerializer[ModelT]):
     }
 
 
-@cache
 def get_shared_serializer(
     serializer_class: type[serializers.BaseSerializer[Any]], *, partial: bool = False
 ) -> serializers.BaseSerializer[Any]:
@@ -33,7 +34,10 @@ def get_shared_serializer(
 
     It has no `instance`, `initial_data` or `context`, so call only run_validation and to_representation.
     """
-    return serializer_class(partial=partial)
+    key = (serializer_class, partial)
+    if key not in _shared_serializers:
+        _shared_serializers[key] = serializer_class(partial=partial)
+    return _shared_serializers[key]
 
 
 def validate_input(

@@ -12,7 +12,8 @@ ROUTINES = Collection(
     time_field="starts_on",
 )
 TASKS = Collection(
-    queryset=Task.objects.filter(VISIBLE_TASK_FILTER).prefetch_related(
+    # Django fills a cached_property that `to_attr` names; django-stubs takes that for a redefinition.
+    queryset=Task.objects.filter(VISIBLE_TASK_FILTER).prefetch_related(  # type: ignore[no-redef]
         Prefetch("completions", to_attr="ordered_completions")
     ),
     serializer_class=TaskSerializer,

@@ -112,8 +112,13 @@ def seed_task_history(write: DogWrite, household: Household) -> None:
 
 
 def seed_snacks_and_water(write: DogWrite, household: Household) -> None:
-    snack = {"kind": FeedingEntry.Kind.SNACK, "label": "Dental stick", "amount": 1, "unit": "piece"}
-    water = {"kind": FeedingEntry.Kind.WATER, "unit": "ml"}
+    snack: dict[str, Any] = {
+        "kind": FeedingEntry.Kind.SNACK,
+        "label": "Dental stick",
+        "amount": 1,
+        "unit": "piece",
+    }
+    water: dict[str, Any] = {"kind": FeedingEntry.Kind.WATER, "unit": "ml"}
     entries = [
         FeedingEntry(
             dog=write.dog,
