@@ -1,11 +1,9 @@
 import type { Schemas } from './support/api-client';
 import { readDevice } from './support/fake-device';
 import { expect, test } from './support/fixtures';
+import type { Account, SignedInPhone } from './support/phone';
 
-test('writes made with the server stopped survive a restart and reach the other phone once', async ({
-  openSignedInPhone,
-  server,
-}) => {
+async function shareDogWithTask(openSignedInPhone: (account?: Account) => Promise<SignedInPhone>) {
   const [anna, ben] = await Promise.all([openSignedInPhone(), openSignedInPhone({ name: 'Ben' })]);
   const dog = await anna.api.createDog();
   await anna.api.shareDog(dog.id, ben.api);
@@ -14,6 +12,14 @@ test('writes made with the server stopped survive a restart and reach the other 
     category: 'other',
     due_at: '2027-01-15T18:00:00+01:00',
   });
+  return { anna, ben, dog };
+}
+
+test('writes made with the server stopped survive a restart and reach the other phone once', async ({
+  openSignedInPhone,
+  server,
+}) => {
+  const { anna, ben, dog } = await shareDogWithTask(openSignedInPhone);
   for (const { page } of [anna, ben]) {
     await page.goto(`/dogs/${dog.id}`);
     await page.getByRole('checkbox', { name: /Brush/ }).waitFor();
@@ -39,14 +45,7 @@ test('writes made with the server stopped survive a restart and reach the other 
 });
 
 test('a write whose response is lost gives one completion and one push', async ({ openSignedInPhone }) => {
-  const [anna, ben] = await Promise.all([openSignedInPhone(), openSignedInPhone({ name: 'Ben' })]);
-  const dog = await anna.api.createDog();
-  await anna.api.shareDog(dog.id, ben.api);
-  await anna.api.createTask(dog.id, {
-    title: 'Brush',
-    category: 'other',
-    due_at: '2027-01-15T18:00:00+01:00',
-  });
+  const { anna, ben, dog } = await shareDogWithTask(openSignedInPhone);
   await ben.page.route('**/complete', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   const replayResponse = ben.page.waitForResponse('**/complete');
 

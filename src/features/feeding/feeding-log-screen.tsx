@@ -34,6 +34,7 @@ function FeedingLog({ dog }: { dog: Dog }): ReactElement {
       })),
     [history.records, today],
   );
+  const isEmpty = sections.length === 0;
 
   return (
     <StackScreen
@@ -41,22 +42,21 @@ function FeedingLog({ dog }: { dog: Dog }): ReactElement {
       subtitle={dog.name}
       fallbackHref={`/dogs/${dog.id}`}
       banner={<SyncBanner />}
-      isScrollable={false}
+      isScrollable={isEmpty}
       footer={<Button icon={PlusIcon} label={t('logTitles.meal')} onPress={() => setIsLogging(true)} />}
     >
-      <GroupedList
-        sections={sections}
-        renderRow={(feeding) => <FeedingLogRow feeding={feeding} onPress={() => setEditedFeeding(feeding)} />}
-        onEndReached={history.error ? undefined : history.loadMore}
-        ListEmptyComponent={
-          <EmptyState
-            tone="feeding"
-            title={t('empty.title')}
-            message={t('empty.message', { dog: dog.name })}
-          />
-        }
-        ListFooterComponent={sections.length > 0 ? <HistoryFooter history={history} /> : null}
-      />
+      {isEmpty ? (
+        <EmptyState tone="feeding" title={t('empty.title')} message={t('empty.message', { dog: dog.name })} />
+      ) : (
+        <GroupedList
+          sections={sections}
+          renderRow={(feeding) => (
+            <FeedingLogRow feeding={feeding} onPress={() => setEditedFeeding(feeding)} />
+          )}
+          onEndReached={history.error ? undefined : history.loadMore}
+          ListFooterComponent={<HistoryFooter history={history} />}
+        />
+      )}
       {isLogging && <FeedingSheet dogId={dog.id} onClose={() => setIsLogging(false)} />}
       {editedFeeding && <EditFeedingSheet feeding={editedFeeding} onClose={() => setEditedFeeding(null)} />}
     </StackScreen>

@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import { useCurrentUser } from '@/core/auth';
 import { useTranslation } from '@/core/i18n';
 import { createId } from '@/core/id';
@@ -6,6 +8,8 @@ import { showToast } from '@/ui';
 
 import { buildCreateFeedingWrite, buildDeleteFeedingWrite } from './feeding-writes';
 import type { Feeding, FeedingKind } from './feedings';
+
+const REPEATED_TAP_INTERVAL_MS = 1000;
 
 export type FeedingDraft = Omit<Feeding, 'id' | 'user_id' | 'kind'>;
 
@@ -31,7 +35,12 @@ export function useLogFeedings(): (kind: FeedingKind, drafts: FeedingDraft[]) =>
 
 export function useLogWater(dogId: string): () => void {
   const logFeedings = useLogFeedings();
+  const lastLogTimeRef = useRef(0);
   return () => {
+    if (Math.abs(Date.now() - lastLogTimeRef.current) < REPEATED_TAP_INTERVAL_MS) {
+      return;
+    }
+    lastLogTimeRef.current = Date.now();
     const draft = { dog_id: dogId, task_id: null, label: null, amount: null, at: new Date().toISOString() };
     logFeedings('water', [{ ...draft, unit: 'ml' }]).catch(ignoreStorageError);
   };
