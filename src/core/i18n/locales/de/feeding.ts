@@ -29,7 +29,7 @@ export const feeding: Translation<'feeding'> = {
   alreadyFed: '{{member}} hat {{dog}} um {{time}} gefüttert ({{timeAgo}}).',
   alreadyFedAt: '{{member}} hat für {{dog}} eine Mahlzeit um {{time}} eingetragen.',
   lastMealToday: 'Gefüttert um {{time}} von {{name}}',
-  lastMealYesterday: 'Gefüttert gestern {{time}} von {{name}}',
+  lastMealYesterday: 'Gestern {{time}} gefüttert',
   mealCount_one: '{{count}} Mahlzeit',
   mealCount_other: '{{count}} Mahlzeiten',
   deletedToast: '{{entry}} gelöscht',

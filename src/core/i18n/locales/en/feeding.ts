@@ -27,7 +27,7 @@ export const feeding = {
   alreadyFed: '{{member}} fed {{dog}} at {{time}}, {{timeAgo}}.',
   alreadyFedAt: '{{member}} logged a meal for {{dog}} at {{time}}.',
   lastMealToday: 'Fed {{time}} by {{name}}',
-  lastMealYesterday: 'Fed yesterday {{time}} by {{name}}',
+  lastMealYesterday: 'Fed yesterday {{time}}',
   mealCount_one: '{{count}} meal',
   mealCount_other: '{{count}} meals',
   deletedToast: '{{entry}} deleted',
