@@ -1,4 +1,3 @@
-
 import type { HttpMethod } from '@/core/api';
 import type { User } from '@/core/auth';
 import type { ApiTransport } from '@/core/services';
