@@ -33,6 +33,6 @@ test('permission prompt', async ({ openSignedInPhone, capture, localize }) => {
   };
   await api.create(`/dogs/${dog.id}/tasks`, task);
   await page.goto(`/dogs/${dog.id}`);
-  await page.getByRole('button', { name: localize('Not now', 'Nicht jetzt') }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: localize('Not now', 'Jetzt nicht') }).scrollIntoViewIfNeeded();
   await capture(page, 'reminders-prompt');
 });

@@ -1,12 +1,9 @@
-import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
-import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import type { ReactElement } from 'react';
 
 import { formatTime, formatTimeAgo, MINUTE_MS, useNow } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useDog, useMemberNames } from '@/core/sync';
-import { useOfflineNote } from '@/features/sync-status';
-import { Banner } from '@/ui';
+import { RepeatWarning } from '@/features/tasks';
 
 import { findCloseMeal } from './feedings';
 import { useMeals } from './use-meals';
@@ -28,10 +25,9 @@ export function AlreadyFedWarning({
   const now = useNow();
   const dog = useDog(dogId);
   const getMemberName = useMemberNames(dogId);
-  const offlineNote = useOfflineNote();
   const meal = findCloseMeal(useMeals(dogId), time);
   if (!meal || !dog) {
-    return showsOfflineNote && offlineNote ? <Banner icon={CloudSlashIcon} message={offlineNote} /> : null;
+    return showsOfflineNote ? <RepeatWarning /> : null;
   }
 
   const values = { member: getMemberName(meal.userId), dog: dog.name, time: formatTime(meal.at) };
@@ -39,7 +35,5 @@ export function AlreadyFedWarning({
   const warning = isPast
     ? t('alreadyFed', { ...values, timeAgo: formatTimeAgo(meal.at, now) })
     : t('alreadyFedAt', values);
-  return (
-    <Banner icon={WarningIcon} tone="warning" message={offlineNote ? `${warning} ${offlineNote}` : warning} />
-  );
+  return <RepeatWarning message={warning} />;
 }

@@ -3,6 +3,6 @@ export { FeedingLogScreen } from './feeding-log-screen';
 export { FeedingRow } from './feeding-row';
 export { FeedingSheet } from './feeding-sheet';
 export { formatPortion } from './feeding-text';
-export { findLastFeeding, type Feeding, type FeedingKind } from './feedings';
+export type { Feeding } from './feedings';
 export { useLogWater } from './use-log-feedings';
 export { useLastMealText } from './use-meals';

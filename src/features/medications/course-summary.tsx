@@ -18,6 +18,7 @@ import {
   type Course,
   type Medication,
 } from './courses';
+import { DoseStatus } from './dose-status';
 import { FORM_ICONS } from './medication-icons';
 import { describeMedicationSchedule, formatPeriod } from './medication-text';
 import { useCourseActions } from './use-course-actions';
@@ -116,6 +117,7 @@ function StepCard({ course }: { course: Course }): ReactElement {
           ])}
         </Text>
       )}
+      {status !== 'finished' && <DoseStatus course={course} />}
     </Card>
   );
 }

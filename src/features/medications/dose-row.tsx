@@ -9,6 +9,7 @@ import {
   formatCompletedBy,
   formatCompletionTime,
   formatDue,
+  getTaskPath,
   getTaskStatus,
   type Task,
 } from '@/features/tasks';
@@ -26,7 +27,7 @@ export function DoseRow({ task }: { task: Task }): ReactElement {
     <Row
       leading={<CheckCircle state={task.state} />}
       title={formatDue(task, now)}
-      onPress={() => router.push(`/dogs/${task.dog_id}/tasks/${task.id}`)}
+      onPress={() => router.push(getTaskPath(task))}
     >
       {task.state === 'open' && (
         <Text variant="captionStrong" color="danger">

@@ -61,3 +61,9 @@ test('the medication that is due is suggested', () => {
 
   expect(suggestCourse(courses, [MORNING], new Date('2027-02-10T07:30:00+01:00'))?.id).toBe(INSULIN.id);
 });
+
+test('with no open dose, the medication that was just given is suggested', () => {
+  const courses = groupCourses([buildMedication({ name: 'Ear drops' }), INSULIN], TODAY);
+
+  expect(suggestCourse(courses, [DONE_MORNING], new Date('2027-02-10T07:30:00+01:00'))?.id).toBe(INSULIN.id);
+});

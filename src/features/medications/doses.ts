@@ -1,16 +1,15 @@
+import { addDays, compareInstants, toPlainDate, type DateInput, type PlainDate } from '@/core/format';
+import { getNextDue, type Routine } from '@/features/routines';
 import {
-  addDays,
-  compareInstants,
-  HOUR_MS,
-  toPlainDate,
-  type DateInput,
-  type PlainDate,
-} from '@/core/format';
-import { findNearestTask, type Completion, type Task } from '@/features/tasks';
+  DOSE_WINDOW_MS,
+  findConflictingDose,
+  findNearestTask,
+  listGivenDoses,
+  type Completion,
+  type Task,
+} from '@/features/tasks';
 
 import { getMedicationStatus, selectCourseTasks, type Course, type Medication } from './courses';
-
-const MATCH_WINDOW_MS = 4 * HOUR_MS;
 
 /** What "Med given" records for one course at one time. */
 export interface DosePlan {
@@ -22,28 +21,16 @@ export interface DosePlan {
   lastDose: Completion | undefined;
 }
 
-/** The done completions of `tasks`, from the oldest to the newest. */
-export function listGivenDoses(tasks: readonly Task[]): Completion[] {
-  return tasks
-    .flatMap((task) => task.completions)
-    .filter(({ state }) => state === 'done')
-    .sort((first, second) => compareInstants(first.done_at, second.done_at));
-}
-
 export function planDose(course: Course, dogTasks: readonly Task[], time: Date): DosePlan {
   const tasks = selectCourseTasks(course, dogTasks);
   const scheduledTasks = tasks.filter(({ origin }) => origin === 'routine');
-  const task = findNearestTask(scheduledTasks, time, MATCH_WINDOW_MS);
-  const givenDoses = listGivenDoses(tasks);
-  const closeDoses = givenDoses.filter(
-    ({ done_at }) => Math.abs(Date.parse(done_at) - time.getTime()) <= MATCH_WINDOW_MS,
-  );
+  const task = findNearestTask(scheduledTasks, time, DOSE_WINDOW_MS);
   return {
     step:
       course.steps.find(({ id }) => id === task?.medication_id) ?? findStepOn(course, time) ?? course.step,
     task,
-    conflictingDose: listGivenDoses(task ? [task] : []).at(-1) ?? closeDoses.at(-1),
-    lastDose: givenDoses.at(-1),
+    conflictingDose: findConflictingDose(tasks, task, time),
+    lastDose: listGivenDoses(tasks).at(-1),
   };
 }
 
@@ -59,13 +46,26 @@ export function selectGivableCourses(courses: Course[], today: PlainDate): Cours
   ];
 }
 
-/** The course with the open task nearest to `time`, or else the first. */
+/** The course with the open task nearest to `time`, or else with a closed one, whose warning must show. */
 export function suggestCourse(courses: Course[], dogTasks: readonly Task[], time: Date): Course | undefined {
-  const openTasks = courses
-    .flatMap((course) => selectCourseTasks(course, dogTasks))
-    .filter(({ state }) => state === 'open');
-  const task = findNearestTask(openTasks, time, MATCH_WINDOW_MS);
+  const tasks = courses.flatMap((course) => selectCourseTasks(course, dogTasks));
+  const openTasks = tasks.filter(({ state }) => state === 'open');
+  const task =
+    findNearestTask(openTasks, time, DOSE_WINDOW_MS) ?? findNearestTask(tasks, time, DOSE_WINDOW_MS);
   return courses.find(({ steps }) => steps.some(({ id }) => id === task?.medication_id)) ?? courses[0];
+}
+
+/** The date of the next dose, also when it lies beyond the generated tasks. */
+export function findNextDoseDate(
+  course: Course,
+  dogRoutines: readonly Routine[],
+  tasks: readonly Task[],
+  now: Date,
+): PlainDate | undefined {
+  return dogRoutines
+    .filter(({ medication_id }) => course.steps.some(({ id }) => id === medication_id))
+    .flatMap((routine) => getNextDue(routine, tasks, now)?.date ?? [])
+    .sort()[0];
 }
 
 /** The doses that are closed or past due, from the newest to the oldest. */

@@ -1,21 +1,34 @@
+import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { PillIcon } from 'phosphor-react-native/src/icons/Pill';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { logTimeSchema, useToday } from '@/core/format';
+import { formatTime, logTimeSchema, MINUTE_MS, useNow, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useRecordHistory, useRecords } from '@/core/sync';
-import { Button, ChoiceField, EmptyState, FormDateTimeField, FormSheet, Sheet, useZodForm } from '@/ui';
+import { DoseWarning } from '@/features/tasks';
+import {
+  Banner,
+  Button,
+  ChoiceField,
+  EmptyState,
+  FormDateTimeField,
+  FormSheet,
+  Sheet,
+  useZodForm,
+} from '@/ui';
 
 import type { Course } from './courses';
-import { DosePreview, DoubleDoseWarning } from './dose-notices';
+import { DosePreview } from './dose-preview';
 import { planDose, selectGivableCourses, suggestCourse } from './doses';
 import { FORM_ICONS } from './medication-icons';
 import { AddMedicationSheet } from './medication-sheets';
 import { useCourses } from './use-courses';
 import { useRecordDose } from './use-record-dose';
+
+const FUTURE_TOLERANCE_MS = 15 * MINUTE_MS;
 
 const doseFormSchema = z.object({ at: logTimeSchema });
 
@@ -58,6 +71,8 @@ function DoseSheet({ courses, course, onSelectCourse, onClose }: DoseSheetProps)
   // The last dose of a quarterly medication is older than the synced window.
   const { records: tasks } = useRecordHistory('tasks', course.step.dog_id, { course_id: course.id });
   const plan = planDose(course, tasks, at);
+  // Last night's time with today's date would complete tonight's dose.
+  const isFutureTime = at.getTime() - useNow().getTime() > FUTURE_TOLERANCE_MS;
 
   return (
     <FormSheet
@@ -67,7 +82,11 @@ function DoseSheet({ courses, course, onSelectCourse, onClose }: DoseSheetProps)
       onSubmit={(values) => recordDose(plan, values.at)}
       onClose={onClose}
     >
-      <DoubleDoseWarning plan={plan} />
+      <DoseWarning
+        dogId={course.step.dog_id}
+        medicationName={plan.step.name}
+        conflictingDose={plan.conflictingDose}
+      />
       {courses.length > 1 && (
         <ChoiceField
           label={t('title')}
@@ -83,6 +102,9 @@ function DoseSheet({ courses, course, onSelectCourse, onClose }: DoseSheetProps)
         />
       )}
       <DosePreview plan={plan} />
+      {isFutureTime && (
+        <Banner icon={ClockIcon} tone="warning" message={t('given.futureTime', { time: formatTime(at) })} />
+      )}
       <FormDateTimeField control={form.control} name="at" label={t('given.time')} />
     </FormSheet>
   );

@@ -1,11 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { selectRecords } from '@/core/sync';
 
 import { ANNA, BEN, BRUNO, buildDoneTask, buildTask } from '../../../dev/fakes/api';
-import { buildMedication, getDoseFields } from '../../../dev/fakes/api/schedule-builders';
+import { buildMedication, buildRoutine, getDoseFields } from '../../../dev/fakes/api/schedule-builders';
 import { pressControl, typeText } from '../../../test/interactions';
-import { renderApp, renderElement } from '../../../test/render';
+import { advanceTime, renderApp, renderElement } from '../../../test/render';
 
 import { AddMedicationButton } from './add-medication-button';
 import { MedGivenSheet } from './med-given-sheet';
@@ -28,6 +28,31 @@ describe('Meds tab', () => {
     expect(screen.getByText('8 IU · daily at 07:00 and 19:00')).toBeOnTheScreen();
     expect(screen.getByText('Last given today at 07:02 by Ben')).toBeOnTheScreen();
     expect(screen.getByText('5 left')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['2027-01-15T19:00:00+01:00', 'Next dose today at 19:00'],
+    ['2027-01-15T07:00:00+01:00', 'Still open: the dose due today at 07:00'],
+  ])('an open dose due at %s reads "%s"', async (dueAt, expected) => {
+    await renderTab({ medications: [INSULIN], tasks: [buildTask(getDoseFields(INSULIN, dueAt))] });
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  test('the next dose shows beyond the generated tasks', async () => {
+    const routine = buildRoutine({ medication_id: INSULIN.id, next_due_on: '2027-04-15' });
+    await renderTab({ medications: [INSULIN], routines: [routine] });
+
+    expect(screen.getByText(/^Next dose on Thu,? 15 Apr$/)).toBeOnTheScreen();
+  });
+
+  test('a phone without the notification permission says that it will not remind', async () => {
+    await renderElement(<MedicationsTab dogId={BRUNO.id} />, {
+      records: { medications: [INSULIN] },
+      device: { permissions: { notifications: 'denied' } },
+    });
+
+    expect(screen.getByText('This phone won’t remind you of doses.')).toBeOnTheScreen();
   });
 
   test('a dated medication shows its progress', async () => {
@@ -88,6 +113,16 @@ describe('Med given', () => {
     await setOnline(false);
 
     expect(screen.getByText(/Ben already gave Insulin .* last synced/)).toBeOnTheScreen();
+  });
+
+  test('a time later today asks whether yesterday is meant', async () => {
+    await renderSheet({});
+
+    await pressControl('Time, 09:41');
+    fireEvent.changeText(screen.getByTestId('date-picker'), '19:10');
+    await advanceTime();
+
+    expect(screen.getByText('It isn’t 19:10 yet. If you mean yesterday, change the date.')).toBeOnTheScreen();
   });
 
   test('an extra dose shows the last one first, even from before the synced window', async () => {

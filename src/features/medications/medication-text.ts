@@ -1,12 +1,4 @@
-import {
-  countDaysBetween,
-  formatDate,
-  formatDay,
-  formatTime,
-  joinDetails,
-  toDate,
-  type PlainDate,
-} from '@/core/format';
+import { formatDate, joinDetails, toDate, type PlainDate } from '@/core/format';
 import { getLanguage, getTranslator, type Language } from '@/core/i18n';
 import { describeRuleAndTimes } from '@/features/routines';
 
@@ -38,19 +30,4 @@ export function formatPeriod(start: PlainDate, end: PlainDate | null, today: Pla
     return getTranslator('medications')('fromDate', { date: formatFrom(start, today) });
   }
   return end <= start ? formatFrom(end, today) : `${formatFrom(start, end)} – ${formatFrom(end, today)}`;
-}
-
-/** For the middle of a sentence: "yesterday" or "on Fri, 15 Jan". */
-export function formatDayInSentence(value: Date | string, now: Date | string): string {
-  const day = formatDay(value, now);
-  const isNearDay = Math.abs(countDaysBetween(now, value)) <= 1;
-  return isNearDay ? day.toLowerCase() : getTranslator('medications')('onDay', { day });
-}
-
-/** "yesterday at 09:04" */
-export function formatInstantInSentence(instant: string, now: Date | string): string {
-  return getTranslator('medications')('dayAtTime', {
-    day: formatDayInSentence(instant, now),
-    time: formatTime(instant),
-  });
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { joinDetails, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
+import { DoseReminderBanner } from '@/features/reminders';
 import { EmptyState, GroupedList, Row, ScreenScrollView, Section, spacing } from '@/ui';
 
 import { CourseCard } from './course-card';
@@ -22,6 +23,9 @@ export function MedicationsTab({ dogId }: { dogId: string }): ReactElement {
   const runningStatuses = (['current', 'planned'] as const).filter(
     (status) => selectCourses(status).length > 0,
   );
+  const hasScheduledDoses = courses.some(
+    ({ status, step }) => status !== 'finished' && step.times.length > 0,
+  );
 
   if (courses.length === 0) {
     return (
@@ -35,6 +39,7 @@ export function MedicationsTab({ dogId }: { dogId: string }): ReactElement {
       ListHeaderComponent={
         runningStatuses.length > 0 ? (
           <View style={styles.sections}>
+            {hasScheduledDoses && <DoseReminderBanner />}
             {runningStatuses.map((status) => (
               <Section key={status} title={t(`statuses.${status}`)}>
                 {selectCourses(status).map((course) => (

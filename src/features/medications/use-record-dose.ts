@@ -1,9 +1,8 @@
 import { useCurrentUser } from '@/core/auth';
 import { useTranslation } from '@/core/i18n';
-import { createId } from '@/core/id';
-import { selectRecord, useSubmitWrites, useSyncClient } from '@/core/sync';
+import { useSubmitWrites, useSyncClient } from '@/core/sync';
 import { useUndoableWrites } from '@/features/sync-status';
-import { buildCompletionWrite, buildReopenWrite, type Completion } from '@/features/tasks';
+import { buildCompletion, buildCompletionWrite, buildReopenWrite, selectLatestTask } from '@/features/tasks';
 import { showToast } from '@/ui';
 
 import type { DosePlan } from './doses';
@@ -18,21 +17,14 @@ export function useRecordDose(): (plan: DosePlan, givenAt: Date) => Promise<void
   const runWrites = useUndoableWrites();
 
   return async ({ step, task: scheduledTask }, givenAt) => {
-    const completion: Completion = {
-      id: createId(),
-      user_id: user.id,
-      state: 'done',
-      // The server clamps a later time in the same way, but only when the write arrives.
-      done_at: new Date(Math.min(givenAt.getTime(), Date.now())).toISOString(),
-      dose: scheduledTask?.dose ?? step.dose,
-    };
+    const dose = scheduledTask?.dose ?? step.dose;
+    const completion = buildCompletion({ user_id: user.id, state: 'done', dose }, givenAt);
     const task = scheduledTask ?? buildExtraDoseTask(step, completion);
     await submitWrites(scheduledTask ? buildCompletionWrite(task, completion) : buildExtraDoseWrite(task));
 
     function undoDose(): void {
-      const latestTask = selectRecord(store.getState(), 'tasks', task.dog_id, task.id) ?? task;
       void runWrites({
-        writes: [buildReopenWrite(latestTask, [completion.id])],
+        writes: [buildReopenWrite(selectLatestTask(store.getState(), task), [completion.id])],
         message: t('tasks:toasts.undone', { title: step.name }),
       });
     }

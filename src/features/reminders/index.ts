@@ -1,3 +1,4 @@
+export { DoseReminderBanner } from './dose-reminder-banner';
 export { NotificationSettingsScreen } from './notification-settings-screen';
 export { presentPush } from './push-presenter';
 export { startPushTokenRegistration } from './push-token';

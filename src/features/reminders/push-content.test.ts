@@ -46,3 +46,10 @@ test('no setting silences a double dose', () => {
     path: '/dogs/bruno/tasks/record-1',
   });
 });
+
+test('an undone dose passes the quiet hours like a dose reminder', () => {
+  expect(getPushContent(createPush('task_dose_undone'), MUTED, NIGHT)).toMatchObject({
+    channel: 'medication',
+    isSilent: false,
+  });
+});

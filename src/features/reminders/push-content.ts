@@ -19,5 +19,7 @@ export function getPushContent(
   if (kind === 'task_done' && !settings.isTaskDoneEnabled) {
     return null;
   }
-  return { ...content, channel: 'pack', isSilent: isQuietAt(now, 'pack', settings.quietHours) };
+  // An undone dose is due again, and its reminders may have passed.
+  const channel = kind === 'task_dose_undone' ? 'medication' : 'pack';
+  return { ...content, channel, isSilent: isQuietAt(now, channel, settings.quietHours) };
 }

@@ -2,6 +2,7 @@ import { addDays, combineDateAndTime } from '@/core/format';
 import type { RecordOf } from '@/core/sync';
 
 import { BRUNO, buildTask } from '../../../dev/fakes/api';
+import { buildVetVisit } from '../../../dev/fakes/api/health-builders';
 import { setLocale } from '../../../test/locale';
 
 import { planReminders } from './reminder-plan';
@@ -25,7 +26,7 @@ function createDailyTasks(dayCount: number, times: string[], fields: Partial<Tas
 }
 
 function createPlan(tasks: Task[], settings: Partial<ReminderSettings> = {}) {
-  return planReminders([{ dog: BRUNO, tasks }], { ...DEFAULTS, ...settings }, new Date());
+  return planReminders([{ dog: BRUNO, tasks, vetVisits: [] }], { ...DEFAULTS, ...settings }, new Date());
 }
 
 function getFireTimes(tasks: Task[], settings?: Partial<ReminderSettings>) {
@@ -75,6 +76,26 @@ describe('times', () => {
 
   test('a muted category has no reminders', () => {
     expect(createPlan([createTask('2027-01-15', '19:00')], { mutedCategories: ['feeding'] })).toEqual([]);
+  });
+});
+
+describe('vet visits', () => {
+  const dogs = [{ dog: BRUNO, tasks: [], vetVisits: [buildVetVisit({ at: '2027-01-20T10:30:00+01:00' })] }];
+
+  test('a visit reminds on the evening before and one hour ahead', () => {
+    expect(planReminders(dogs, DEFAULTS, new Date())).toMatchObject([
+      {
+        title: 'Bruno: Vet visit · Sample Practice',
+        body: 'Tomorrow at 10:30.',
+        path: `/dogs/${BRUNO.id}/health?tab=visits`,
+        fireAt: new Date('2027-01-19T17:00:00Z'),
+      },
+      { fireAt: new Date('2027-01-20T08:30:00Z') },
+    ]);
+  });
+
+  test('the switch for appointments mutes a visit', () => {
+    expect(planReminders(dogs, { ...DEFAULTS, mutedCategories: ['appointment'] }, new Date())).toEqual([]);
   });
 });
 

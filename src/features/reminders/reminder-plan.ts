@@ -1,15 +1,15 @@
-import { DAY_MS, formatTime, HOUR_MS, joinDetails } from '@/core/format';
+import { DAY_MS, formatTime, HOUR_MS } from '@/core/format';
 import { getTranslator } from '@/core/i18n';
 import type { ScheduledNotification } from '@/core/services';
 import type { Dog, RecordOf } from '@/core/sync';
 
-import { getTaskPath } from './notification-paths';
 import type { ReminderSettings } from './reminder-settings';
-import { getTaskReminders, type Reminder } from './task-reminders';
+import { getTaskReminders, getVetVisitReminders, type Reminder } from './reminder-times';
 
-export interface DogTasks {
+interface DogRecords {
   dog: Pick<Dog, 'name'>;
   tasks: readonly RecordOf<'tasks'>[];
+  vetVisits: readonly RecordOf<'vet_visits'>[];
 }
 
 type DogReminder = Reminder & { dogName: string };
@@ -42,15 +42,15 @@ function sortByPriority(reminders: DogReminder[], now: Date): DogReminder[] {
   );
 }
 
-function toNotification({ kind, channel, fireAt, task, dogName }: DogReminder): ScheduledNotification {
+function toNotification({ kind, channel, fireAt, subject, dogName }: DogReminder): ScheduledNotification {
   const t = getTranslator('reminders');
   return {
     // With `fireAt` in the id, a task that moves into the past loses its pending notification.
-    id: `${task.id}:${fireAt.getTime()}`,
+    id: `${subject.id}:${fireAt.getTime()}`,
     channel,
-    title: `${dogName}: ${joinDetails([task.title, task.dose])}`,
-    body: t(`bodies.${kind}`, { time: formatTime(task.due_at) }),
-    path: getTaskPath(task.dog_id, task.id),
+    title: `${dogName}: ${subject.title}`,
+    body: t(`bodies.${kind}`, { time: formatTime(subject.dueAt) }),
+    path: subject.path,
     fireAt,
   };
 }
@@ -70,13 +70,15 @@ function toOverflowNotification({ channel, fireAt }: Reminder): ScheduledNotific
 
 /** The notifications that should be pending at `now`, earliest first. */
 export function planReminders(
-  dogs: DogTasks[],
+  dogs: DogRecords[],
   settings: ReminderSettings,
   now: Date,
 ): ScheduledNotification[] {
-  const reminders = dogs.flatMap(({ dog, tasks }) =>
-    tasks
-      .flatMap((task) => getTaskReminders(task, settings))
+  const reminders = dogs.flatMap(({ dog, tasks, vetVisits }) =>
+    [
+      ...tasks.flatMap((task) => getTaskReminders(task, settings)),
+      ...vetVisits.flatMap((visit) => getVetVisitReminders(visit, settings)),
+    ]
       .filter(({ fireAt }) => now.getTime() - fireAt.getTime() < MAX_DELIVERY_DELAY_MS)
       .map((reminder) => ({ ...reminder, dogName: dog.name })),
   );

@@ -13,7 +13,11 @@ export interface ReminderScheduler {
 }
 
 function selectPlan(state: SyncState): ScheduledNotification[] {
-  const dogs = selectDogs(state).map((dog) => ({ dog, tasks: selectRecords(state, 'tasks', dog.id) }));
+  const dogs = selectDogs(state).map((dog) => ({
+    dog,
+    tasks: selectRecords(state, 'tasks', dog.id),
+    vetVisits: selectRecords(state, 'vet_visits', dog.id),
+  }));
   return planReminders(dogs, selectPreference(state, REMINDER_SETTINGS), new Date());
 }
 

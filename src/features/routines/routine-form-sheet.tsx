@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { getDeviceTimeZone, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import type { Dog } from '@/core/sync';
-import { CATEGORY_ICONS, getCategoryLabel, TASK_CATEGORIES } from '@/features/tasks';
+import { listCategoryOptions } from '@/features/tasks';
 import {
   FormChoiceField,
   FormDateField,
@@ -48,12 +48,7 @@ export function RoutineFormSheet({ dog, initialFields, ...sheetProps }: RoutineF
         label={t('form.category')}
         isStretched
         hint={category === 'medication' ? t('form.medicationHint') : undefined}
-        options={TASK_CATEGORIES.map((value) => ({
-          value,
-          label: getCategoryLabel(value),
-          icon: CATEGORY_ICONS[value],
-          tone: value,
-        }))}
+        options={listCategoryOptions()}
       />
       <RecurrenceFields />
       <FormTimeField

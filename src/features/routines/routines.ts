@@ -1,6 +1,6 @@
 import { toPlainDate, type PlainDate } from '@/core/format';
 import type { RecordOf } from '@/core/sync';
-import { compareTasks, getTaskDate, getTaskStatus, type Task } from '@/features/tasks';
+import { findNextTask, getTaskDate, getTaskStatus, type Task } from '@/features/tasks';
 
 export type Routine = RecordOf<'routines'>;
 export type RoutineFields = Pick<Routine, 'title' | 'category' | 'rrule' | 'time' | 'starts_on' | 'active'>;
@@ -16,9 +16,7 @@ export interface NextDue {
  */
 export function getNextDue(routine: Routine, tasks: readonly Task[], now: Date): NextDue | null {
   const routineTasks = tasks.filter((task) => task.routine_id === routine.id);
-  const [task] = routineTasks
-    .filter((item) => ['open', 'overdue'].includes(getTaskStatus(item, now)))
-    .sort(compareTasks);
+  const task = findNextTask(routineTasks, now);
   if (task) {
     return { date: getTaskDate(task), isOverdue: getTaskStatus(task, now) === 'overdue' };
   }

@@ -27,3 +27,18 @@ export const TASK_CATEGORIES = Object.keys(CATEGORY_ICONS) as TaskCategory[];
 export function getCategoryLabel(category: TaskCategory, language?: Language): string {
   return getTranslator('tasks', language)(`categories.${category}`);
 }
+
+/** The options of a form's category field. */
+export function listCategoryOptions(): {
+  value: TaskCategory;
+  label: string;
+  icon: Icon;
+  tone: TaskCategory;
+}[] {
+  return TASK_CATEGORIES.map((value) => ({
+    value,
+    label: getCategoryLabel(value),
+    icon: CATEGORY_ICONS[value],
+    tone: value,
+  }));
+}

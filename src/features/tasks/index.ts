@@ -1,9 +1,36 @@
-export { CATEGORY_ICONS, getCategoryLabel, TASK_CATEGORIES, type TaskCategory } from './categories';
-export * from './completions';
+export {
+  CATEGORY_ICONS,
+  getCategoryLabel,
+  listCategoryOptions,
+  TASK_CATEGORIES,
+  type TaskCategory,
+} from './categories';
+export {
+  buildCompletion,
+  buildCompletionEffects,
+  buildCompletionWrite,
+  buildReopenEffects,
+  buildReopenWrite,
+  countDoneCompletions,
+  selectLatestTask,
+  type Completion,
+  type Task,
+} from './completions';
+export { DOSE_WINDOW_MS, findConflictingDose, listGivenDoses } from './doses/dose-conflicts';
+export { DoseWarning } from './doses/dose-warning';
 export { AddTaskSheet } from './one-off/add-task-sheet';
+export { RepeatWarning } from './repeat-warning';
+export { getTaskPath } from './task-path';
 export { TaskRow } from './task-row';
-export * from './task-schedule';
+export { findNearestTask, findNextTask, getTaskDate, getTaskStatus, isAllDay } from './task-schedule';
 export { TaskScreen } from './task-screen';
-export * from './task-text';
-export { useTaskActions } from './use-task-actions';
+export {
+  formatCompletedBy,
+  formatCompletionTime,
+  formatDayInSentence,
+  formatDue,
+  formatHomeTime,
+  formatInstantInSentence,
+  formatTaskTitle,
+} from './task-text';
 export { useTodayTasks } from './use-today-tasks';

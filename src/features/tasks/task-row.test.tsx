@@ -80,7 +80,7 @@ test("removing another member's completion asks first", async () => {
   await renderTask(buildDoneTask(BEN, DONE_AT));
 
   await pressControl(/Dinner/, 'checkbox');
-  expect(screen.getByText('Remove the entry of Ben?')).toBeOnTheScreen();
+  expect(screen.getByText('Remove Ben’s entry?')).toBeOnTheScreen();
   await pressControl('Remove');
 
   expect(screen.getByRole('checkbox')).not.toBeChecked();

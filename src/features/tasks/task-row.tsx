@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 
 import { formatDate, formatTime, joinDetails, toPlainDate, useNow } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
@@ -9,6 +9,9 @@ import { CheckButton, Row, Text } from '@/ui';
 
 import { CATEGORY_ICONS } from './categories';
 import { countDoneCompletions, type Task } from './completions';
+import { DoneTimeSheet } from './done-time-sheet';
+import { OpenDoseCaption } from './doses/open-dose-notices';
+import { getTaskPath } from './task-path';
 import { getTaskDate, getTaskStatus, isAllDay } from './task-schedule';
 import { formatCompletedBy, formatCompletionTime, formatHomeTime, formatTaskTitle } from './task-text';
 import { useTaskActions } from './use-task-actions';
@@ -26,10 +29,12 @@ export interface TaskRowProps {
 export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactElement {
   const { task, variant = 'timeline', showsDog = false } = props;
   const dog = useDog(task.dog_id);
-  const { completeTask, undoCompletion } = useTaskActions(task);
+  // The task and not a flag, because a list reuses a row for other tasks.
+  const [sheetTask, setSheetTask] = useState<Task | null>(null);
+  const { completeTask, undoCompletion } = useTaskActions(task, () => setSheetTask(task));
 
   function openTask(): void {
-    router.push(`/dogs/${task.dog_id}/tasks/${task.id}`);
+    router.push(getTaskPath(task));
   }
 
   function toggleTask(): void {
@@ -44,23 +49,28 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactElement 
   }
 
   return (
-    <Row
-      icon={CATEGORY_ICONS[task.category]}
-      tone={task.category}
-      title={variant === 'compact' ? task.title : formatTaskTitle(task)}
-      subtitle={<TaskCaption {...props} dogName={showsDog ? dog?.name : undefined} />}
-      onPress={openTask}
-      trailing={
-        <>
-          {showsDog && dog && <DogAvatar dog={dog} size={28} />}
-          <CheckButton
-            state={task.state}
-            accessibilityLabel={joinDetails([formatTaskTitle(task), dog?.name])}
-            onPress={toggleTask}
-          />
-        </>
-      }
-    />
+    <>
+      <Row
+        icon={CATEGORY_ICONS[task.category]}
+        tone={task.category}
+        title={variant === 'compact' ? task.title : formatTaskTitle(task)}
+        subtitle={<TaskCaption {...props} dogName={showsDog ? dog?.name : undefined} />}
+        onPress={openTask}
+        trailing={
+          <>
+            {showsDog && dog && <DogAvatar dog={dog} size={28} />}
+            <CheckButton
+              state={task.state}
+              accessibilityLabel={joinDetails([formatTaskTitle(task), dog?.name])}
+              onPress={toggleTask}
+            />
+          </>
+        }
+      >
+        {task.category === 'medication' && task.state === 'open' && <OpenDoseCaption task={task} />}
+      </Row>
+      {sheetTask && <DoneTimeSheet task={sheetTask} onClose={() => setSheetTask(null)} />}
+    </>
   );
 });
 

@@ -29,7 +29,7 @@ export function getTaskStatus(task: Task, now: Date): TaskStatus {
 }
 
 /** By day, all-day tasks first, then by time and title. */
-export function compareTasks(first: Task, second: Task): number {
+function compareTasks(first: Task, second: Task): number {
   return (
     getTaskDate(first).localeCompare(getTaskDate(second)) ||
     Number(isAllDay(second)) - Number(isAllDay(first)) ||
@@ -58,10 +58,7 @@ export function findNearestTask(tasks: readonly Task[], time: Date, maxDistanceM
     .sort((first, second) => getDistanceMs(first) - getDistanceMs(second) || compareTasks(first, second))[0];
 }
 
-/** The most recently done task of the same medication, or else of the same routine. */
-export function findLastDoneSibling(tasks: readonly Task[], task: Task): Task | undefined {
-  const field = task.medication_id ? 'medication_id' : 'routine_id';
-  return tasks
-    .filter((other) => other.state === 'done' && other[field] !== null && other[field] === task[field])
-    .sort((first, second) => compareInstants(second.done_at ?? '', first.done_at ?? ''))[0];
+/** The first of `tasks` that is still to be done: overdue or upcoming, but not missed. */
+export function findNextTask(tasks: readonly Task[], now: Date): Task | undefined {
+  return tasks.filter((task) => ['open', 'overdue'].includes(getTaskStatus(task, now))).sort(compareTasks)[0];
 }

@@ -1,16 +1,21 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { useNow } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useRecord, type Dog } from '@/core/sync';
 import { DogGuard } from '@/features/dogs';
 import { SyncBanner } from '@/features/sync-status';
-import { Banner, Button, EmptyState, RowGroup, Section, StackScreen } from '@/ui';
+import { Banner, Button, EmptyState, RowGroup, Section, spacing, StackScreen } from '@/ui';
 
+import { isTooEarly } from './completion-checks';
 import { CompletionRow } from './completion-row';
 import { countDoneCompletions, type Task } from './completions';
+import { DoneTimeSheet } from './done-time-sheet';
+import { OpenDoseBanners } from './doses/open-dose-notices';
 import { EditTaskButton } from './one-off/edit-task-button';
 import { TaskSummary } from './task-summary';
 import { useTaskActions } from './use-task-actions';
@@ -42,7 +47,10 @@ function TaskLookup({ dog }: { dog: Dog }): ReactElement {
 
 function TaskDetails({ dog, task }: { dog: Dog; task: Task }): ReactElement {
   const { t } = useTranslation('tasks');
-  const { completeTask, skipTask, undoCompletion } = useTaskActions(task);
+  const now = useNow();
+  const [isEnteringTime, setIsEnteringTime] = useState(false);
+  const { completeTask, skipTask, undoCompletion } = useTaskActions(task, () => setIsEnteringTime(true));
+  const isOpenAndDue = task.state === 'open' && !isTooEarly(task, now);
   const doneCount = countDoneCompletions(task);
 
   return (
@@ -61,9 +69,25 @@ function TaskDetails({ dog, task }: { dog: Dog; task: Task }): ReactElement {
       {task.category === 'medication' && doneCount > 1 && (
         <Banner icon={WarningIcon} tone="danger" message={t('doubleDose', { count: doneCount })} />
       )}
+      {task.category === 'medication' && isOpenAndDue && <OpenDoseBanners task={task} time={now} />}
       <TaskSummary task={task} />
       {task.state === 'open' && (
-        <Button variant="secondary" label={t('skip')} onPress={() => void skipTask()} />
+        <View style={styles.actions}>
+          {isOpenAndDue && (
+            <Button
+              variant="secondary"
+              label={t('doneEarlier')}
+              onPress={() => setIsEnteringTime(true)}
+              style={styles.action}
+            />
+          )}
+          <Button
+            variant="secondary"
+            label={t('skip')}
+            onPress={() => void skipTask()}
+            style={styles.action}
+          />
+        </View>
       )}
       {task.completions.length > 0 && (
         <Section title={t('history')}>
@@ -79,6 +103,12 @@ function TaskDetails({ dog, task }: { dog: Dog; task: Task }): ReactElement {
           </RowGroup>
         </Section>
       )}
+      {isEnteringTime && <DoneTimeSheet task={task} onClose={() => setIsEnteringTime(false)} />}
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
+});

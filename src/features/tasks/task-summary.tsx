@@ -6,12 +6,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDayAndTime, joinDetails, useNow } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
-import { useIsPending, useMemberNames, useRecords } from '@/core/sync';
+import { useIsPending, useMemberNames, useRecord } from '@/core/sync';
 import { IconTile, Row, RowGroup, spacing, Tag, Text, type Tone } from '@/ui';
 
 import { CATEGORY_ICONS } from './categories';
 import type { Task } from './completions';
-import { findLastDoneSibling, getTaskStatus, isAllDay, type TaskStatus } from './task-schedule';
+import { findLastDoneTask, useSiblingTasks } from './sibling-tasks';
+import { getTaskStatus, isAllDay, type TaskStatus } from './task-schedule';
 import { formatDue, formatHomeTime } from './task-text';
 
 const STATUS_TONES: Record<TaskStatus, Tone> = {
@@ -28,7 +29,8 @@ export function TaskSummary({ task }: { task: Task }): ReactElement {
   const isPending = useIsPending(task.id);
   const status = getTaskStatus(task, now);
   const getMemberName = useMemberNames(task.dog_id);
-  const lastDoneTask = findLastDoneSibling(useRecords('tasks', task.dog_id), task);
+  const lastDoneTask = findLastDoneTask(useSiblingTasks(task));
+  const note = useRecord('medications', task.dog_id, task.medication_id)?.note;
   return (
     <>
       <View style={styles.header}>
@@ -49,7 +51,12 @@ export function TaskSummary({ task }: { task: Task }): ReactElement {
           subtitle={joinDetails([t('due'), isAllDay(task) && t('allDay'), formatHomeTime(task)])}
         />
         {task.dose !== null && (
-          <Row icon={EyedropperIcon} tone="other" title={task.dose} subtitle={t('dose')} />
+          <Row
+            icon={EyedropperIcon}
+            tone="other"
+            title={task.dose}
+            subtitle={joinDetails([t('dose'), note])}
+          />
         )}
         {task.state === 'open' && lastDoneTask?.done_at && (
           <Row

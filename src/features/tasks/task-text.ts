@@ -1,4 +1,5 @@
 import {
+  countDaysBetween,
   formatDay,
   formatDayAndTime,
   formatPlainTime,
@@ -37,4 +38,19 @@ export function formatCompletionTime(task: Task, doneAt: string, now: DateInput)
 /** "Done by Anna" */
 export function formatCompletedBy(state: Completion['state'], name: string): string {
   return getTranslator('tasks')(state === 'done' ? 'doneBy' : 'skippedBy', { name });
+}
+
+/** For the middle of a sentence: "yesterday" or "on Fri, 15 Jan". */
+export function formatDayInSentence(value: DateInput, now: DateInput): string {
+  const day = formatDay(value, now);
+  const isNearDay = Math.abs(countDaysBetween(now, value)) <= 1;
+  return isNearDay ? day.toLowerCase() : getTranslator('tasks')('onDay', { day });
+}
+
+/** "yesterday at 09:04" */
+export function formatInstantInSentence(instant: string, now: DateInput): string {
+  return getTranslator('tasks')('dayAtTime', {
+    day: formatDayInSentence(instant, now),
+    time: formatTime(instant),
+  });
 }

@@ -1,31 +1,40 @@
 import { useRef } from 'react';
 
 import { useCurrentUser } from '@/core/auth';
-import { formatDayAndTime, joinDetails, toPlainDate } from '@/core/format';
+import { formatDayAndTime, joinDetails } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
-import { createId } from '@/core/id';
-import { selectRecord, useMemberNames, useSyncClient } from '@/core/sync';
+import { selectRecords, useMemberNames, useSyncClient } from '@/core/sync';
 import { useUndoableWrites } from '@/features/sync-status';
 import { requestConfirmation } from '@/ui';
 
-import { buildCompletionWrite, buildReopenWrite, type Completion, type Task } from './completions';
-import { getTaskDate } from './task-schedule';
+import { isTooEarly, requiresDoneTime } from './completion-checks';
+import {
+  buildCompletionWrite,
+  buildReopenWrite,
+  selectLatestTask,
+  type Completion,
+  type Task,
+} from './completions';
+import { selectSiblingTasks } from './sibling-tasks';
 import { formatCompletedBy, formatDue } from './task-text';
+import { useAddCompletion } from './use-add-completion';
 
-export interface TaskActions {
-  /** Asks first when the task is due on a later day. */
+interface TaskActions {
+  /** Asks first when the task is not due yet. */
   completeTask: () => Promise<void>;
   skipTask: () => Promise<void>;
-  /** Asks first when the completion is another member's. */
+  /** Asks first when the completion is another member's, or a given dose. */
   undoCompletion: (completion: Completion) => Promise<void>;
 }
 
-export function useTaskActions(task: Task): TaskActions {
+/** `onDoneTimeRequired` is called instead of completing the task, and opens `DoneTimeSheet`. */
+export function useTaskActions(task: Task, onDoneTimeRequired: () => void): TaskActions {
   const { t } = useTranslation(['tasks', 'common']);
   const user = useCurrentUser();
   const { store } = useSyncClient();
   const getMemberName = useMemberNames(task.dog_id);
   const runWrites = useUndoableWrites();
+  const addCompletion = useAddCompletion(task);
   // A second tap can arrive before the first write is stored, and would record a second dose.
   const isRunningRef = useRef(false);
   const { title } = task;
@@ -40,42 +49,38 @@ export function useTaskActions(task: Task): TaskActions {
   }
 
   function getLatestTask(): Task {
-    return selectRecord(store.getState(), 'tasks', task.dog_id, task.id) ?? task;
+    return selectLatestTask(store.getState(), task);
   }
 
-  async function addCompletion(state: Completion['state']): Promise<void> {
-    const completion = {
-      id: createId(),
-      user_id: user.id,
-      state,
-      done_at: new Date().toISOString(),
-      dose: task.dose,
-    };
-    await runWrites({
-      writes: [buildCompletionWrite(getLatestTask(), completion)],
-      message: t(`toasts.${state}`, { title }),
-      buildUndoWrites: () => [buildReopenWrite(getLatestTask(), [completion.id])],
+  function getSiblingTasks(): Task[] {
+    const state = store.getState();
+    const medications = selectRecords(state, 'medications', task.dog_id);
+    return selectSiblingTasks(task, selectRecords(state, 'tasks', task.dog_id), medications);
+  }
+
+  function confirmEarlyCompletion(): Promise<boolean> {
+    return requestConfirmation({
+      title: t('confirmEarly.title'),
+      message: t('confirmEarly.message', { title, due: formatDue(task, new Date()) }),
+      confirmLabel: t('markDone'),
     });
   }
 
   async function completeTask(): Promise<void> {
-    const now = new Date();
-    const isConfirmed =
-      getTaskDate(task) <= toPlainDate(now) ||
-      (await requestConfirmation({
-        title: t('confirmEarly.title'),
-        message: t('confirmEarly.message', { title, due: formatDue(task, now) }),
-        confirmLabel: t('markDone'),
-      }));
-    if (isConfirmed) {
-      await addCompletion('done');
+    if (isTooEarly(task, new Date()) && !(await confirmEarlyCompletion())) {
+      return;
+    }
+    if (requiresDoneTime(getLatestTask(), getSiblingTasks(), new Date())) {
+      onDoneTimeRequired();
+    } else {
+      await addCompletion('done', new Date());
     }
   }
 
   function confirmUndo({ user_id, state, done_at }: Completion): Promise<boolean> {
     const name = getMemberName(user_id);
     return requestConfirmation({
-      title: t('confirmUndo.title', { name }),
+      title: user_id === user.id ? t('confirmUndo.ownTitle') : t('confirmUndo.title', { name }),
       message: joinDetails([title, formatCompletedBy(state, name), formatDayAndTime(done_at, new Date())]),
       confirmLabel: t('common:remove'),
       isDestructive: true,
@@ -85,7 +90,9 @@ export function useTaskActions(task: Task): TaskActions {
   async function undoCompletion(completion: Completion): Promise<void> {
     // The server records a completion under its sender's name, and deletes an extra dose with its completion.
     const isRestorable = completion.user_id === user.id && task.origin !== 'extra_dose';
-    if (isRestorable || (await confirmUndo(completion))) {
+    // A dose that a stray tap reopens reminds the other members to give it again.
+    const isGivenDose = task.category === 'medication' && completion.state === 'done';
+    if ((isRestorable && !isGivenDose) || (await confirmUndo(completion))) {
       await runWrites({
         writes: [buildReopenWrite(getLatestTask(), [completion.id])],
         message: t('toasts.undone', { title }),
@@ -96,7 +103,7 @@ export function useTaskActions(task: Task): TaskActions {
 
   return {
     completeTask: () => runExclusively(completeTask),
-    skipTask: () => runExclusively(() => addCompletion('skipped')),
+    skipTask: () => runExclusively(() => addCompletion('skipped', new Date())),
     undoCompletion: (completion) => runExclusively(() => undoCompletion(completion)),
   };
 }

@@ -4,19 +4,14 @@ import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from '@/core/i18n';
 import { FormChoiceField, FormDateField, FormSwitchField, FormTextField, FormTimeField } from '@/ui';
 
-import { CATEGORY_ICONS, getCategoryLabel, TASK_CATEGORIES } from '../categories';
+import { listCategoryOptions } from '../categories';
 
 import type { TaskValues } from './task-form';
 
 export function TaskFields({ control }: { control: Control<TaskValues, unknown, TaskValues> }): ReactElement {
   const { t } = useTranslation('tasks');
   const isAllDay = useWatch({ control, name: 'isAllDay' });
-  const categoryOptions = TASK_CATEGORIES.map((category) => ({
-    value: category,
-    label: getCategoryLabel(category),
-    icon: CATEGORY_ICONS[category],
-    tone: category,
-  }));
+
   return (
     <>
       <FormTextField
@@ -29,7 +24,8 @@ export function TaskFields({ control }: { control: Control<TaskValues, unknown, 
         control={control}
         name="category"
         label={t('form.category')}
-        options={categoryOptions}
+        options={listCategoryOptions()}
+        isStretched
       />
       <FormDateField control={control} name="date" label={t('form.date')} />
       <FormSwitchField control={control} name="isAllDay" label={t('allDay')} />

@@ -4,7 +4,7 @@ export const feeding: Translation<'feeding'> = {
   title: 'Fütterung',
   kinds: { meal: 'Mahlzeit', snack: 'Snack', water: 'Wasser' },
   logTitles: { meal: 'Mahlzeit eintragen', snack: 'Snack eintragen', water: 'Wasser eintragen' },
-  editTitles: { meal: 'Mahlzeit ändern', snack: 'Snack ändern', water: 'Wasser ändern' },
+  editTitles: { meal: 'Mahlzeit bearbeiten', snack: 'Snack bearbeiten', water: 'Wasser bearbeiten' },
   saveLabels: { meal: 'Mahlzeit speichern', snack: 'Snack speichern', water: 'Wasser speichern' },
   loggedToasts: { meal: 'Mahlzeit eingetragen', snack: 'Snack eingetragen', water: 'Wasser eingetragen' },
   fields: {
@@ -28,7 +28,7 @@ export const feeding: Translation<'feeding'> = {
   completeTasks: '{{tasks}} abhaken',
   alreadyFed: '{{member}} hat {{dog}} um {{time}} gefüttert ({{timeAgo}}).',
   alreadyFedAt: '{{member}} hat für {{dog}} eine Mahlzeit um {{time}} eingetragen.',
-  lastMealToday: 'Gefüttert um {{time}} von {{name}}',
+  lastMealToday: 'Um {{time}} von {{name}} gefüttert',
   lastMealYesterday: 'Gestern {{time}} gefüttert',
   mealCount_one: '{{count}} Mahlzeit',
   mealCount_other: '{{count}} Mahlzeiten',

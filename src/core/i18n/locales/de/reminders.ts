@@ -4,11 +4,14 @@ export const reminders: Translation<'reminders'> = {
   channels: { medication: 'Medikamente', tasks: 'Weitere Erinnerungen', pack: 'Neues aus deinem Rudel' },
   bodies: {
     allDay: 'Heute fällig. Schau nach, ob es schon jemand erledigt hat.',
-    appointment: 'Heute um {{time}}. Schau nach, ob sich etwas geändert hat.',
+    appointment: 'Beginnt um {{time}}. Schau nach, ob sich etwas geändert hat.',
+    appointmentTomorrow: 'Morgen um {{time}}.',
     dose: 'Fällig um {{time}}. Schau erst nach, ob schon jemand die Dosis gegeben hat.',
     doseFollowUp: 'Die Dosis von {{time}} ist vielleicht noch offen. Schau nach, ob sie jemand gegeben hat.',
     task: 'Fällig um {{time}}. Schau nach, ob es schon jemand erledigt hat.',
   },
+  vetVisit: 'Tierarztbesuch',
+  dosesOff: { message: 'Dieses Handy erinnert dich nicht an Medikamente.', turnOn: 'Einschalten' },
   overflow: {
     title: 'Eine Aufgabe ist fällig',
     body: 'Öffne Rudel, um sie zu sehen und weiter erinnert zu werden.',
@@ -17,7 +20,7 @@ export const reminders: Translation<'reminders'> = {
     title: 'Nichts mehr vergessen',
     message: 'Rudel erinnert dich, wenn etwas fällig ist, und sagt dir, wenn es jemand anderes erledigt hat.',
     allow: 'Erinnere mich',
-    dismiss: 'Nicht jetzt',
+    dismiss: 'Jetzt nicht',
   },
   denied: {
     title: 'Mitteilungen sind aus',
@@ -26,13 +29,13 @@ export const reminders: Translation<'reminders'> = {
   },
   exactAlarms: {
     title: 'Pünktlich erinnern',
-    message: 'Erlaube Rudel „Wecker und Erinnerungen“, sonst können sie bis zu einer Stunde später kommen.',
+    message: 'Erlaube „Wecker und Erinnerungen“, sonst meldet sich Rudel bis zu einer Stunde zu spät.',
     allow: 'Erlauben',
   },
   settings: {
     title: 'Mitteilungen',
     reminders: 'Erinnerungen',
-    appointmentHint: 'Eine Stunde vorher',
+    appointmentHint: 'Eine Stunde vorher, Tierarztbesuche auch am Vorabend',
     medicationHint: 'Erneut nach 30 Minuten',
     pack: 'Rudel',
     taskDone: 'Von anderen erledigt',

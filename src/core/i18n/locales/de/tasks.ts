@@ -22,11 +22,14 @@ export const tasks: Translation<'tasks'> = {
   skippedBy: 'Ausgelassen von {{name}}',
   doseCount: '{{count}}-mal gegeben',
   homeTime: '{{time}} zu Hause',
+  onDay: 'am {{day}}',
+  dayAtTime: '{{day}} um {{time}}',
   allDay: 'Ganztägig',
   due: 'Fällig',
   dose: 'Dosis',
   history: 'Verlauf',
   markDone: 'Als erledigt markieren',
+  doneEarlier: 'Früher erledigt',
   skip: 'Auslassen',
   undoLabel: 'Rückgängig: {{entry}}',
   doubleDose:
@@ -42,6 +45,19 @@ export const tasks: Translation<'tasks'> = {
   },
   confirmUndo: {
     title: 'Eintrag von {{name}} entfernen?',
+    ownTitle: 'Deinen Eintrag entfernen?',
+  },
+  doneTime: {
+    title: 'Wann war das?',
+    due: 'Fällig {{when}}',
+    now: 'Gerade eben',
+    onTime: 'Pünktlich',
+    time: 'Zeitpunkt',
+  },
+  doses: {
+    alreadyGiven: '{{member}} hat {{name}} schon {{when}} gegeben ({{timeAgo}}).',
+    otherDose: '{{member}} hat {{when}} eine Dosis gegeben',
+    stopped: 'Dieses Medikament wurde abgesetzt.',
   },
   form: {
     add: 'Neue Aufgabe',

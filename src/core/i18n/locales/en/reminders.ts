@@ -2,11 +2,14 @@ export const reminders = {
   channels: { medication: 'Medication', tasks: 'Other reminders', pack: 'Updates from your pack' },
   bodies: {
     allDay: 'Due today. Check whether someone has already done it.',
-    appointment: 'Today at {{time}}. Check whether anything has changed.',
+    appointment: 'Starts at {{time}}. Check whether anything has changed.',
+    appointmentTomorrow: 'Tomorrow at {{time}}.',
     dose: 'Due at {{time}}. Check first whether someone has already given it.',
     doseFollowUp: 'The {{time}} dose may still be open. Check whether someone has given it.',
     task: 'Due at {{time}}. Check whether someone has already done it.',
   },
+  vetVisit: 'Vet visit',
+  dosesOff: { message: 'This phone won’t remind you of doses.', turnOn: 'Turn on' },
   overflow: { title: 'A task is due', body: 'Open Rudel to see it and to keep your reminders coming.' },
   prompt: {
     title: 'Never miss a meal or a dose',
@@ -26,7 +29,7 @@ export const reminders = {
   settings: {
     title: 'Notifications',
     reminders: 'Reminders',
-    appointmentHint: 'One hour ahead',
+    appointmentHint: 'One hour ahead, vet visits also the evening before',
     medicationHint: 'Again after 30 minutes',
     pack: 'Pack',
     taskDone: 'Tasks done by others',

@@ -14,11 +14,14 @@ export const tasks = {
   skippedBy: 'Skipped by {{name}}',
   doseCount: 'Given {{count}} times',
   homeTime: '{{time}} at home',
+  onDay: 'on {{day}}',
+  dayAtTime: '{{day}} at {{time}}',
   allDay: 'All day',
   due: 'Due',
   dose: 'Dose',
   history: 'History',
   markDone: 'Mark as done',
+  doneEarlier: 'Done earlier',
   skip: 'Skip',
   undoLabel: 'Undo: {{entry}}',
   doubleDose:
@@ -29,7 +32,20 @@ export const tasks = {
     message: '{{title}} isn’t due yet: {{due}}.',
   },
   confirmUndo: {
-    title: 'Remove the entry of {{name}}?',
+    title: 'Remove {{name}}’s entry?',
+    ownTitle: 'Remove your entry?',
+  },
+  doneTime: {
+    title: 'When was it done?',
+    due: 'Due {{when}}',
+    now: 'Just now',
+    onTime: 'On time',
+    time: 'Done at',
+  },
+  doses: {
+    alreadyGiven: '{{member}} already gave {{name}} {{when}}, {{timeAgo}}.',
+    otherDose: '{{member}} gave a dose {{when}}',
+    stopped: 'This medication was stopped.',
   },
   form: {
     add: 'New task',
