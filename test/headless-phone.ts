@@ -10,7 +10,7 @@ import { createMemoryServices } from '../dev/fakes/memory';
 import { createMemoryStorage } from './memory-storage';
 
 /** The runtime without React, on the API fake, with a storage that outlives a restart. */
-export class HeadlessPhone {
+class HeadlessPhone {
   readonly device = new FakeDevice();
   readonly storedValues = new Map<string, string>();
   readonly presentedNotifications: SyncNotification[] = [];

@@ -5,7 +5,7 @@ import type { RecordOf } from '@/core/sync';
 
 import { ANNA, BRUNO } from './builders';
 
-export const SAMPLE_CHALLENGES: Schemas['Challenge'][] = [
+const SAMPLE_CHALLENGES: Schemas['Challenge'][] = [
   { code: 'walks_5', metric: 'walks_count', target: 5, period_days: 7 },
   { code: 'minutes_300', metric: 'walk_minutes', target: 300, period_days: 7 },
   { code: 'streak_7', metric: 'streak_days', target: 7, period_days: 14 },

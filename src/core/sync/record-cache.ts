@@ -8,6 +8,8 @@ import type { SyncState } from './sync-store';
 /** Raise this when a record type changes: a cache of another version is refetched. */
 const CACHE_VERSION = 1;
 const LAST_PULL_KEY = 'last-pull';
+// Android's AsyncStorage cannot read a value above 2 MB, and the tasks of 100 daily routines take about 4 MB.
+const TASK_PARTITION_COUNT = 4;
 
 const cursorEntrySchema = z.object({
   version: z.literal(CACHE_VERSION),
@@ -33,6 +35,21 @@ function getKey(dogId: string, name: string): string {
   return `dogs/${dogId}/${name}`;
 }
 
+function getPartitionKeys(dogId: string, collection: string): string[] {
+  const key = getKey(dogId, collection);
+  return collection === 'tasks'
+    ? Array.from({ length: TASK_PARTITION_COUNT }, (_, index) => `${key}/${index}`)
+    : [key];
+}
+
+/** The id decides the partition, so a save that stops partway neither drops nor repeats an unchanged record. */
+function partitionRecords(keys: string[], records: AnyRecord[]): [key: string, records: AnyRecord[]][] {
+  return keys.map((key, index) => [
+    key,
+    records.filter(({ id }) => id.charCodeAt(id.length - 1) % keys.length === index),
+  ]);
+}
+
 export function createRecordCache({
   storage,
   files,
@@ -46,14 +63,14 @@ export function createRecordCache({
     try {
       const [entry] = (await storage.readValues([getKey(dogId, 'cursor')], cursorEntrySchema)).values();
       const collections = entry?.collections ?? [];
-      const recordsByKey = await storage.readValues(
-        collections.map((collection) => getKey(dogId, collection)),
-        recordsSchema,
-      );
+      const keys = collections.flatMap((collection) => getPartitionKeys(dogId, collection));
+      const recordsByKey = await storage.readValues(keys, recordsSchema);
       for (const collection of collections) {
-        dog.records[collection] = recordsByKey.get(getKey(dogId, collection)) ?? [];
+        dog.records[collection] = getPartitionKeys(dogId, collection).flatMap(
+          (key) => recordsByKey.get(key) ?? [],
+        );
       }
-      dog.cursor = entry && recordsByKey.size === collections.length ? entry.cursor : null;
+      dog.cursor = entry && recordsByKey.size === keys.length ? entry.cursor : null;
     } catch {
       reportError('Reading the record cache failed');
     }
@@ -68,10 +85,12 @@ export function createRecordCache({
     await storage.writeValues(
       Object.entries(dog.records)
         .filter(([collection, records]) => records !== storedRecords[collection])
-        .map(([collection, records]) => [
-          getKey(dogId, collection),
-          pruneRecords(collection, records, windowStart),
-        ]),
+        .flatMap(([collection, records]) =>
+          partitionRecords(
+            getPartitionKeys(dogId, collection),
+            pruneRecords(collection, records, windowStart),
+          ),
+        ),
     );
     // The cursor is written last: after a crash, the old cursor fetches the same changes again.
     const entry = { version: CACHE_VERSION, cursor: dog.cursor, collections: Object.keys(dog.records) };

@@ -66,7 +66,7 @@ export function isApplied(write: Write): boolean {
 }
 
 /** True when `write` names an id that `earlierWrite` creates. Ids are UUIDs, so a substring match is exact. */
-export function dependsOn(write: Write, earlierWrite: Write): boolean {
+function dependsOn(write: Write, earlierWrite: Write): boolean {
   const request = write.path + JSON.stringify(write.body ?? {});
   return earlierWrite.effects.flatMap(getCreatedIds).some((id) => request.includes(id));
 }
