@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { BRUNO } from '../dev/fakes/api';
 
+import { pressControl, typeText } from './interactions';
 import { advanceTime, renderApp } from './render';
 
 test.each(['/', `/dogs/${BRUNO.id}/edit`, '/join', '/settings/devices', '/unsaved-changes'])(
@@ -50,5 +52,39 @@ describe('when a screen throws', () => {
     await advanceTime();
 
     expect(screen.getByRole('button', { name: 'Open Bruno' })).toBeOnTheScreen();
+  });
+});
+
+describe('when a notification opens another screen', () => {
+  const PASS_URL = `/dogs/${BRUNO.id}/pass`;
+
+  async function openMealSheetAndLeave() {
+    await renderApp(`/dogs/${BRUNO.id}`);
+    await pressControl('Meal');
+    await typeText('Food', 'Salmon');
+    await act(async () => router.push(PASS_URL));
+  }
+
+  test('an open sheet does not cover it', async () => {
+    await openMealSheetAndLeave();
+
+    expect(screen.queryByLabelText('Food', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('Back returns to the sheet with what was typed', async () => {
+    await openMealSheetAndLeave();
+
+    await pressControl('Back');
+
+    expect(screen.getByLabelText('Food')).toHaveDisplayValue('Salmon');
+  });
+
+  test('an open dialog is cancelled', async () => {
+    await renderApp(`/dogs/${BRUNO.id}/edit`);
+    await pressControl('Delete Bruno');
+
+    await act(async () => router.push(PASS_URL));
+
+    expect(screen.queryByText('Delete Bruno?')).toBeNull();
   });
 });

@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { DarkTheme, DefaultTheme, ThemeProvider, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { OverlayProvider } from './overlays';
+import { resolveConfirmation } from './overlays/overlay-store';
 import { useTheme } from './theme';
 
 /** Everything that the design system's components need above them. */
@@ -15,6 +16,10 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   }, [scheme, colors]);
+
+  // A dialog belongs to the screen that opened it, which a notification or a sign-out can replace.
+  const pathname = usePathname();
+  useEffect(() => () => resolveConfirmation(false), [pathname]);
 
   // The window's background shows during screen transitions and behind the keyboard.
   useEffect(() => void setBackgroundColorAsync(colors.background), [colors]);

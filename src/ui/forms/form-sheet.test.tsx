@@ -1,9 +1,9 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { z } from 'zod';
 
 import { createRequiredTextSchema } from '@/core/format';
 
-import { OverlayProvider, resetOverlays } from '../overlays';
+import { renderElement } from '../../../test/render';
 
 import { FormTextField } from './form-fields';
 import { FormSheet } from './form-sheet';
@@ -20,10 +20,9 @@ function FoodSheet(props) {
   );
 }
 
-function renderSheet(onSubmit = jest.fn()) {
+async function renderSheet(onSubmit = jest.fn()) {
   const onClose = jest.fn();
-  resetOverlays();
-  render(<FoodSheet onSubmit={onSubmit} onClose={onClose} />, { wrapper: OverlayProvider });
+  await renderElement(<FoodSheet onSubmit={onSubmit} onClose={onClose} />);
   return { onSubmit, onClose };
 }
 
@@ -31,7 +30,7 @@ const typeFood = (text) => act(async () => fireEvent.changeText(screen.getByLabe
 const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 test('submits the parsed values and closes', async () => {
-  const { onSubmit, onClose } = renderSheet();
+  const { onSubmit, onClose } = await renderSheet();
   await typeFood(' Kibble ');
 
   await pressButton('Save');
@@ -41,7 +40,7 @@ test('submits the parsed values and closes', async () => {
 });
 
 test('submits once for three taps before the next render', async () => {
-  const { onSubmit } = renderSheet();
+  const { onSubmit } = await renderSheet();
   await typeFood('Kibble');
   const saveButton = screen.getByRole('button', { name: 'Save' });
 
@@ -51,7 +50,7 @@ test('submits once for three taps before the next render', async () => {
 });
 
 test('ignores a tap after a successful submit', async () => {
-  const { onSubmit } = renderSheet();
+  const { onSubmit } = await renderSheet();
   await typeFood('Kibble');
   await pressButton('Save');
 
@@ -61,7 +60,7 @@ test('ignores a tap after a successful submit', async () => {
 });
 
 test('shows a validation error instead of submitting', async () => {
-  const { onSubmit } = renderSheet();
+  const { onSubmit } = await renderSheet();
 
   await pressButton('Save');
 
@@ -70,7 +69,7 @@ test('shows a validation error instead of submitting', async () => {
 });
 
 test('stays open with the translated error when the submit fails', async () => {
-  const { onClose } = renderSheet(jest.fn().mockRejectedValue({ code: 'not_found' }));
+  const { onClose } = await renderSheet(jest.fn().mockRejectedValue({ code: 'not_found' }));
   await typeFood('Kibble');
 
   await pressButton('Save');
@@ -80,7 +79,7 @@ test('stays open with the translated error when the submit fails', async () => {
 });
 
 test('can be submitted again after a failure', async () => {
-  const { onClose } = renderSheet(jest.fn().mockRejectedValueOnce({ code: 'timeout' }));
+  const { onClose } = await renderSheet(jest.fn().mockRejectedValueOnce({ code: 'timeout' }));
   await typeFood('Kibble');
   await pressButton('Save');
 
@@ -90,7 +89,7 @@ test('can be submitted again after a failure', async () => {
 });
 
 test('closes without a question when nothing changed', async () => {
-  const { onClose } = renderSheet();
+  const { onClose } = await renderSheet();
 
   await pressButton('Close');
 
@@ -101,7 +100,7 @@ test.each([
   ['Keep editing', 0],
   ['Discard', 1],
 ])('after an edit, Close and then %s calls onClose %i times', async (answer, expectedCallCount) => {
-  const { onClose } = renderSheet();
+  const { onClose } = await renderSheet();
   await typeFood('Kibble');
 
   await pressButton('Close');

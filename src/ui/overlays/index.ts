@@ -1,7 +1,6 @@
 export * from './overlay-provider';
 export {
   requestConfirmation,
-  resetOverlays,
   showToast,
   useIsSheetOpen,
   type ConfirmOptions,

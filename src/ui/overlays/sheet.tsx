@@ -1,4 +1,5 @@
 import { BottomSheetModal, BottomSheetView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
@@ -16,10 +17,15 @@ export interface SheetProps extends SheetContentProps {
 }
 
 /**
- * Open while it is mounted; `onClose` asks the parent to unmount it. `children` render in a portal under
- * `OverlayProvider`, so they see no context that is provided below it.
+ * Open while it is mounted on the focused screen; `onClose` asks the parent to unmount it. `children` render in
+ * a portal under `OverlayProvider`, so they see no context that is provided below it.
  */
-export function Sheet({ isSwipeToCloseEnabled = true, ...contentProps }: SheetProps): ReactElement {
+export function Sheet(props: SheetProps): ReactElement | null {
+  // The portal lies above every screen, so it would cover one that a notification or a link opens.
+  return useIsFocused() ? <PresentedSheet {...props} /> : null;
+}
+
+function PresentedSheet({ isSwipeToCloseEnabled = true, ...contentProps }: SheetProps): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
   const [isOpen, setIsOpen] = useState(false);
   const [mountStore] = useState(() => createStore(() => ({ isMounted: true })));
