@@ -1,11 +1,12 @@
 import '@expo/metro-runtime';
 
-import type { ApiTransport } from '@/core/services';
+import type { Services } from '@/core/services';
 import { mountApp } from '@/mount-app';
 import { createApiTransport } from '@/platform/api-transport';
 import { Platform } from 'react-native';
 
 import { createDemoApi } from './fakes/api';
+import { serveDownloads } from './fakes/api/demo/downloads';
 import { createBrowserServices } from './fakes/browser';
 import type { DeviceServices } from './fakes/memory';
 
@@ -18,12 +19,15 @@ function createDeviceServices(): DeviceServices {
   return createExpoGoServices();
 }
 
-function createTransport(): ApiTransport {
+function createServices(): Services {
+  const deviceServices = createDeviceServices();
   if (process.env.EXPO_PUBLIC_API_FAKE === '1') {
-    return createDemoApi().transport;
+    const api = createDemoApi();
+    return { ...deviceServices, api: api.transport, files: serveDownloads(api, deviceServices.files) };
   }
   // The test harness serves the exported bundle from the origin of the API.
-  return createApiTransport(process.env.EXPO_PUBLIC_SERVER_URL ?? window.location.origin);
+  const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? window.location.origin;
+  return { ...deviceServices, api: createApiTransport(serverUrl) };
 }
 
-mountApp({ ...createDeviceServices(), api: createTransport() });
+mountApp(createServices());

@@ -22,6 +22,8 @@ export class FakeApi {
   readonly requests: FakeRequest[] = [];
   /** `POST /sync` returns these until they are acknowledged. */
   notifications: SyncNotification[] = [];
+  /** Uploaded files, by the API path that serves them. */
+  readonly files = new Map<string, Blob>();
   isReachable = true;
 
   readonly transport: ApiTransport = {

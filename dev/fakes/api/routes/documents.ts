@@ -1,7 +1,6 @@
 import { buildDocument } from '../health-builders';
 import type { FakeResponse, FakeRoute, RouteRequest } from '../route';
 
-/** Stores the record of an upload, and not its file. */
 function createDocument({ api, body, getParam }: RouteRequest): FakeResponse {
   const { id, title, file } = body as { id: string; title: string; file: Blob };
   const document = buildDocument({
@@ -11,6 +10,7 @@ function createDocument({ api, body, getParam }: RouteRequest): FakeResponse {
     mime: file.type === 'application/pdf' ? 'application/pdf' : 'image/jpeg',
     size_bytes: file.size,
   });
+  api.files.set(`/dogs/${document.dog_id}/documents/${id}/file`, file);
   api.records.put({ documents: [document] });
   return { status: 201, data: document };
 }

@@ -38,6 +38,11 @@ function updateDog(request: RouteRequest): FakeResponse {
   }));
 }
 
+function replacePhoto(request: RouteRequest): FakeResponse {
+  request.api.files.set(request.path, request.body.file as Blob);
+  return changeDog(request, () => ({ photo_path: `photos/${Date.now()}.jpg` }));
+}
+
 function deleteDog({ api, getParam }: RouteRequest): FakeResponse {
   api.records.remove('dogs', getParam('dog_id'));
   return { status: 204 };
@@ -57,11 +62,7 @@ export const dogRoutes: FakeRoute[] = [
     pattern: '/dogs/{dog_id}/restore',
     handle: (request) => changeDog(request, () => ({ archived_at: null })),
   },
-  {
-    method: 'put',
-    pattern: '/dogs/{dog_id}/photo',
-    handle: (request) => changeDog(request, () => ({ photo_path: `photos/${Date.now()}.jpg` })),
-  },
+  { method: 'put', pattern: '/dogs/{dog_id}/photo', handle: replacePhoto },
   {
     method: 'delete',
     pattern: '/dogs/{dog_id}/photo',
