@@ -27,6 +27,7 @@ import {
 import { EndDateSheet } from './end-date-sheet';
 import { describeInvite, InviteCard } from './invite-card';
 import { MAX_MEMBER_COUNT } from './member-list';
+import { OtherPackLinks } from './other-pack-links';
 import { useInvites, type Invite } from './use-invites';
 
 const DEFAULT_SITTER_DAYS = 7;
@@ -81,6 +82,7 @@ export function InviteSection({ dog, memberCount }: { dog: Dog; memberCount: num
     <>
       {isFull && <Banner icon={InfoIcon} message={t('invite.packIsFull', { limit: MAX_MEMBER_COUNT })} />}
       {invite && <InviteCard invite={invite} dogName={dog.name} />}
+      {invite && <OtherPackLinks dog={dog} />}
       {!invite && !isFull && (
         <Card>
           <Text color="muted">{t('invite.explanation', { dog: dog.name })}</Text>

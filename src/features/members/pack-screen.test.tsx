@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { ANNA, BEN, BRUNO, buildMember, createErrorResponse } from '../../../dev/fakes/api';
+import { ANNA, BEN, BRUNO, buildMember, createErrorResponse, LUNA } from '../../../dev/fakes/api';
 import { pressControl } from '../../../test/interactions';
 import { renderApp } from '../../../test/render';
 
@@ -92,4 +92,20 @@ test('an expired invite shows its reason and keeps the code', async () => {
 
   expect(screen.getByText('This invite has expired. Ask the owner for a new one.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('K7M4QX');
+});
+
+test('the Pack of a dog that has not synced yet lists its owner', async () => {
+  await renderApp(PACK_URL, { records: { members: [] } });
+
+  expect(screen.getByText('Anna (you)')).toBeOnTheScreen();
+  expect(screen.getByText('1 of 10')).toBeOnTheScreen();
+});
+
+test('an invite leads on to the Pack of the owner’s other dog', async () => {
+  await renderApp(PACK_URL, { records: { dogs: [BRUNO, LUNA] } });
+  await pressControl('Invite someone');
+
+  await pressControl(/Invite for Luna too/);
+
+  expect(screen).toHavePathname(`/dogs/${LUNA.id}/pack`);
 });

@@ -6,7 +6,7 @@ import { useTranslation } from '@/core/i18n';
 import { useIsOwner, useMemberNames, useRecords, type Dog, type Member } from '@/core/sync';
 import { DogGuard } from '@/features/dogs';
 import { SyncBanner } from '@/features/sync-status';
-import { ActionRow, RowGroup, Section, StackScreen, Text } from '@/ui';
+import { ActionRow, Avatar, Row, RowGroup, Section, StackScreen, Text } from '@/ui';
 
 import { CareSheetSection } from './care-sheet-section';
 import { InviteSection } from './invite-section';
@@ -38,9 +38,17 @@ function Pack({ dog }: { dog: Dog }): ReactElement {
     >
       <Section
         title={t('members')}
-        detail={t('memberCount', { memberCount: members.length, limit: MAX_MEMBER_COUNT })}
+        detail={t('memberCount', { memberCount: Math.max(members.length, 1), limit: MAX_MEMBER_COUNT })}
       >
         <RowGroup>
+          {/* The server creates the owner's membership, so a dog that was added offline has none yet. */}
+          {members.length === 0 && (
+            <Row
+              leading={<Avatar name={user.display_name} />}
+              title={t('you', { name: user.display_name })}
+              subtitle={t('roles.owner')}
+            />
+          )}
           {members.map((member) => (
             <MemberRow
               key={member.id}

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 export const dashboard: Translation<'dashboard'> = {
   list: {
     title: 'Hunde',
-    add: 'Hund hinzufügen oder beitreten',
+    add: 'Hund hinzufügen oder Rudel beitreten',
     addTitle: 'Noch ein Hund',
     addDog: 'Hund hinzufügen',
     addDogHint: 'Profil anlegen und dein Rudel einladen',
@@ -16,8 +16,8 @@ export const dashboard: Translation<'dashboard'> = {
     archivedOn: 'Seit {{date}}',
     openDog: '{{name}} öffnen',
     weeklyGoal: 'Wochenziel von {{name}}',
-    moreTasks_one: 'heute {{count}} weitere',
-    moreTasks_other: 'heute {{count}} weitere',
+    moreTasks_one: 'heute noch {{count}} weitere',
+    moreTasks_other: 'heute noch {{count}} weitere',
     allDone: 'Für heute alles erledigt',
   },
   pass: 'Pass',

@@ -13,7 +13,7 @@ export const errors: Translation<'errors'> = {
     duplicate_record: 'Das wurde schon gespeichert.',
     not_found: 'Das gibt es nicht mehr.',
     dog_not_found: 'Du bist nicht mehr im Rudel dieses Hundes, oder er wurde gelöscht.',
-    owner_only: 'Das darf nur, wem der Hund gehört.',
+    owner_only: 'Das darf nur die Person, der der Hund gehört.',
     throttled: 'Zu viele Versuche. Bitte warte einen Moment.',
     token_expired: 'Bitte melde dich erneut an.',
     device_revoked: 'Dieses Handy wurde abgemeldet.',

@@ -19,6 +19,8 @@ export const members: Translation<'members'> = {
     create: 'Jemanden einladen',
     createAnother: 'Weitere Person einladen',
     createForSitter: 'Hundesitter einladen',
+    forOtherDog: 'Auch für {{dog}} einladen',
+    forOtherDogHint: 'Jeder Hund hat einen eigenen Code',
     submit: 'Einladung erstellen',
     code: 'Einladungscode',
     forOnePerson: 'Für eine Person',

@@ -17,6 +17,8 @@ export const members = {
     create: 'Invite someone',
     createAnother: 'Invite another person',
     createForSitter: 'Invite a sitter',
+    forOtherDog: 'Invite for {{dog}} too',
+    forOtherDogHint: 'Each dog has its own code',
     submit: 'Create invite',
     code: 'Invite code',
     forOnePerson: 'For one person',
