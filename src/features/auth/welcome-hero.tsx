@@ -10,9 +10,9 @@ import { brandColors, COATS, DogDrawing, spacing, Text } from '@/ui';
 export function WelcomeHero(): ReactElement {
   const { t } = useTranslation('auth');
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
-  // The drawing shrinks on a short screen, so that the form stays in view.
-  const dogSize = Math.min(width * 0.54, Math.max((height - 420) * 0.5, 80), 260);
+  const { width, height, fontScale } = useWindowDimensions();
+  // The drawing shrinks on a short screen and with large text, so that the form stays in view.
+  const dogSize = Math.min(width * 0.54, Math.max((height - 420 * Math.max(fontScale, 1)) * 0.5, 80), 260);
   const sceneHeight = dogSize * 1.14;
   const haloRadius = dogSize * 1.05;
   return (

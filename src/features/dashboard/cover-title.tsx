@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useDogPhoto, type Dog } from '@/core/sync';
 import { brandColors, Text } from '@/ui';
 
 // The number of characters that fit on one line of large type at a width of 320 pt.
 const MAX_LARGE_NAME_LENGTH = { overPhoto: 11, besideDrawing: 7 };
+const MAX_NAME_FONT_SCALE = 1.4;
 
 interface CoverTitleProps {
   dog: Dog;
@@ -16,7 +17,8 @@ interface CoverTitleProps {
 /** The text on a `DogCover`. It may lie over a photo, but stays beside the drawing. */
 export function CoverTitle({ dog, caption, headingLevel }: CoverTitleProps): ReactElement {
   const placement = useDogPhoto(dog) ? 'overPhoto' : 'besideDrawing';
-  const isLarge = dog.name.length <= MAX_LARGE_NAME_LENGTH[placement];
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_NAME_FONT_SCALE);
+  const isLarge = dog.name.length * fontScale <= MAX_LARGE_NAME_LENGTH[placement];
   return (
     <View style={styles[placement]}>
       <Text
@@ -24,6 +26,7 @@ export function CoverTitle({ dog, caption, headingLevel }: CoverTitleProps): Rea
         aria-level={headingLevel}
         variant={isLarge ? 'title' : 'heading'}
         numberOfLines={3}
+        maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
         style={[styles.text, isLarge && headingLevel === 2 && styles.cardName]}
       >
         {dog.name}

@@ -5,10 +5,10 @@ import type { ReactElement } from 'react';
 import { useApi, type Schemas } from '@/core/api';
 import { formatDate } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
-import { Button, Row, RowGroup, Section, StackScreen, Text } from '@/ui';
+import { Row, RowGroup, Section, StackScreen, Text } from '@/ui';
 
 import { QueryContent } from './query-content';
-import { useConfirmedRemoval } from './use-confirmed-removal';
+import { RemovableRow } from './removable-row';
 
 const DEVICES_QUERY_KEY = ['devices'];
 
@@ -64,32 +64,22 @@ function OtherDeviceRow({ device }: { device: Device }): ReactElement {
   const { t } = useTranslation('settings');
   const api = useApi();
   const name = device.name || t('unnamedDevice');
-  const { isRemoving, startRemoval } = useConfirmedRemoval({
-    confirmation: {
-      title: t('devices.signOutTitle', { name }),
-      message: t('devices.signOutMessage'),
-      confirmLabel: t('signOut.action'),
-    },
-    sendRequest: () => api.delete('/me/devices/{id}', { path: { id: device.id } }),
-    queryKey: DEVICES_QUERY_KEY,
-    successMessage: t('devices.signedOut', { name }),
-  });
+
   return (
-    <Row
+    <RemovableRow
       icon={DeviceMobileIcon}
       tone="other"
       title={name}
       subtitle={t('lastUsedOn', { date: formatDate(device.last_seen_at) })}
-      trailing={
-        <Button
-          variant="danger"
-          size="small"
-          label={t('signOut.action')}
-          accessibilityLabel={t('devices.signOutLabel', { name })}
-          isLoading={isRemoving}
-          onPress={startRemoval}
-        />
-      }
+      confirmation={{
+        title: t('devices.signOutTitle', { name }),
+        message: t('devices.signOutMessage'),
+        confirmLabel: t('signOut.action'),
+      }}
+      buttonAccessibilityLabel={t('devices.signOutLabel', { name })}
+      sendRequest={() => api.delete('/me/devices/{id}', { path: { id: device.id } })}
+      queryKey={DEVICES_QUERY_KEY}
+      successMessage={t('devices.signedOut', { name })}
     />
   );
 }

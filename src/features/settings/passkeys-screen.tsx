@@ -9,10 +9,10 @@ import { formatDate } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useServices } from '@/core/services';
 import { PASSKEYS_QUERY_KEY, useRegisterPasskey, showErrorToast } from '@/features/auth';
-import { Banner, Button, EmptyState, Row, RowGroup, showToast, StackScreen } from '@/ui';
+import { Banner, Button, EmptyState, RowGroup, showToast, StackScreen } from '@/ui';
 
 import { QueryContent } from './query-content';
-import { useConfirmedRemoval } from './use-confirmed-removal';
+import { RemovableRow } from './removable-row';
 
 export function PasskeysScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'auth']);
@@ -74,18 +74,9 @@ function PasskeyRow({ passkey }: { passkey: Schemas['Passkey'] }): ReactElement 
   const { t } = useTranslation(['settings', 'common']);
   const api = useApi();
   const name = passkey.name || t('unnamedDevice');
-  const { isRemoving, startRemoval } = useConfirmedRemoval({
-    confirmation: {
-      title: t('passkeys.removeTitle'),
-      message: t('passkeys.removeMessage'),
-      confirmLabel: t('common:remove'),
-    },
-    sendRequest: () => api.delete('/auth/passkeys/{id}', { path: { id: passkey.id } }),
-    queryKey: PASSKEYS_QUERY_KEY,
-    successMessage: t('passkeys.removed'),
-  });
+
   return (
-    <Row
+    <RemovableRow
       icon={FingerprintIcon}
       title={name}
       subtitle={
@@ -93,16 +84,15 @@ function PasskeyRow({ passkey }: { passkey: Schemas['Passkey'] }): ReactElement 
           ? t('lastUsedOn', { date: formatDate(passkey.last_used_at) })
           : t('passkeys.createdOn', { date: formatDate(passkey.created_at) })
       }
-      trailing={
-        <Button
-          variant="danger"
-          size="small"
-          label={t('common:remove')}
-          accessibilityLabel={t('passkeys.removeLabel', { name })}
-          isLoading={isRemoving}
-          onPress={startRemoval}
-        />
-      }
+      confirmation={{
+        title: t('passkeys.removeTitle'),
+        message: t('passkeys.removeMessage'),
+        confirmLabel: t('common:remove'),
+      }}
+      buttonAccessibilityLabel={t('passkeys.removeLabel', { name })}
+      sendRequest={() => api.delete('/auth/passkeys/{id}', { path: { id: passkey.id } })}
+      queryKey={PASSKEYS_QUERY_KEY}
+      successMessage={t('passkeys.removed')}
     />
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PressableScale } from '../motion';
-import { radii, sizes, spacing, useTheme, type Tone } from '../theme';
+import { radii, sizes, spacing, useIsLargeText, useTheme, type Tone } from '../theme';
 
 import type { Icon } from './icon';
 import type { Action } from './section';
@@ -17,6 +17,7 @@ export interface BannerProps {
 
 export function Banner({ message, icon: BannerIcon, tone = 'other', action }: BannerProps): ReactElement {
   const { strong, soft } = useTheme().tones[tone];
+  const isLargeText = useIsLargeText();
   const isAlert = tone === 'danger' || tone === 'warning';
   return (
     <View
@@ -26,7 +27,11 @@ export function Banner({ message, icon: BannerIcon, tone = 'other', action }: Ba
     >
       <BannerIcon color={strong} size={20} weight={isAlert ? 'fill' : 'regular'} />
       <View style={styles.content}>
-        <Text variant="captionStrong" color={tone} style={styles.message}>
+        <Text
+          variant="captionStrong"
+          color={tone}
+          style={[styles.message, { flexBasis: isLargeText ? 'auto' : '55%' }]}
+        >
           {message}
         </Text>
         {action && (
@@ -52,7 +57,7 @@ const styles = StyleSheet.create({
   },
   // The action moves below the message when they do not fit side by side.
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', paddingVertical: 10 },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

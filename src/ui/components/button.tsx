@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { PressableScale } from '../motion';
-import { brandColors, radii, sizes, spacing, useTheme, type Theme } from '../theme';
+import { brandColors, radii, sizes, spacing, useIsLargeText, useTheme, type Theme } from '../theme';
 
 import type { Icon } from './icon';
 import { Text } from './text';
@@ -47,6 +47,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { fill, content } = getButtonColors(useTheme(), variant);
+  const isLargeText = useIsLargeText();
   const isSmall = size === 'small';
   return (
     <PressableScale
@@ -57,7 +58,9 @@ export function Button({
       style={[styles.button, isSmall && styles.small, { backgroundColor: fill }, style]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={content} />}
-      {!isLoading && ButtonIcon && <ButtonIcon color={content} size={isSmall ? 18 : 20} weight="bold" />}
+      {!isLoading && !isLargeText && ButtonIcon && (
+        <ButtonIcon color={content} size={isSmall ? 18 : 20} weight="bold" />
+      )}
       <Text
         variant="button"
         align="center"
@@ -72,6 +75,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.button,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

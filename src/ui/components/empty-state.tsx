@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DEFAULT_COAT, DogDrawing } from '../dog-portrait';
 import { FadeInView } from '../motion';
-import { radii, spacing, useTheme, type Tone } from '../theme';
+import { radii, spacing, useIsLargeText, useTheme, type Tone } from '../theme';
 
 import type { Icon } from './icon';
 import { IconTile } from './icon-tile';
@@ -29,7 +29,9 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { tones } = useTheme();
-  const illustrationSize = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT ? 190 : 112;
+  const isLargeText = useIsLargeText();
+  const { height } = useWindowDimensions();
+  const illustrationSize = height >= MIN_TALL_WINDOW_HEIGHT && !isLargeText ? 190 : 112;
   return (
     <FadeInView style={[styles.container, !icon && styles.fullScreen]}>
       {icon ? (
@@ -44,7 +46,7 @@ export function EmptyState({
           <DogDrawing coat={DEFAULT_COAT} size={illustrationSize * 0.92} />
         </View>
       )}
-      <View style={styles.texts}>
+      <View style={[styles.texts, !isLargeText && styles.narrowTexts]}>
         <Text role="heading" aria-level={2} variant={icon ? 'heading' : 'subtitle'} align="center">
           {title}
         </Text>
@@ -68,6 +70,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     overflow: 'hidden',
   },
-  texts: { maxWidth: 300, gap: 6 },
+  texts: { gap: 6 },
+  narrowTexts: { maxWidth: 300 },
   actions: { alignSelf: 'stretch', gap: 10, marginTop: spacing.sm },
 });

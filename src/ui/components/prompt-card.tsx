@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, type Tone } from '../theme';
+import { spacing, useIsLargeText, type Tone } from '../theme';
 
 import { Card } from './card';
 import type { Icon } from './icon';
@@ -19,10 +19,11 @@ export interface PromptCardProps {
 
 /** Suggests a next step and says why. */
 export function PromptCard({ icon, tone, title, message, children }: PromptCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Card>
       <View style={styles.explanation}>
-        <IconTile icon={icon} tone={tone} />
+        {!isLargeText && <IconTile icon={icon} tone={tone} />}
         <View style={styles.texts}>
           <Text variant="rowTitle">{title}</Text>
           <Text variant="caption" color="muted">

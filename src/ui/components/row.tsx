@@ -2,7 +2,7 @@ import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { createStyles, sizes, spacing, useTheme, type Tone } from '../theme';
+import { createStyles, sizes, spacing, useIsLargeText, useTheme, type Tone } from '../theme';
 
 import type { Icon } from './icon';
 import { IconTile } from './icon-tile';
@@ -42,11 +42,12 @@ export function Row({
 }: RowProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const hasTrailing = Boolean(trailing);
   const contentStyle = [styles.content, hasTrailing && styles.contentBeforeTrailing];
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />)}
+      {leading ?? (icon && !isLargeText && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />)}
       <View style={styles.texts}>
         <Text variant="rowTitle" color={isDestructive ? 'danger' : 'text'}>
           {title}
@@ -56,9 +57,14 @@ export function Row({
             {subtitle}
           </Text>
         )}
+        {value !== undefined && isLargeText && (
+          <Text variant="caption" color="muted">
+            {value}
+          </Text>
+        )}
         {children}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isLargeText && (
         <Text variant="caption" color="muted" align="right" style={styles.value}>
           {value}
         </Text>

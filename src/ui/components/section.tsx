@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PressableScale } from '../motion';
-import { sizes, spacing, useTheme } from '../theme';
+import { sizes, spacing, useIsLargeText, useTheme } from '../theme';
 
 import { Text } from './text';
 
@@ -22,8 +22,9 @@ export interface SectionHeaderProps {
 
 export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isLargeText && styles.wrappingHeader]}>
       <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
         {title}
       </Text>
@@ -61,10 +62,11 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     marginTop: -spacing.sm,
   },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  wrappingHeader: { flexWrap: 'wrap', paddingBottom: spacing.xs },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -4,7 +4,12 @@ import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle }
 import { typography, useTheme, type TextVariant, type Tone } from '../theme';
 
 // Text that is already large reaches a legible size at a lower scale.
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.4, figure: 1.4, subtitle: 1.6 };
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  title: 1.4,
+  figure: 1.4,
+  subtitle: 1.6,
+  heading: 1.8,
+};
 const DEFAULT_MAX_FONT_SCALE = 2;
 
 export type TextColor = 'text' | 'muted' | 'onPrimary' | Tone;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
 
 import { Text, type Icon } from '../components';
-import { useTheme } from '../theme';
+import { useIsLargeText, useTheme } from '../theme';
 
 import { useFieldStyles } from './field';
 
@@ -28,6 +28,7 @@ export function ValueButton({
 }: ValueButtonProps): ReactElement {
   const fieldStyles = useFieldStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <Pressable
       role="button"
@@ -47,7 +48,7 @@ export function ValueButton({
       <Text color={isPlaceholder ? 'muted' : 'text'} style={fieldStyles.value}>
         {text}
       </Text>
-      <TrailingIcon color={colors.text} size={20} />
+      {!isLargeText && <TrailingIcon color={colors.text} size={20} />}
     </Pressable>
   );
 }

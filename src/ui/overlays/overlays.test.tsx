@@ -34,6 +34,16 @@ describe('toast', () => {
     expect(screen.queryByText('Water logged')).toBeNull();
   });
 
+  test('disappears without calling onUndo when its message is pressed', () => {
+    const onUndo = jest.fn();
+    act(() => showToast({ message: 'Water logged', onUndo }));
+
+    fireEvent.press(screen.getByText('Water logged'));
+
+    expect(screen.queryByText('Water logged')).toBeNull();
+    expect(onUndo).not.toHaveBeenCalled();
+  });
+
   test('disappears after its timeout', () => {
     act(() => showToast({ message: 'Code copied' }));
 

@@ -15,7 +15,7 @@ import { useTranslation } from '@/core/i18n';
 
 import { IconButton, Text } from '../components';
 import { ScrollIntoViewContext, useScrollContainer } from '../scroll-into-view';
-import { spacing } from '../theme';
+import { spacing, useBottomOffset } from '../theme';
 
 export const SHEET_HANDLE_HEIGHT = 24;
 
@@ -42,6 +42,7 @@ export function SheetContent({
 }: SheetContentProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const bottomOffset = useBottomOffset(spacing.xl);
   const windowHeight = useWindowDimensions().height;
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const { scrollViewRef, contentRef, scrollViewProps, scrollIntoView } = useScrollContainer();
@@ -61,7 +62,7 @@ export function SheetContent({
       onAccessibilityEscape={onClose}
       style={{
         maxHeight: windowHeight - insets.top - SHEET_HANDLE_HEIGHT - spacing.sm,
-        paddingBottom: Math.max(keyboardHeight + spacing.md, insets.bottom, spacing.xl),
+        paddingBottom: Math.max(keyboardHeight + spacing.md, bottomOffset),
       }}
     >
       <View style={styles.header}>

@@ -2,7 +2,7 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Pressable } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,7 +10,7 @@ import { useTranslation } from '@/core/i18n';
 
 import { Text } from '../components';
 import { FadeInView, PressableScale } from '../motion';
-import { createStyles, radii, shadows, sizes, spacing, useTheme } from '../theme';
+import { createStyles, radii, shadows, sizes, spacing, useIsLargeText, useTheme } from '../theme';
 
 import { hideToast, useIsSheetOpen, useOverlayStore, type ToastOptions } from './overlay-store';
 
@@ -27,6 +27,7 @@ export function Toast({
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const isSheetOpen = useIsSheetOpen();
   const isKeyboardOpen = useKeyboardState((state) => state.isVisible);
@@ -48,11 +49,14 @@ export function Toast({
       : { bottom: insets.bottom + bottomBarHeight + spacing.md };
 
   return (
-    <FadeInView role="status" style={[styles.toast, position]}>
-      <KindIcon color={colors.onInverse} size={20} weight="fill" />
-      <Text variant="label" style={styles.message}>
-        {message}
-      </Text>
+    <FadeInView role="status" style={[styles.toast, isLargeText && styles.stackedToast, position]}>
+      {/* A tap dismisses the toast, which may cover a control. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={hideToast} style={styles.content}>
+        <KindIcon color={colors.onInverse} size={20} weight="fill" />
+        <Text variant="label" style={styles.message}>
+          {message}
+        </Text>
+      </Pressable>
       {action && (
         <PressableScale
           onPress={() => {
@@ -84,7 +88,9 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.inverseSurface,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1, paddingVertical: spacing.md, color: colors.onInverse },
+  stackedToast: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+  content: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  message: { flexShrink: 1, paddingVertical: spacing.md, color: colors.onInverse },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -5,7 +5,16 @@ import { View } from 'react-native';
 
 import { Text, type Icon } from '../components';
 import { PressableScale } from '../motion';
-import { createStyles, radii, shadows, sizes, spacing, useScaledWidth, useTheme } from '../theme';
+import {
+  createStyles,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+  useBottomOffset,
+  useScaledWidth,
+  useTheme,
+} from '../theme';
 
 const MIN_WIDTH_FOR_EQUAL_TABS = 375;
 
@@ -19,12 +28,11 @@ export function FloatingTabBar({
   tabs,
   state,
   navigation,
-  insets,
 }: BottomTabBarProps & { tabs: TabItem[] }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const hasEqualWidths = useScaledWidth() >= MIN_WIDTH_FOR_EQUAL_TABS;
-  const bottom = Math.max(insets.bottom, spacing.md);
+  const bottom = useBottomOffset(spacing.md);
   const focusedRouteName = state.routes[state.index]?.name;
   return (
     <>

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { createContext, use, useCallback, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useOverlayStore } from '../overlays/overlay-store';
 import { ScrollIntoViewContext, useScrollContainer } from '../scroll-into-view';
-import { createStyles, sizes, spacing } from '../theme';
+import { createStyles, sizes, spacing, useBottomOffset } from '../theme';
 
 const FOOTER_PADDING_TOP = spacing.sm;
 const FOOTER_HEIGHT = sizes.button + FOOTER_PADDING_TOP;
@@ -47,7 +47,8 @@ export function ScreenLayout({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasFooter = Boolean(footer);
-  useBottomBarHeight(hasFooter ? FOOTER_HEIGHT : floatingBarHeight);
+  const [footerHeight, setFooterHeight] = useState(FOOTER_HEIGHT);
+  useBottomBarHeight(hasFooter ? footerHeight : floatingBarHeight);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -58,18 +59,29 @@ export function ScreenLayout({
       <ContentBottomPaddingContext value={spacing.xl + (hasFooter ? 0 : insets.bottom + floatingBarHeight)}>
         {isScrollable ? <ScreenScrollView>{children}</ScreenScrollView> : children}
       </ContentBottomPaddingContext>
-      {hasFooter && <ScreenFooter>{footer}</ScreenFooter>}
+      {hasFooter && <ScreenFooter onHeightChange={setFooterHeight}>{footer}</ScreenFooter>}
     </View>
   );
 }
 
-function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+interface ScreenFooterProps {
+  children: ReactNode;
+  /** Receives the height without the bottom padding. */
+  onHeightChange: (height: number) => void;
+}
+
+function ScreenFooter({ children, onHeightChange }: ScreenFooterProps): ReactElement {
   const styles = useStyles();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.lg);
+  const paddingBottom = useBottomOffset(spacing.lg);
   return (
     // The keyboard covers the bottom inset, so the footer rises by that much less.
     <KeyboardStickyView offset={{ opened: paddingBottom - spacing.md }}>
-      <View style={[styles.footer, { paddingBottom }]}>{children}</View>
+      <View
+        onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height - paddingBottom)}
+        style={[styles.footer, { paddingBottom }]}
+      >
+        {children}
+      </View>
     </KeyboardStickyView>
   );
 }

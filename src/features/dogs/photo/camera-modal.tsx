@@ -91,12 +91,14 @@ const styles = StyleSheet.create({
   controls: {
     minHeight: SHUTTER_SIZE + 2 * spacing.page,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
     padding: spacing.page,
   },
-  choice: { flex: 1 },
+  choice: { flexGrow: 1 },
   shutter: {
     width: SHUTTER_SIZE,
     height: SHUTTER_SIZE,
