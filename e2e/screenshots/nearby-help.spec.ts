@@ -1,3 +1,5 @@
+import type { Schemas } from '../support/api-client';
+
 import { test } from './fixtures';
 
 test.beforeAll(async ({ server }) => {
@@ -47,6 +49,40 @@ test('nearby help', async ({ openSignedInPhone, household, capture, localize, se
   await page.reload();
   await page.getByText(localize('No connection', 'Keine Verbindung')).waitFor();
   await capture(page, 'nearby-offline');
+});
+
+test('nearby help at night and on bad reception', async ({ openSignedInPhone, capture, localize }) => {
+  const { api, page } = await openSignedInPhone();
+  const dog = await api.createDog();
+  const name = 'Sample Veterinary Hospital and Emergency Centre Hamburg-Wilhelmsburg';
+  await api.create(`/dogs/${dog.id}/contacts`, { kind: 'emergency', name, phone: '+49 40 66969 112' });
+  // The server's clock is fixed to a morning, so the statuses are replaced.
+  await page.route('**/clinics?*', async (route) => {
+    const { results }: { results: Schemas['Clinic'][] } = await (await route.fetch()).json();
+    const nightResults = results.map((clinic) => ({
+      ...clinic,
+      status: clinic.name?.includes('Night') ? 'open' : 'closed',
+      next_change_at: '2027-01-16T08:00:00+01:00',
+    }));
+    await route.fulfill({ json: { results: nightResults } });
+  });
+  await page.goto('/nearby-help');
+  await page.getByTestId('clinic-card').first().waitFor();
+  await capture(page, 'nearby-night');
+
+  await page.route('**/clinics?*', () => {});
+  await page.reload();
+  await page.getByText(name).waitFor();
+  await capture(page, 'nearby-loading');
+
+  await page.route('**/clinics?*', (route) => route.fulfill({ status: 500 }));
+  await page.reload();
+  await page.getByText(localize('The search didn’t work', 'Die Suche hat nicht geklappt')).waitFor();
+  await capture(page, 'nearby-error');
+
+  await page.goto(`/dogs/${dog.id}/contacts`);
+  await page.getByText(name).waitFor();
+  await capture(page, 'contacts');
 });
 
 test('nearby help without a location', async ({ openSignedInPhone, capture, localize }) => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { BRUNO, createErrorResponse } from '../../../dev/fakes/api';
 import { buildClinic } from '../../../dev/fakes/api/routes/clinics';
@@ -118,4 +118,84 @@ test('a new address of a contact replaces its coordinates', async () => {
   await pressControl('Save');
 
   expect(api.records.list('contacts')).toEqual([{ ...CONTACT, address: 'Allee 2', lat: null, lng: null }]);
+});
+
+describe('at night', () => {
+  const closedClinics = ['1', '2', '3'].map((id) =>
+    buildClinic({ id, name: `Practice ${id}`, status: 'closed' }),
+  );
+  const hospital = buildClinic({ id: '4', name: 'Hospital', status: 'open', distance_km: 24 });
+
+  function respondWithOpenClinics(openClinics) {
+    const handle = ({ query }) => ({
+      status: 200,
+      data: { results: String(query.only_open) === 'true' ? openClinics : closedClinics },
+    });
+    return { configureApi: (api) => api.addRoute('get', '/clinics', handle) };
+  }
+
+  test('the nearest open clinic precedes the closed practices', async () => {
+    await renderScreen(respondWithOpenClinics([hospital]));
+
+    expect(screen.getByText('Nearest open vet')).toBeOnTheScreen();
+    expect(screen.getAllByTestId('clinic-card')[0]).toHaveTextContent(/^Hospital/);
+  });
+
+  test('without an open clinic the list says whom to call', async () => {
+    await renderScreen(respondWithOpenClinics([]));
+
+    expect(screen.getByText(/is listed as open now. Call a practice nearby/)).toBeOnTheScreen();
+  });
+});
+
+describe('after the connection is lost', () => {
+  test.each(['Open now', 'Emergency'])('the filter "%s" works on the loaded list', async (filter) => {
+    const { api } = await renderScreen();
+    api.isReachable = false;
+
+    await pressControl(filter, 'radio');
+    await advanceTime(1);
+
+    expect(screen.getByTestId('clinic-card')).toHaveTextContent(/^Sample Animal Hospital/);
+  });
+
+  test('a new position keeps the loaded list and says that it is outdated', async () => {
+    let resolvePosition;
+    const location = {
+      getPermission: async () => 'granted',
+      getLastKnownPosition: async () => ({ lat: 53.55, lng: 9.99 }),
+      getCurrentPosition: () => new Promise((resolve) => (resolvePosition = resolve)),
+    };
+    const { api } = await renderScreen({ services: { location } });
+    api.isReachable = false;
+
+    await act(async () => resolvePosition({ lat: 53.6, lng: 9.99 }));
+    await advanceTime(1);
+
+    expect(screen.getByText('Sample Practice')).toBeOnTheScreen();
+    expect(screen.getByText(/Distances are from where you were before/)).toBeOnTheScreen();
+  });
+
+  test('a failed search keeps the saved contacts in view', async () => {
+    const { api } = await renderScreen({
+      records: { contacts: [CONTACT] },
+      device: { permissions: { location: 'denied' } },
+    });
+    api.isReachable = false;
+
+    await typeText('Town or postcode', 'Hamburg');
+    await advanceTime(300);
+
+    expect(screen.getByRole('button', { name: 'Call Dr. Sample' })).toBeOnTheScreen();
+  });
+});
+
+test("a failed search offers the phone's maps app", async () => {
+  const { device } = await renderScreen({
+    configureApi: (api) => api.addRoute('get', '/clinics', () => createErrorResponse(503, 'server_error')),
+  });
+
+  await pressControl(/Search in maps app/);
+
+  expect(device.state.openedUrls).toEqual([expect.stringMatching(/=Veterinarian$/)]);
 });

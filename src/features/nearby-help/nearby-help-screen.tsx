@@ -12,12 +12,12 @@ import { Chip, ChipGroup, IconButton, Row, RowGroup, TabScreen, usePermission } 
 import { toContactDetails, type Clinic } from './clinics/clinic';
 import { ClinicResults } from './clinics/clinic-results';
 import { ContactSheet } from './contacts/contact-sheet';
-import { EditableContacts, SavedContacts } from './contacts/saved-contacts';
+import { EditableContacts } from './contacts/saved-contacts';
 import { LocationNotice } from './places/location-notice';
 import { PlaceSearch } from './places/place-search';
 import { useDevicePosition } from './places/use-device-position';
 import type { Place } from './places/use-place-search';
-import { OfflineNotice } from './search-error';
+import { SearchError } from './search-error';
 
 const FILTERS = ['all', 'open', 'emergency', 'saved'] as const;
 type Filter = (typeof FILTERS)[number];
@@ -43,7 +43,7 @@ export function NearbyHelpScreen(): ReactElement {
 
   function renderLocationOption(): ReactElement {
     if (isOffline) {
-      return <OfflineNotice />;
+      return <SearchError error={null} />;
     }
     return position ? (
       <RowGroup>
@@ -62,7 +62,14 @@ export function NearbyHelpScreen(): ReactElement {
           {filter === 'saved' ? (
             <EditableContacts />
           ) : (
-            origin && <ClinicResults origin={origin} filter={filter} onSaveClinic={setClinicToSave} />
+            origin && (
+              <ClinicResults
+                key={place && `${place.lat},${place.lng}`}
+                origin={origin}
+                filter={filter}
+                onSaveClinic={setClinicToSave}
+              />
+            )
           )}
         </>
       );
@@ -75,7 +82,6 @@ export function NearbyHelpScreen(): ReactElement {
         autoFocus={origin !== null}
       >
         {renderLocationOption()}
-        <SavedContacts />
       </PlaceSearch>
     );
   }
@@ -84,7 +90,8 @@ export function NearbyHelpScreen(): ReactElement {
     <TabScreen
       title={t('title')}
       overline={place?.name ?? (position ? t('nearYou') : undefined)}
-      banner={<SyncBanner />}
+      // Offline, the search has a notice of its own, and a second one would push the contacts out of view.
+      banner={!isOffline && <SyncBanner />}
       actions={
         origin && (
           <IconButton

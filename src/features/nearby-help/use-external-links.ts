@@ -2,7 +2,7 @@ import { useTranslation } from '@/core/i18n';
 import { useServices } from '@/core/services';
 import { showToast } from '@/ui';
 
-import { buildCallUrl } from './external-links';
+import { buildCallUrl, buildMapSearchUrl } from './external-links';
 
 /** Returns the function that opens `url` in another app, and shows `failureMessage` when none can. */
 export function useOpenUrl(): (url: string, failureMessage?: string) => void {
@@ -17,4 +17,11 @@ export function useCallPhone(): (phone: string) => void {
   const { t } = useTranslation('nearbyHelp');
   const openUrl = useOpenUrl();
   return (phone) => openUrl(buildCallUrl(phone), t('cannotCall', { phone }));
+}
+
+/** Returns the function that looks for vets in the phone's maps app, at `placeName` or else nearby. */
+export function useSearchInMaps(): (placeName?: string) => void {
+  const { t } = useTranslation('nearbyHelp');
+  const openUrl = useOpenUrl();
+  return (placeName) => openUrl(buildMapSearchUrl([t('maps.query'), placeName].filter(Boolean).join(' ')));
 }

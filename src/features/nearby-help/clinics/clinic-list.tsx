@@ -1,5 +1,5 @@
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/core/i18n';
@@ -7,30 +7,24 @@ import { Banner, PressableScale, Section, sizes, spacing, Text } from '@/ui';
 
 import { useOpenUrl } from '../use-external-links';
 
-import { formatRadius, MAX_DISTANCE_KM, NEAR_DISTANCE_KM, type Clinic, type ClinicFilter } from './clinic';
+import { formatRadius, MAX_DISTANCE_KM, NEAR_DISTANCE_KM, type Clinic } from './clinic';
 import { ClinicCard } from './clinic-card';
-import type { ClinicSections } from './clinic-sections';
+import type { ClinicListing, ClinicSection } from './clinic-listing';
 
 const COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 
 export interface ClinicListProps {
-  filter: ClinicFilter;
-  sections: ClinicSections;
+  listing: ClinicListing;
   /** The clinic whose marker was tapped. It comes first, directly below the map. */
   pinnedClinic: Clinic | undefined;
   onOpen: (clinicId: string) => void;
 }
 
-export function ClinicList({ filter, sections, pinnedClinic, onOpen }: ClinicListProps): ReactElement {
+export function ClinicList({ listing, pinnedClinic, onOpen }: ClinicListProps): ReactElement {
   const { t } = useTranslation('nearbyHelp');
   const openUrl = useOpenUrl();
-  const excludePinned = (clinics: Clinic[]): Clinic[] => clinics.filter((clinic) => clinic !== pinnedClinic);
-  const matches = excludePinned(sections.matches);
-  const practices = sections.fallbackPractices && excludePinned(sections.fallbackPractices);
-  const shortageMessage =
-    filter === 'emergency'
-      ? t('noEmergency', { distance: formatRadius(NEAR_DISTANCE_KM) })
-      : t('noneOpen', { distance: formatRadius(MAX_DISTANCE_KM) });
+  const { shortage, sections } = listing;
+  const distance = formatRadius(shortage === 'noEmergency' ? NEAR_DISTANCE_KM : MAX_DISTANCE_KM);
 
   function renderCard(clinic: Clinic): ReactElement {
     const isSelected = clinic === pinnedClinic;
@@ -39,20 +33,28 @@ export function ClinicList({ filter, sections, pinnedClinic, onOpen }: ClinicLis
     );
   }
 
+  function renderSection({ titleKey, clinics }: ClinicSection): ReactNode {
+    const cards = clinics.filter((clinic) => clinic !== pinnedClinic).map(renderCard);
+    return titleKey && cards.length > 0 ? (
+      <Section key={titleKey} title={t(titleKey)}>
+        {cards}
+      </Section>
+    ) : (
+      cards
+    );
+  }
+
   return (
     <View style={styles.list}>
       {pinnedClinic && renderCard(pinnedClinic)}
-      {practices ? (
-        <View style={styles.sections}>
-          <Banner icon={WarningIcon} tone="warning" message={`${shortageMessage} ${t('callAdvice')}`} />
-          {practices.length > 0 && (
-            <Section title={t('nearestPractices')}>{practices.map(renderCard)}</Section>
-          )}
-          {matches.length > 0 && <Section title={t('emergencyClinics')}>{matches.map(renderCard)}</Section>}
-        </View>
-      ) : (
-        matches.map(renderCard)
+      {shortage && (
+        <Banner
+          icon={WarningIcon}
+          tone="warning"
+          message={`${t(shortage, { distance })} ${t('callAdvice')}`}
+        />
       )}
+      {sections.map(renderSection)}
       <PressableScale role="link" onPress={() => openUrl(COPYRIGHT_URL)} style={styles.credits}>
         <Text variant="caption" color="muted" align="center">
           {t('credits')}
@@ -64,6 +66,5 @@ export function ClinicList({ filter, sections, pinnedClinic, onOpen }: ClinicLis
 
 const styles = StyleSheet.create({
   list: { gap: spacing.md },
-  sections: { gap: spacing.lg },
   credits: { minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

@@ -1,21 +1,20 @@
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { useTranslation } from '@/core/i18n';
 import type { Coordinates } from '@/core/services';
-import { Button, EmptyState, SkeletonRows } from '@/ui';
+import { Banner, Button, EmptyState, SkeletonRows } from '@/ui';
 
 import { SavedContacts } from '../contacts/saved-contacts';
-import { buildMapSearchUrl } from '../external-links';
 import { SearchError } from '../search-error';
-import { useOpenUrl } from '../use-external-links';
+import { useSearchInMaps } from '../use-external-links';
 
 import { formatRadius, MAX_DISTANCE_KM, type Clinic, type ClinicFilter } from './clinic';
 import { ClinicList } from './clinic-list';
 import { ClinicMap } from './clinic-map';
-import { buildClinicSections } from './clinic-sections';
 import { ClinicSheet } from './clinic-sheet';
-import { useClinics } from './use-clinics';
+import { useClinicListing } from './use-clinic-listing';
 
 export interface ClinicResultsProps {
   /** `name` is set for a searched place. */
@@ -25,16 +24,14 @@ export interface ClinicResultsProps {
 }
 
 export function ClinicResults({ origin, filter, onSaveClinic }: ClinicResultsProps): ReactElement {
-  const nearestQuery = useClinics(origin, 'all');
-  const query = useClinics(origin, filter);
+  const { t } = useTranslation(['nearbyHelp', 'common']);
+  const { listing, hasNoData, isOutdated, error, retry } = useClinicListing(origin, filter);
   const [pinnedId, setPinnedId] = useState<string | null>(null);
   const [openedId, setOpenedId] = useState<string | null>(null);
 
-  const sections = query.data && buildClinicSections(filter, query.data, nearestQuery.data ?? []);
-  const clinics = [...(sections?.fallbackPractices ?? []), ...(sections?.matches ?? [])];
+  const clinics = listing?.sections.flatMap((section) => section.clinics) ?? [];
   const openedClinic = clinics.find((clinic) => clinic.id === openedId);
-  const hasFailed = !sections && query.error !== null;
-  const hasNoData = nearestQuery.data?.length === 0;
+  const hasFailed = !listing && error !== null;
 
   function saveClinic(clinic: Clinic): void {
     setOpenedId(null);
@@ -45,16 +42,15 @@ export function ClinicResults({ origin, filter, onSaveClinic }: ClinicResultsPro
     if (hasNoData) {
       return <NoDataState placeName={origin.name} />;
     }
-    if (sections) {
+    if (listing) {
       const pinnedClinic = clinics.find((clinic) => clinic.id === pinnedId);
-      return (
-        <ClinicList filter={filter} sections={sections} pinnedClinic={pinnedClinic} onOpen={setOpenedId} />
-      );
+      return <ClinicList listing={listing} pinnedClinic={pinnedClinic} onOpen={setOpenedId} />;
     }
-    return query.error ? (
-      <SearchError error={query.error} onRetry={() => void query.refetch()} />
+    // One skeleton row leaves the saved contacts in view while a slow search loads.
+    return error ? (
+      <SearchError error={error} placeName={origin.name} onRetry={retry} />
     ) : (
-      <SkeletonRows />
+      <SkeletonRows rowCount={1} />
     );
   }
 
@@ -66,6 +62,13 @@ export function ClinicResults({ origin, filter, onSaveClinic }: ClinicResultsPro
           clinics={clinics}
           selectedId={openedId ?? pinnedId}
           onSelect={setPinnedId}
+        />
+      )}
+      {isOutdated && (
+        <Banner
+          icon={CloudSlashIcon}
+          message={t('outdated')}
+          action={{ label: t('common:retry'), onPress: retry }}
         />
       )}
       {renderList()}
@@ -83,8 +86,7 @@ export function ClinicResults({ origin, filter, onSaveClinic }: ClinicResultsPro
 
 function NoDataState({ placeName }: { placeName: string | undefined }): ReactElement {
   const { t } = useTranslation('nearbyHelp');
-  const openUrl = useOpenUrl();
-  const mapsUrl = buildMapSearchUrl([t('noData.mapsQuery'), placeName].filter(Boolean).join(' '));
+  const searchInMaps = useSearchInMaps();
   return (
     <EmptyState
       icon={MapTrifoldIcon}
@@ -92,7 +94,7 @@ function NoDataState({ placeName }: { placeName: string | undefined }): ReactEle
       title={t('noData.title')}
       message={t('noData.message', { distance: formatRadius(MAX_DISTANCE_KM) })}
     >
-      <Button variant="secondary" label={t('noData.openMaps')} onPress={() => openUrl(mapsUrl)} />
+      <Button variant="secondary" label={t('maps.open')} onPress={() => searchInMaps(placeName)} />
     </EmptyState>
   );
 }

@@ -2,7 +2,7 @@ import { buildClinic } from '../../../../dev/fakes/api/routes/clinics';
 import { NOW } from '../../../../test/time';
 
 import { describeStatus, getStatusNote, selectPhone } from './clinic';
-import { buildClinicSections } from './clinic-sections';
+import { buildClinicListing } from './clinic-listing';
 
 test.each([
   [{ status: 'open', next_change_at: '2027-01-15T18:00:00+01:00' }, 'Open until 18:00'],
@@ -35,7 +35,9 @@ describe('the emergency filter', () => {
   const practice = buildClinic({ id: 'practice' });
   const nearestClinics = [buildClinic({ id: 'without-phone', phones: [] }), practice];
   const getFallback = (fields) =>
-    buildClinicSections('emergency', [buildClinic(fields)], nearestClinics).fallbackPractices;
+    buildClinicListing('emergency', { all: nearestClinics, emergency: [buildClinic(fields)] })?.sections.find(
+      ({ titleKey }) => titleKey === 'nearestPractices',
+    )?.clinics;
 
   test('offers practices with a phone when its clinics are far away', () => {
     expect(getFallback({ status: 'open', distance_km: 31 })).toEqual([practice]);
@@ -46,6 +48,10 @@ describe('the emergency filter', () => {
   });
 
   test('offers no practices when a closed clinic has an emergency number', () => {
-    expect(getFallback({ status: 'closed', emergency_phones: ['112'] })).toBeNull();
+    expect(getFallback({ status: 'closed', emergency_phones: ['112'] })).toBeUndefined();
+  });
+
+  test('claims no shortage before its own result has loaded', () => {
+    expect(buildClinicListing('emergency', { all: nearestClinics })).toBeNull();
   });
 });

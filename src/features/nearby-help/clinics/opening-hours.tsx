@@ -23,7 +23,7 @@ function describePeriod({ start, end, status, comment }: Schemas['OpeningPeriod'
     : joinDetails([range, comment ?? t('hours.unconfirmed')]);
 }
 
-function saysNothing({ periods }: OpeningDay): boolean {
+function isUnknownAllDay({ periods }: OpeningDay): boolean {
   return periods.some(({ start, end, status }) => start === end && status === 'unknown');
 }
 
@@ -35,7 +35,7 @@ export function OpeningHours({ clinic }: { clinic: Clinic }): ReactElement {
     queryFn: ({ signal }) => api.get('/clinics/{id}/hours', { path: { id: clinic.id }, signal }),
     enabled: clinic.opening_hours !== null,
   });
-  const days = data && !data.days.every(saysNothing) ? data.days : null;
+  const days = data && !data.days.every(isUnknownAllDay) ? data.days : null;
   const listedText = clinic.opening_hours && t('hours.asListed', { text: clinic.opening_hours });
 
   return (

@@ -6,6 +6,7 @@ import { joinDetails } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { EmptyState, Row, RowGroup, SkeletonRows, TextField } from '@/ui';
 
+import { SavedContacts } from '../contacts/saved-contacts';
 import { SearchError } from '../search-error';
 
 import { usePlaceSearch, type Place } from './use-place-search';
@@ -40,7 +41,7 @@ export function PlaceSearch({
 
   function renderSuggestions(): ReactElement {
     if (error) {
-      return <SearchError error={error} onRetry={retry} />;
+      return <SearchError error={error} placeName={text.trim()} onRetry={retry} />;
     }
     if (!suggestions) {
       return <SkeletonRows rowCount={2} />;
@@ -91,6 +92,7 @@ export function PlaceSearch({
         clearButtonMode="while-editing"
       />
       {text.trim() ? renderSuggestions() : children}
+      {!(text.trim() && suggestions?.length) && <SavedContacts />}
     </>
   );
 }
