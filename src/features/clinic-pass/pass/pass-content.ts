@@ -2,9 +2,11 @@ import {
   formatDate,
   formatDateTime,
   formatNumber,
+  formatTime,
   formatWeight,
   getRegion,
   joinDetails,
+  toPlainDate,
   type PlainDate,
 } from '@/core/format';
 import { getTranslator, type Language } from '@/core/i18n';
@@ -13,11 +15,13 @@ import { formatChipNumber, formatDogAge, formatDogSex } from '@/features/dogs';
 import { getVaccineLabel, selectLatestVaccinations, sortWeights } from '@/features/health';
 import { describeMedicationSchedule, selectCurrentMedications } from '@/features/medications';
 import { sortContacts } from '@/features/nearby-help';
+import { listGivenDoses } from '@/features/tasks';
 
 export interface PassRecords {
   dog: Dog;
   contacts: readonly RecordOf<'contacts'>[];
   medications: readonly RecordOf<'medications'>[];
+  tasks: readonly RecordOf<'tasks'>[];
   vaccinations: readonly RecordOf<'vaccinations'>[];
   weights: readonly RecordOf<'weights'>[];
   lastSyncedAt: string | null;
@@ -28,6 +32,11 @@ export interface PassField {
   label: string;
   /** Null when nothing is recorded. */
   value: string | null;
+}
+
+export interface PassList extends PassField {
+  /** `value` joins them. */
+  items: string[];
 }
 
 export interface VaccineText {
@@ -42,13 +51,13 @@ export interface PassContent {
   name: string;
   breed: string | null;
   sexAndAge: string;
-  allergies: PassField;
-  conditions: PassField;
+  allergies: PassList;
+  conditions: PassList;
   weight: PassField;
   chipNumber: PassField;
   birthDate: PassField;
   emergencyContact: PassField;
-  medications: { name: string; dose: string; schedule: string }[];
+  medications: { name: string; dose: string; schedule: string; lastGiven: string | null }[];
   vaccines: VaccineText[];
   contacts: RecordOf<'contacts'>[];
   lastUpdated: string | null;
@@ -64,8 +73,8 @@ export function buildPassContent(records: PassRecords, language: Language): Pass
     name: dog.name,
     breed: dog.breed,
     sexAndAge: joinDetails([formatDogSex(dog, language), age]),
-    allergies: { label: t('allergies'), value: dog.allergies.join(', ') || null },
-    conditions: { label: t('conditions'), value: dog.conditions.join(', ') || null },
+    allergies: buildPassList(t('allergies'), dog.allergies),
+    conditions: buildPassList(t('conditions'), dog.conditions),
     weight: {
       label: joinDetails([t('weight'), weight && formatShortDate(weight.on, today, language)]),
       value: weight ? formatDosingWeight(weight.kg) : null,
@@ -80,6 +89,7 @@ export function buildPassContent(records: PassRecords, language: Language): Pass
       name: medication.name,
       dose: medication.dose,
       schedule: describeMedicationSchedule(medication, language),
+      lastGiven: describeLastDose(medication, records, language),
     })),
     vaccines: selectLatestVaccinations(records.vaccinations).map((item) =>
       describeVaccination(item, language),
@@ -87,6 +97,27 @@ export function buildPassContent(records: PassRecords, language: Language): Pass
     contacts: sortContacts(records.contacts),
     lastUpdated: lastSyncedAt && t('lastUpdated', { time: formatDateTime(lastSyncedAt, language) }),
   };
+}
+
+function buildPassList(label: string, items: string[]): PassList {
+  return { label, items, value: items.join(', ') || null };
+}
+
+/** "14 Jan, 19:04", followed by the dose if it differed, as it does after a step of a taper. */
+function describeLastDose(
+  medication: RecordOf<'medications'>,
+  { medications, tasks, today }: PassRecords,
+  language: Language,
+): string | null {
+  const steps = medications.filter(({ course_id }) => course_id === medication.course_id);
+  const courseTasks = tasks.filter((task) => steps.some(({ id }) => id === task.medication_id));
+  const lastDose = listGivenDoses(courseTasks).at(-1);
+  if (!lastDose) {
+    return null;
+  }
+  const { done_at, dose } = lastDose;
+  const time = `${formatShortDate(toPlainDate(done_at), today, language)}, ${formatTime(done_at)}`;
+  return dose && dose !== medication.dose ? `${time} (${dose})` : time;
 }
 
 export function describeVaccination(vaccination: RecordOf<'vaccinations'>, language: Language): VaccineText {

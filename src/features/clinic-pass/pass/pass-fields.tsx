@@ -5,7 +5,10 @@ import { View } from 'react-native';
 import { getTranslator } from '@/core/i18n';
 import { createStyles, radii, spacing, Text, useTheme, type TextColor } from '@/ui';
 
-import type { PassContent, PassField } from './pass-content';
+import type { PassContent, PassField, PassList } from './pass-content';
+
+// A longer list would wrap inside its items, so each gets a line of its own.
+const MAX_SINGLE_LINE_LENGTH = 32;
 
 interface PassFieldsProps {
   pass: PassContent;
@@ -14,7 +17,10 @@ interface PassFieldsProps {
 
 interface Line {
   text: string;
+  /** Beside `text`, where it fits. */
   detail?: string;
+  /** Below `text`. */
+  note?: string | null;
 }
 
 export function PassFields({ pass, isLarge }: PassFieldsProps): ReactElement {
@@ -32,24 +38,36 @@ export function PassFields({ pass, isLarge }: PassFieldsProps): ReactElement {
     return renderLines(label, value === null ? [] : [{ text: value }], color);
   }
 
+  function renderList(list: PassList, color?: TextColor): ReactElement {
+    const lines = list.items.map((text) => ({ text }));
+    const isLong = list.value !== null && list.value.length > MAX_SINGLE_LINE_LENGTH;
+    return isLong ? renderLines(list.label, lines, color) : renderField(list, color);
+  }
+
   return (
     <View style={[styles.fields, isLarge && styles.largeFields]}>
       {pass.allergies.value === null ? (
         renderField(pass.allergies)
       ) : (
         <View style={styles.alert}>
-          <WarningIcon color={colors.danger} size={isLarge ? 32 : 24} weight="fill" />
-          <View style={styles.alertText}>{renderField(pass.allergies, 'danger')}</View>
+          <View style={styles.alertIcon}>
+            <WarningIcon color={colors.danger} size={isLarge ? 32 : 24} weight="fill" />
+          </View>
+          <View style={styles.alertText}>{renderList(pass.allergies, 'danger')}</View>
         </View>
       )}
       <View style={[styles.pair, isLarge && styles.largeFields]}>
         {renderField(pass.weight)}
         {renderField(pass.chipNumber)}
       </View>
-      {renderField(pass.conditions)}
+      {renderList(pass.conditions)}
       {renderLines(
         t('medication'),
-        pass.medications.map(({ name, dose, schedule }) => ({ text: `${name}, ${dose}`, detail: schedule })),
+        pass.medications.map(({ name, dose, schedule, lastGiven }) => ({
+          text: `${name}, ${dose}`,
+          detail: schedule,
+          note: lastGiven && t('lastGiven', { time: lastGiven }),
+        })),
       )}
       {renderLines(
         t('vaccines'),
@@ -80,7 +98,7 @@ function FieldText({ label, lines, emptyText, color, isLarge }: FieldTextProps):
           {emptyText}
         </Text>
       )}
-      {lines.map(({ text, detail }, index) => (
+      {lines.map(({ text, detail, note }, index) => (
         <View key={index} style={styles.line}>
           <Text
             selectable
@@ -93,6 +111,11 @@ function FieldText({ label, lines, emptyText, color, isLarge }: FieldTextProps):
           {detail !== undefined && (
             <Text variant="caption" color="muted" style={[styles.lineText, isLarge && styles.largeDetail]}>
               {detail}
+            </Text>
+          )}
+          {note && (
+            <Text variant="caption" color="muted" style={[styles.note, isLarge && styles.largeDetail]}>
+              {note}
             </Text>
           )}
         </View>
@@ -114,16 +137,17 @@ const useStyles = createStyles(({ tones }) => ({
   },
   alert: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: 10,
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
     borderRadius: radii.field,
     backgroundColor: tones.danger.soft,
   },
+  alertIcon: { paddingTop: spacing.sm },
   alertText: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   lineText: { flexShrink: 1 },
+  note: { width: '100%', marginBottom: 2 },
   largeLabel: { fontSize: 14, lineHeight: 19 },
   largeValue: { fontSize: 24, lineHeight: 30 },
   largeDetail: { fontSize: 19, lineHeight: 25 },

@@ -11,11 +11,12 @@ export function renderPassPdf(pass: PassContent, photoBase64: string | null): st
   const t = getTranslator('clinicPass', language);
   const medicationTable = renderPdfTable({
     columns: [
-      { title: t('columns.medication'), widthPercent: 36 },
-      { title: t('columns.dose'), widthPercent: 26 },
-      { title: t('columns.schedule') },
+      { title: t('columns.medication'), widthPercent: 26 },
+      { title: t('columns.dose'), widthPercent: 22 },
+      { title: t('columns.schedule'), widthPercent: 30 },
+      { title: t('columns.lastGiven') },
     ],
-    rows: pass.medications.map(({ name, dose, schedule }) => [name, dose, schedule]),
+    rows: pass.medications.map(({ name, dose, schedule, lastGiven }) => [name, dose, schedule, lastGiven]),
     emptyText: t('noneRecorded'),
   });
   const contactTable = renderPdfTable({

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
-import { BRUNO } from '../../../../dev/fakes/api';
+import { ANNA, BRUNO, buildDoneTask } from '../../../../dev/fakes/api';
 import { buildVaccination, buildWeight } from '../../../../dev/fakes/api/health-builders';
+import { buildMedication } from '../../../../dev/fakes/api/schedule-builders';
 import type { EnvironmentOptions } from '../../../../test/app-environment';
 import { pressControl } from '../../../../test/interactions';
 import { setLocale } from '../../../../test/locale';
@@ -33,6 +34,27 @@ test('a weight in pounds also shows its kilograms', async () => {
   await renderPass({ records: { weights: [buildWeight({ kg: 28.4 })] } });
 
   expect(screen.getByText('62.6 lb (28.4 kg)')).toBeOnTheScreen();
+});
+
+test.each([
+  ['5 mg', 'Last given 14 Jan, 19:04'],
+  ['10 mg', 'Last given 14 Jan, 19:04 (10 mg)'],
+])('the last dose of %s of a 5 mg medication reads "%s"', async (dose, expectedText) => {
+  const medication = buildMedication({ dose: '5 mg' });
+  const task = buildDoneTask(ANNA, '2027-01-14T19:04:00+01:00', { medication_id: medication.id });
+  const completions = task.completions.map((completion) => ({ ...completion, dose }));
+
+  await renderPass({ records: { medications: [medication], tasks: [{ ...task, completions }] } });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a long list of allergies has one on each line', async () => {
+  const allergies = ['Trimethoprim', 'Penicillin', 'Chicken', 'Beef'];
+
+  await renderPass({ records: { dogs: [{ ...BRUNO, allergies }] } });
+
+  expect(screen.getByText('Penicillin')).toBeOnTheScreen();
 });
 
 test('switching to German translates labels and common vaccine names', async () => {

@@ -9,13 +9,17 @@ import { buildPassContent, type PassContent } from './pass-content';
 export function usePassContent(dog: Dog, language: Language): PassContent {
   const contacts = useRecords('contacts', dog.id);
   const medications = useRecords('medications', dog.id);
+  const tasks = useRecords('tasks', dog.id);
   const vaccinations = useRecords('vaccinations', dog.id);
   const weights = useRecords('weights', dog.id);
   const lastSyncedAt = useLastSyncedAt();
   const today = useToday();
   return useMemo(
     () =>
-      buildPassContent({ dog, contacts, medications, vaccinations, weights, lastSyncedAt, today }, language),
-    [contacts, dog, language, lastSyncedAt, medications, today, vaccinations, weights],
+      buildPassContent(
+        { dog, contacts, medications, tasks, vaccinations, weights, lastSyncedAt, today },
+        language,
+      ),
+    [contacts, dog, language, lastSyncedAt, medications, tasks, today, vaccinations, weights],
   );
 }
