@@ -104,6 +104,17 @@ describe('symptoms', () => {
     expect(screen.getByText('Severe · 15 Jan, 09:41 · Ben · Not synced yet')).toBeOnTheScreen();
   });
 
+  test("deleting another member's symptom asks first, since Undo would change its author", async () => {
+    const symptoms = [buildSymptom({ user_id: BEN.id })];
+    const { api } = await renderTab('symptoms', { records: { symptoms } });
+
+    await pressControl(/Limping/);
+    await pressControl('Delete');
+
+    expect(screen.getByText(/Ben logged it/)).toBeOnTheScreen();
+    expect(api.records.list('symptoms', BRUNO.id)).toHaveLength(1);
+  });
+
   test('Undo brings a deleted symptom back', async () => {
     const symptom = buildSymptom({ note: 'Left hind leg' });
     const { api } = await renderTab('symptoms', { records: { symptoms: [symptom] } });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/core/i18n';
-import { createStyles, PressableScale, radii, spacing, Text } from '@/ui';
+import { createStyles, PressableScale, radii, spacing, Text, useIsLargeText } from '@/ui';
 
 export const HEALTH_TABS = ['meds', 'vaccines', 'visits', 'symptoms', 'weight', 'documents'] as const;
 
@@ -13,10 +13,11 @@ interface HealthTabsProps {
   onChange: (tab: HealthTab) => void;
 }
 
-/** Two lines of three tabs. They are not `Chip`s, whose padding leaves no room for a label at 320 pt. */
+/** A grid of tabs. They are not `Chip`s, whose padding leaves no room for a label at 320 pt. */
 export function HealthTabs({ value, onChange }: HealthTabsProps): ReactElement {
   const { t } = useTranslation('health');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View role="tablist" style={styles.grid}>
       {HEALTH_TABS.map((tab) => (
@@ -26,13 +27,14 @@ export function HealthTabs({ value, onChange }: HealthTabsProps): ReactElement {
           aria-selected={tab === value}
           haptic="selection"
           onPress={() => onChange(tab)}
-          style={styles.touchTarget}
+          style={[styles.touchTarget, isLargeText && styles.wideTouchTarget]}
         >
           <View style={[styles.pill, tab === value && styles.selectedPill]}>
             <Text
               variant="label"
               color={tab === value ? 'primary' : 'text'}
               align="center"
+              maxFontSizeMultiplier={1.6}
               numberOfLines={1}
               adjustsFontSizeToFit
             >
@@ -48,6 +50,7 @@ export function HealthTabs({ value, onChange }: HealthTabsProps): ReactElement {
 const useStyles = createStyles(({ colors, tones }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginVertical: spacing.xs },
   touchTarget: { flexGrow: 1, flexBasis: '30%', paddingVertical: spacing.xs },
+  wideTouchTarget: { flexBasis: '45%' },
   pill: {
     flexGrow: 1,
     minHeight: 36,

@@ -7,7 +7,7 @@ import {
   type RecordOf,
 } from '@/core/sync';
 import { useUndoableWrites } from '@/features/sync-status';
-import { showToast } from '@/ui';
+import { requestConfirmation, showToast } from '@/ui';
 
 type HealthCollection = 'symptoms' | 'vaccinations' | 'vet_visits' | 'weights';
 
@@ -16,6 +16,8 @@ interface RecordEditorOptions<Collection extends HealthCollection> {
   /** The record as it was when the form opened; undefined in a form that adds one. */
   original: RecordOf<Collection> | undefined;
   getLabel: (record: RecordOf<Collection>) => string;
+  /** Set when another member logged `original`. Undo would store it under the user's name, so deleting asks first. */
+  otherAuthorName?: string;
   onDeleted: () => void;
 }
 
@@ -29,9 +31,10 @@ export function useRecordEditor<Collection extends HealthCollection>({
   collection,
   original,
   getLabel,
+  otherAuthorName,
   onDeleted,
 }: RecordEditorOptions<Collection>): RecordEditor<Collection> {
-  const { t } = useTranslation('health');
+  const { t } = useTranslation(['health', 'common']);
   const submitWrites = useSubmitWrites();
   const runWrites = useUndoableWrites();
 
@@ -43,22 +46,32 @@ export function useRecordEditor<Collection extends HealthCollection>({
       showToast({ message });
     } else {
       await submitWrites(buildCreateWrite({ collection, record, label }));
-      showToast({ message, onUndo: () => void deleteWithUndo(record) });
+      showToast({ message, onUndo: () => void submitDelete(record) });
     }
   }
 
-  function deleteWithUndo(record: RecordOf<Collection>): Promise<boolean> {
+  function submitDelete(record: RecordOf<Collection>): Promise<boolean> {
     const options = { collection, record, label: getLabel(record) };
     return runWrites({
       writes: [buildDeleteWrite(options)],
       message: t('deleted', { label: options.label }),
-      buildUndoWrites: () => [buildCreateWrite(options)],
+      buildUndoWrites: otherAuthorName ? undefined : () => [buildCreateWrite(options)],
     });
   }
 
-  return {
-    saveRecord,
-    deleteRecord:
-      original && (() => void deleteWithUndo(original).then((isDeleted) => isDeleted && onDeleted())),
-  };
+  async function deleteRecord(record: RecordOf<Collection>): Promise<void> {
+    const isConfirmed =
+      !otherAuthorName ||
+      (await requestConfirmation({
+        title: t('confirmDelete.title', { label: getLabel(record) }),
+        message: t('confirmDelete.message', { name: otherAuthorName }),
+        confirmLabel: t('common:delete'),
+        isDestructive: true,
+      }));
+    if (isConfirmed && (await submitDelete(record))) {
+      onDeleted();
+    }
+  }
+
+  return { saveRecord, deleteRecord: original && (() => void deleteRecord(original)) };
 }

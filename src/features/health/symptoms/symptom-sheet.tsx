@@ -6,7 +6,7 @@ import { useCurrentUser } from '@/core/auth';
 import { createRequiredTextSchema, logTimeSchema, noteSchema } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { createId } from '@/core/id';
-import { useRecords, type RecordOf } from '@/core/sync';
+import { useMemberNames, useRecords, type RecordOf } from '@/core/sync';
 import { FormChoiceField, FormDateTimeField, FormSheet, FormTextField, useZodForm } from '@/ui';
 
 import { listNames } from '../records/common-names';
@@ -34,6 +34,7 @@ interface SymptomSheetProps {
 export function SymptomSheet({ dogId, symptom, onClose }: SymptomSheetProps): ReactElement {
   const { t } = useTranslation('health');
   const user = useCurrentUser();
+  const getMemberName = useMemberNames(dogId);
   const symptoms = useRecords('symptoms', dogId);
   const suggestions = useMemo(() => {
     const recentKinds = sortNewestFirst(symptoms, ({ at }) => at).map(({ kind }) => kind);
@@ -50,6 +51,7 @@ export function SymptomSheet({ dogId, symptom, onClose }: SymptomSheetProps): Re
     collection: 'symptoms',
     original: symptom,
     getLabel: ({ kind }) => getSymptomLabel(kind),
+    otherAuthorName: symptom && symptom.user_id !== user.id ? getMemberName(symptom.user_id) : undefined,
     onDeleted: onClose,
   });
 

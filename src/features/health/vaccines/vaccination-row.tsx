@@ -62,7 +62,6 @@ export function VaccinationRow({
               label={t('vaccines.recordBooster')}
               accessibilityLabel={`${t('vaccines.recordBooster')}, ${name}`}
               onPress={onRecordBooster}
-              style={styles.action}
             />
           </View>
         </>
@@ -94,7 +93,13 @@ function DueStatus({ dueOn }: { dueOn: Vaccination['due_on'] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', alignItems: 'center', paddingLeft: 14, paddingRight: 2 },
-  status: { flex: 1, paddingVertical: spacing.sm },
-  action: { maxWidth: '55%' },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingLeft: 14,
+    paddingRight: 2,
+  },
+  status: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
 });

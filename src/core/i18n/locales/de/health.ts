@@ -13,6 +13,10 @@ export const health: Translation<'health'> = {
   },
   saved: '{{label}} gespeichert',
   deleted: '{{label}} gelöscht',
+  confirmDelete: {
+    title: '„{{label}}“ löschen?',
+    message: 'Der Eintrag stammt von {{name}} und wird für das ganze Rudel gelöscht.',
+  },
   suggestions: 'Vorschläge',
   when: 'Wann',
   note: 'Notiz',
@@ -55,7 +59,7 @@ export const health: Translation<'health'> = {
       emergency: 'Notfall',
     },
     emptyTitle: 'Noch keine Tierarztbesuche',
-    emptyMessage: 'Halte fest, was besprochen wurde, oder trag den nächsten Termin für den Kalender ein.',
+    emptyMessage: 'Halte fest, was besprochen wurde, oder lass dich an den nächsten Termin erinnern.',
   },
   symptoms: {
     add: 'Symptom eintragen',

@@ -11,6 +11,10 @@ export const health = {
   },
   saved: '{{label}} saved',
   deleted: '{{label}} deleted',
+  confirmDelete: {
+    title: 'Delete “{{label}}”?',
+    message: '{{name}} logged it. It will be deleted for the whole pack.',
+  },
   suggestions: 'Suggestions',
   when: 'When',
   note: 'Note',
@@ -53,7 +57,7 @@ export const health = {
       emergency: 'Emergency',
     },
     emptyTitle: 'No vet visits yet',
-    emptyMessage: 'Note what the vet said, or add the next appointment so it shows in the Calendar.',
+    emptyMessage: 'Note what the vet said, or add the next appointment to be reminded of it.',
   },
   symptoms: {
     add: 'Log a symptom',
