@@ -49,6 +49,38 @@ test('activity', async ({ openSignedInPhone, household, capture, localize, serve
   await capture(page, 'activity-end-time');
 });
 
+test('an earlier week that loads or fails, and a long name', async ({
+  openSignedInPhone,
+  capture,
+  localize,
+}) => {
+  const { api, context, page } = await openSignedInPhone();
+  const dog = await api.createDog({ name: 'Sir Maximilian vom Tannenhof' });
+  const previousWeek = page.getByRole('button', { name: localize('Previous week', 'Vorherige Woche') });
+  await page.route('**/activities?*', () => {});
+  await page.goto(`/dogs/${dog.id}/activity`);
+  for (let weekCount = 0; weekCount < 8; weekCount++) {
+    await previousWeek.click();
+  }
+  await capture(page, 'activity-week-loading');
+
+  await page.unroute('**/activities?*');
+  await context.setOffline(true);
+  await previousWeek.click();
+  await page.getByRole('button', { name: localize('Try again', 'Erneut versuchen') }).waitFor();
+  await capture(page, 'activity-week-offline');
+
+  await context.setOffline(false);
+  await page.goto(`/dogs/${dog.id}/achievements`);
+  await page.getByRole('button', { name: localize('5 walks', '5 Spaziergänge') }).click();
+  await page.getByRole('button', { name: localize('Give up', 'Aufgeben') }).click();
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', { name: localize('Give up', 'Aufgeben') })
+    .click();
+  await capture(page, 'achievements-empty');
+});
+
 test('health import', async ({ openSignedInPhone, capture, localize }) => {
   const { api, page } = await openSignedInPhone({ device: { permissions: { health: 'denied' } } });
   const dog = await api.createDog();

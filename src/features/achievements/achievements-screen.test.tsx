@@ -24,6 +24,16 @@ test('a challenge starts offline', async () => {
   expect(screen.getByText('0 / 300 · 7 days left')).toBeOnTheScreen();
 });
 
+test('Undo withdraws a challenge that was just started', async () => {
+  const { api } = await renderScreen();
+  await pressControl('Start a challenge');
+  await pressControl('Start 300 minutes');
+
+  await pressControl('Undo');
+
+  expect(api.records.list('challenges')).toEqual([]);
+});
+
 test('a running challenge is not offered again', async () => {
   await renderScreen({ challenges: [buildChallenge()] });
 

@@ -137,3 +137,32 @@ test('the streak disappears at its expiry without a sync', async () => {
 
   expect(screen.queryByText('5 days in a row')).toBeNull();
 });
+
+describe('the dogs of a new walk', () => {
+  const start_at = '2027-01-14T08:00:00+01:00';
+  const sharedWalks = [buildWalk({ start_at }), buildWalk({ start_at, dog_id: LUNA.id })];
+
+  test("are those of the user's last walk", async () => {
+    await renderScreen({ dogs: [BRUNO, LUNA], activities: sharedWalks });
+
+    expect(screen.getByRole('checkbox', { name: 'Luna' })).toBeChecked();
+  });
+
+  test('leave out a dog that stayed at home last time', async () => {
+    const laterWalk = buildWalk({ start_at: '2027-01-14T18:00:00+01:00' });
+
+    await renderScreen({ dogs: [BRUNO, LUNA], activities: [...sharedWalks, laterWalk] });
+
+    expect(screen.getByRole('checkbox', { name: 'Luna' })).not.toBeChecked();
+  });
+});
+
+test('Undo removes a logged activity', async () => {
+  const { api } = await renderScreen();
+  await pressControl('Log an activity');
+  await pressControl('Save');
+
+  await pressControl('Undo');
+
+  expect(api.records.list('activities')).toEqual([]);
+});

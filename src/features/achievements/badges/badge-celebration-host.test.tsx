@@ -1,7 +1,10 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
+import { BRUNO, LUNA } from '../../../../dev/fakes/api';
 import { buildBadge } from '../../../../dev/fakes/api/activity-builders';
-import { advanceTime, renderElement } from '../../../../test/render';
+import { pressControl } from '../../../../test/interactions';
+import { advanceTime, renderApp, renderElement } from '../../../../test/render';
 
 import { BadgeCelebrationHost } from './badge-celebration-host';
 
@@ -45,4 +48,34 @@ test('a badge that this version does not know is not celebrated', async () => {
   await earnBadges(api, ['distance_5000']);
 
   expect(screen.queryByText('New badge for Bruno')).toBeNull();
+});
+
+test('a badge that two dogs earn together is celebrated once', async () => {
+  const { api } = await renderElement(<BadgeCelebrationHost />, { records: { dogs: [BRUNO, LUNA] } });
+
+  api.records.put({ badges: [buildBadge(), buildBadge({ dog_id: LUNA.id })] });
+  await advanceTime(10);
+  expect(screen.getByText('New badge for Bruno and Luna')).toBeOnTheScreen();
+  await advanceTime(5000);
+
+  expect(screen.queryByText(/New badge/)).toBeNull();
+});
+
+test('a celebration waits until the Clinic Pass is closed', async () => {
+  const { api } = await renderApp(`/dogs/${BRUNO.id}/pass`);
+  await earnBadges(api, ['first_walk']);
+  expect(screen.queryByText('New badge for Bruno')).toBeNull();
+
+  await act(async () => router.replace('/'));
+
+  expect(screen.getByText('New badge for Bruno')).toBeOnTheScreen();
+});
+
+test("tapping a celebration opens the dog's badges", async () => {
+  const { api } = await renderApp();
+  await earnBadges(api, ['first_walk']);
+
+  await pressControl(/New badge for Bruno/);
+
+  expect(screen.getByRole('button', { name: 'First walk, earned' })).toBeOnTheScreen();
 });

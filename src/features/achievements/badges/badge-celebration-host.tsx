@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { z } from 'zod';
@@ -14,6 +15,9 @@ const SEEN_CODES_BY_DOG_ID: Preference<Record<string, string[]>> = {
   defaultValue: {},
 };
 
+// The screens of an emergency, which nothing may cover.
+const EMERGENCY_PATH_PATTERN = /\/(pass|contacts|nearby-help)$/;
+
 /** Celebrates each badge once on this phone, one after another. Mount it once, above the screens. */
 export function BadgeCelebrationHost(): ReactElement | null {
   const dogs = useAllDogs();
@@ -22,7 +26,8 @@ export function BadgeCelebrationHost(): ReactElement | null {
     dogs.map((dog) => dog.id),
   );
   const [seenCodesByDogId, setSeenCodesByDogId] = usePreference(SEEN_CODES_BY_DOG_ID);
-  const [shownBadge, setShownBadge] = useState<Badge | null>(null);
+  const [shownBadges, setShownBadges] = useState<Badge[] | null>(null);
+  const isEmergencyScreen = EMERGENCY_PATH_PATTERN.test(usePathname());
   const isSheetOpen = useIsSheetOpen();
   const isForeground = useSyncExternalStore(
     subscribeToAppState,
@@ -41,24 +46,32 @@ export function BadgeCelebrationHost(): ReactElement | null {
     }
   }, [arrivedDogId]);
 
-  function markShown(badge: Badge): void {
-    setShownBadge(badge);
+  function markShown(newBadges: Badge[]): void {
+    setShownBadges(newBadges);
     void setSeenCodesByDogId((current) => ({
       ...current,
-      [badge.dog_id]: [...(current[badge.dog_id] ?? []), badge.code],
+      ...Object.fromEntries(
+        newBadges.map(({ dog_id, code }) => [dog_id, [...(current[dog_id] ?? []), code]]),
+      ),
     }));
   }
 
-  const nextBadge = badges.find(
+  const unseenBadges = badges.filter(
     ({ dog_id, code }) => BADGE_CODES.includes(code) && seenCodesByDogId[dog_id]?.includes(code) === false,
   );
-  const badge = shownBadge ?? (isForeground && !isSheetOpen ? nextBadge : undefined);
+  const canStart = isForeground && !isSheetOpen && !isEmergencyScreen;
+  // Dogs that earned the same badge share one celebration.
+  const nextBadges = canStart ? unseenBadges.filter(({ code }) => code === unseenBadges[0]?.code) : [];
+  const celebratedBadges = shownBadges ?? nextBadges;
+  const [badge] = celebratedBadges;
+  const celebratedDogs = dogs.filter((dog) => celebratedBadges.some(({ dog_id }) => dog_id === dog.id));
   return badge ? (
     <BadgeCelebration
       key={badge.id}
       badge={badge}
-      onShown={() => markShown(badge)}
-      onEnd={() => setShownBadge(null)}
+      dogNames={celebratedDogs.map((dog) => dog.name)}
+      onShown={() => markShown(celebratedBadges)}
+      onEnd={() => setShownBadges(null)}
     />
   ) : null;
 }

@@ -1,15 +1,17 @@
+import { router } from 'expo-router';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { formatList } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
-import { useDog } from '@/core/sync';
 import {
   FadeInView,
   IconButton,
   playHaptic,
+  PressableScale,
   radii,
   shadows,
   spacing,
@@ -28,18 +30,20 @@ const HEADER_HEIGHT = 60;
 
 interface BadgeCelebrationProps {
   badge: Badge;
+  /** Of all dogs that earned it. */
+  dogNames: string[];
   onShown: () => void;
   onEnd: () => void;
 }
 
-/** It blocks nothing and ends by itself, since it may arrive while the user is busy or at the vet. */
-export function BadgeCelebration({ badge, onShown, onEnd }: BadgeCelebrationProps): ReactElement {
+/** It blocks nothing and ends by itself, since it may arrive while the user is busy. */
+export function BadgeCelebration({ badge, dogNames, onShown, onEnd }: BadgeCelebrationProps): ReactElement {
   const { t } = useTranslation(['achievements', 'common']);
   const { tone } = BADGE_SYMBOLS[badge.code];
   const { strong, soft } = useTheme().tones[tone];
   const isNarrow = useScaledWidth() < 360;
   const insets = useSafeAreaInsets();
-  const heading = t('badges.celebration', { name: useDog(badge.dog_id)?.name ?? '' });
+  const heading = t('badges.celebration', { name: formatList(dogNames) });
   const name = t(`badgeTexts.${badge.code}.name`);
   const entrance = useSharedValue(0);
   const medalStyle = useAnimatedStyle(() => ({
@@ -59,6 +63,11 @@ export function BadgeCelebration({ badge, onShown, onEnd }: BadgeCelebrationProp
     return () => clearTimeout(timeout);
   }, []);
 
+  function openBadges(): void {
+    onEnd();
+    router.navigate(`/dogs/${badge.dog_id}/achievements`);
+  }
+
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer, { paddingTop: insets.top + HEADER_HEIGHT }]}>
       <Confetti />
@@ -67,15 +76,17 @@ export function BadgeCelebration({ badge, onShown, onEnd }: BadgeCelebrationProp
         aria-label={heading}
         style={[styles.card, { backgroundColor: soft, borderColor: strong }]}
       >
-        <Animated.View style={medalStyle}>
-          <BadgeMedal code={badge.code} isEarned size={isNarrow ? 52 : 72} />
-        </Animated.View>
-        <View style={styles.texts}>
-          <Text variant="captionStrong" color={tone}>
-            {heading}
-          </Text>
-          <Text variant={isNarrow ? 'heading' : 'subtitle'}>{name}</Text>
-        </View>
+        <PressableScale onPress={openBadges} style={styles.link}>
+          <Animated.View style={medalStyle}>
+            <BadgeMedal code={badge.code} isEarned size={isNarrow ? 52 : 72} />
+          </Animated.View>
+          <View style={styles.texts}>
+            <Text variant="captionStrong" color={tone}>
+              {heading}
+            </Text>
+            <Text variant={isNarrow ? 'heading' : 'subtitle'}>{name}</Text>
+          </View>
+        </PressableScale>
         <IconButton icon={XIcon} accessibilityLabel={t('common:close')} onPress={onEnd} />
       </FadeInView>
     </View>
@@ -93,5 +104,6 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     boxShadow: shadows.floating,
   },
+  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
 });

@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
   },
-  cell: { alignItems: 'center', gap: 6, paddingHorizontal: 2, paddingVertical: spacing.sm },
+  cell: { alignItems: 'center', gap: 6, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
 });

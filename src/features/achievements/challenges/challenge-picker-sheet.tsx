@@ -3,7 +3,7 @@ import { TrophyIcon } from 'phosphor-react-native/src/icons/Trophy';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/core/i18n';
-import { EmptyState, IconButton, Row, RowGroup, Sheet } from '@/ui';
+import { EmptyState, PressableScale, Row, RowGroup, Sheet, useTheme } from '@/ui';
 
 import type { Challenge } from './challenge-state';
 import { getChallengeTitle, METRIC_SYMBOLS } from './challenge-text';
@@ -17,6 +17,7 @@ export function ChallengePickerSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation('achievements');
+  const { colors } = useTheme();
   const { available } = useChallenges(dogId);
   const { startChallenge } = useChallengeActions(dogId);
   const emptyKey = available ? 'allRunning' : 'notSynced';
@@ -31,20 +32,18 @@ export function ChallengePickerSheet({
       {available?.length ? (
         <RowGroup>
           {available.map((challenge) => (
-            <Row
+            <PressableScale
               key={challenge.code}
-              {...METRIC_SYMBOLS[challenge.metric]}
-              title={getChallengeTitle(challenge)}
-              subtitle={t('challenges.period', { periodDays: challenge.period_days })}
-              trailing={
-                <IconButton
-                  icon={PlusIcon}
-                  tone="primary"
-                  accessibilityLabel={t('challenges.startNamed', { title: getChallengeTitle(challenge) })}
-                  onPress={() => pickChallenge(challenge)}
-                />
-              }
-            />
+              aria-label={t('challenges.startNamed', { title: getChallengeTitle(challenge) })}
+              onPress={() => pickChallenge(challenge)}
+            >
+              <Row
+                {...METRIC_SYMBOLS[challenge.metric]}
+                title={getChallengeTitle(challenge)}
+                subtitle={t('challenges.period', { periodDays: challenge.period_days })}
+                trailing={<PlusIcon color={colors.primary} size={20} weight="bold" />}
+              />
+            </PressableScale>
           ))}
         </RowGroup>
       ) : (

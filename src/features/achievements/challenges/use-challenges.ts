@@ -1,7 +1,7 @@
 import { addDays, toDate, useNow, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { createId } from '@/core/id';
-import { buildCreateWrite, buildDeleteWrite, useRecords } from '@/core/sync';
+import { buildCreateWrite, buildDeleteWrite, useRecords, type WriteInput } from '@/core/sync';
 import { useActivitySummary, useStreakDays } from '@/features/activity';
 import { useUndoableWrites } from '@/features/sync-status';
 
@@ -64,15 +64,20 @@ export function useChallengeActions(dogId: string): ChallengeActions {
         buildCreateWrite({ collection: 'challenges', record, body, label: getChallengeTitle(record) }),
       ],
       message: t('challenges.started'),
+      buildUndoWrites: () => [buildAbandonWrite(record)],
     });
   }
 
   function abandonChallenge(record: Attempt): void {
     void runUndoableWrites({
-      writes: [buildDeleteWrite({ collection: 'challenges', record, label: getChallengeTitle(record) })],
+      writes: [buildAbandonWrite(record)],
       message: t('challenges.abandoned'),
     });
   }
 
   return { startChallenge, abandonChallenge };
+}
+
+function buildAbandonWrite(record: Attempt): WriteInput {
+  return buildDeleteWrite({ collection: 'challenges', record, label: getChallengeTitle(record) });
 }

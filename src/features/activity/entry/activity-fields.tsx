@@ -5,7 +5,15 @@ import { StyleSheet } from 'react-native';
 import { getRegion } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useAllDogs } from '@/core/sync';
-import { FieldRow, FormChoiceField, FormDateTimeField, FormTextField, TextField, type Form } from '@/ui';
+import {
+  FieldRow,
+  FormChoiceField,
+  FormDateTimeField,
+  FormTextField,
+  TextField,
+  useIsLargeText,
+  type Form,
+} from '@/ui';
 
 import { ACTIVITY_KINDS } from '../activity';
 
@@ -30,6 +38,7 @@ interface ActivityFieldsProps {
 export function ActivityFields({ form: { control }, onAmountsChange }: ActivityFieldsProps): ReactElement {
   const { t } = useTranslation('activity');
   const dogs = useAllDogs();
+  const isLargeText = useIsLargeText();
   const amounts = useWatch({ control, name: 'amounts' });
   const { errors } = useFormState({ control });
 
@@ -64,7 +73,7 @@ export function ActivityFields({ form: { control }, onAmountsChange }: ActivityF
             label={getLabel('distance', dogId)}
             value={distance}
             error={errors.amounts?.[index]?.distance?.message}
-            placeholder={t('entry.optional')}
+            placeholder={isLargeText ? undefined : t('entry.optional')}
             suffix={getRegion().distanceUnit}
             inputMode="decimal"
             onChangeText={(text) => onAmountsChange(editAmount(amounts, { dogId, field: 'distance', text }))}

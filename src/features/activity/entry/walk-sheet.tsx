@@ -2,20 +2,24 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useCurrentUser } from '@/core/auth';
-import { compareInstants, MINUTE_MS, parseDecimal } from '@/core/format';
+import { MINUTE_MS, parseDecimal } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
-import { useRecords, useSubmitWrites } from '@/core/sync';
+import { useSubmitWrites } from '@/core/sync';
 import { DogSelector } from '@/features/dogs';
 import { Button, Divider, FormSheet, showToast, useZodForm } from '@/ui';
 
-import { buildActivity, buildActivityCreateWrite, MAX_DURATION_MIN, type Activity } from '../activity';
+import {
+  buildActivity,
+  buildActivityCreateWrite,
+  buildActivityDeleteWrite,
+  MAX_DURATION_MIN,
+} from '../activity';
 import { StartIcon } from '../timer/timer-icons';
 import { useWalkTimer } from '../timer/use-walk-timer';
+import { useLastWalk } from '../use-last-walk';
 
 import { ActivityFields, setAmounts } from './activity-fields';
 import { createActivitySchema, selectDogs, type ActivityFormValues, type AmountInput } from './activity-form';
-
-const DEFAULT_DURATION_MIN = 30;
 
 export interface WalkSheetProps {
   dogId: string;
@@ -30,13 +34,17 @@ export function WalkSheet({ dogId, offersTimer = true, onClose }: WalkSheetProps
   const user = useCurrentUser();
   const submitWrites = useSubmitWrites();
   const { walk, startWalk } = useWalkTimer();
-  const lastDurationMin = getLastWalkDuration(useRecords('activities', dogId), user.id);
+  const lastWalk = useLastWalk(dogId);
   const [openedAtMs] = useState(Date.now);
   const getStartAt = (durationMin: number): Date => new Date(openedAtMs - durationMin * MINUTE_MS);
   const form = useZodForm(createActivitySchema(), {
     kind: 'walk',
-    amounts: [{ dogId, duration: String(lastDurationMin), distance: '' }],
-    startAt: getStartAt(lastDurationMin),
+    amounts: lastWalk.dogIds.map((id) => ({
+      dogId: id,
+      duration: String(lastWalk.durationMin),
+      distance: '',
+    })),
+    startAt: getStartAt(lastWalk.durationMin),
     note: '',
   });
   const amounts = useWatch({ control: form.control, name: 'amounts' });
@@ -58,7 +66,11 @@ export function WalkSheet({ dogId, offersTimer = true, onClose }: WalkSheetProps
       buildActivity({ ...sharedFields, ...amount, source: 'manual' }),
     );
     await submitWrites(...activities.map(buildActivityCreateWrite));
-    showToast({ message: t(`entry.saved.${kind}`) });
+    showToast({
+      message: t(`entry.saved.${kind}`),
+      // WriteNoticeHost reports a storage failure.
+      onUndo: () => void submitWrites(...activities.map(buildActivityDeleteWrite)).catch(() => undefined),
+    });
   }
 
   function startTimer(): void {
@@ -78,10 +90,4 @@ export function WalkSheet({ dogId, offersTimer = true, onClose }: WalkSheetProps
       <ActivityFields form={form} onAmountsChange={changeAmounts} />
     </FormSheet>
   );
-}
-
-function getLastWalkDuration(activities: readonly Activity[], userId: string): number {
-  const ownWalks = activities.filter((activity) => activity.kind === 'walk' && activity.user_id === userId);
-  const lastWalk = ownWalks.sort((first, second) => compareInstants(first.start_at, second.start_at)).at(-1);
-  return lastWalk?.duration_min ?? DEFAULT_DURATION_MIN;
 }

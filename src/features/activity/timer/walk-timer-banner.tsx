@@ -30,7 +30,7 @@ export function WalkTimerBanner(): ReactElement | null {
           <Text variant="caption" numberOfLines={1} style={styles.names}>
             {t('timer.walkingWith', { names: formatList(walk.dogs.map((dog) => dog.name)) })}
           </Text>
-          <ElapsedTime variant="heading" startAt={walk.startAt} />
+          <ElapsedTime variant="heading" maxFontSizeMultiplier={1.3} startAt={walk.startAt} />
         </View>
       </PressableScale>
       <FinishWalkButton startAt={walk.startAt} size="small" />

@@ -17,6 +17,7 @@ import {
   useScaledWidth,
 } from '@/ui';
 
+import { useLastWalk } from '../use-last-walk';
 import { useWeeklyProgress } from '../week/use-weekly-progress';
 
 import { DogToggles } from './dog-toggles';
@@ -33,7 +34,8 @@ export function WalkTimerCard({ dog }: { dog: Dog }): ReactElement {
 function IdleTimer({ dog }: { dog: Dog }): ReactElement {
   const { t } = useTranslation('activity');
   const { startWalk } = useWalkTimer();
-  const [dogIds, setDogIds] = useState([dog.id]);
+  const lastWalk = useLastWalk(dog.id);
+  const [dogIds, setDogIds] = useState(lastWalk.dogIds);
   const today = useToday();
   const todayMinutes = useWeeklyProgress(dog.id).days.find((day) => day.date === today)?.minutes ?? 0;
   const isNarrow = useScaledWidth() < 360;

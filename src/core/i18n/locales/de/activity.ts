@@ -22,7 +22,7 @@ export const activity: Translation<'activity'> = {
     },
   },
   streak: {
-    days_one: 'Ziel an {{count}} Tag erreicht',
+    days_one: 'Tag {{count}} einer neuen Serie',
     days_other: '{{count}} Tage in Folge',
     none: 'Mit dem Tagesziel beginnt eure Serie',
   },
@@ -96,7 +96,7 @@ export const activity: Translation<'activity'> = {
           'Rudel liest Schritte und Workouts aus Apple Health oder Health Connect. Beides ist hier nicht verfügbar.',
       },
       disconnected: {
-        title: 'Nimm deine Workouts mit',
+        title: 'Deine Workouts zählen mit',
         message:
           'Sieh deine Schritte neben der Woche deines Hundes und übernimm Workouts als Spaziergänge. Nichts verlässt dein Handy, bevor du es einem Hund zuordnest.',
       },

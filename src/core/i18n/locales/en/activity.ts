@@ -20,7 +20,7 @@ export const activity = {
     },
   },
   streak: {
-    days_one: 'Goal met on {{count}} day',
+    days_one: 'Day {{count}} of a new streak',
     days_other: '{{count}} days in a row',
     none: 'Reach the daily goal to start a streak',
   },
