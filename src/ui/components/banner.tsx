@@ -7,6 +7,7 @@ import { radii, sizes, spacing, useIsLargeText, useTheme, type Tone } from '../t
 import type { Icon } from './icon';
 import type { Action } from './section';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 export interface BannerProps {
   message: string;
@@ -19,6 +20,7 @@ export function Banner({ message, icon: BannerIcon, tone = 'other', action }: Ba
   const { strong, soft } = useTheme().tones[tone];
   const isLargeText = useIsLargeText();
   const isAlert = tone === 'danger' || tone === 'warning';
+  useAnnouncement(isAlert ? message : undefined);
   return (
     <View
       role={isAlert ? 'alert' : 'status'}

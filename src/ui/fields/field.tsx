@@ -4,6 +4,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTranslation } from '@/core/i18n';
 
 import { Text } from '../components';
+import { useAnnouncement } from '../components/use-announcement';
 import { ScrollIntoViewContext } from '../scroll-into-view';
 import { createStyles, fonts, radii, sizes, spacing } from '../theme';
 
@@ -41,6 +42,7 @@ export function Field({
   const { t } = useTranslation('ui');
   const viewRef = useRef<View>(null);
   const scrollIntoView = use(ScrollIntoViewContext);
+  useAnnouncement(error);
   useImperativeHandle(focusRef, () => ({ focus: () => scrollIntoView(viewRef.current) }), [scrollIntoView]);
 
   return (

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { ServicesContext } from '@/core/services';
 
@@ -82,4 +83,11 @@ test('MultiChoiceField removes a selected option when it is pressed', () => {
   fireEvent.press(screen.getByRole('checkbox', { name: 'Mon', checked: true }));
 
   expect(onChange).toHaveBeenCalledWith(['Tue']);
+});
+
+test('an error is announced on iOS, which has no live regions', () => {
+  renderField(<TimeField label="Time" value="07:00" error="Choose another time." onChange={onChange} />);
+
+  const { calls } = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mock;
+  expect(calls).toEqual(Platform.select({ ios: [['Choose another time.', { queue: true }]], android: [] }));
 });
