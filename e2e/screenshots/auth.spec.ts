@@ -41,3 +41,15 @@ test('signing in again', async ({ openSignedInPhone, capture, localize }) => {
   await page.getByRole('button', { name: localize('Send me a code', 'Code senden') }).waitFor();
   await capture(page, 'auth-sign-in-again');
 });
+
+test('an invite link without a connection', async ({ openPhone, capture }) => {
+  const { page } = await openPhone();
+  await page.route('**/api/v1/**', (route) => route.abort());
+  await page.goto('/invite/K7M4QX');
+  await page.getByRole('textbox').fill(generateEmail('Mia'));
+  await capture(page, 'auth-welcome-invited');
+
+  await page.keyboard.press('Enter');
+  await page.getByRole('alert').waitFor();
+  await capture(page, 'auth-welcome-offline');
+});

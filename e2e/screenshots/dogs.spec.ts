@@ -1,4 +1,5 @@
 import { configureDevice } from '../support/fake-device';
+import { signIn } from '../support/phone';
 
 import { expect, test } from './fixtures';
 
@@ -94,4 +95,24 @@ test('long names, an archived dog and a dog that is gone', async ({
   await api.request('DELETE', `/dogs/${archivedDog.id}`);
   await expect(page.getByText(localize('This dog isn’t here', 'Dieser Hund ist nicht hier'))).toBeVisible();
   await capture(page, 'dogs-unavailable');
+});
+
+test('the Dog List before the first sync', async ({ openPhone, server, capture, localize }) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await page.route('**/api/v1/sync', () => undefined);
+  await signIn(phone, server.mailbox, {});
+  await capture(page, 'dogs-list-loading');
+
+  await page.route('**/api/v1/sync', (route) => route.abort());
+  await page.reload();
+  await page.getByRole('button', { name: localize('Try again', 'Erneut versuchen') }).waitFor();
+  await capture(page, 'dogs-list-error');
+});
+
+test('a link to no screen', async ({ openSignedInPhone, capture }) => {
+  const { page } = await openSignedInPhone();
+  await page.goto('/unknown');
+  await page.getByRole('heading').waitFor();
+  await capture(page, 'not-found');
 });

@@ -5,6 +5,7 @@ import { test } from './fixtures';
 test('the owner’s Pack', async ({ openSignedInPhone, server, capture, localize }) => {
   const { page, api } = await openSignedInPhone();
   const dog = await api.createDog();
+  await api.createDog({ name: 'Luna' });
   await api.shareDog(dog.id, await server.createUser('Ben'));
   const { code } = await api.create<{ code: string }>(`/dogs/${dog.id}/invites`, { ends_on: '2027-01-24' });
   await (await server.createUser('Mia')).request('POST', '/invites/accept', { code });

@@ -44,3 +44,24 @@ test('Settings', async ({ openSignedInPhone, server, household, capture, localiz
   await pressButton('Delete account', 'Konto löschen');
   await capture(page, 'settings-delete-confirmation');
 });
+
+test('Settings without a connection', async ({ openSignedInPhone, capture, localize }) => {
+  const { page } = await openSignedInPhone({ name: 'Maximiliane von Hohenberg-Tannenhof' });
+  await page.getByRole('tab').last().click();
+  await page.getByRole('button', { name: /^Maximiliane/ }).click();
+  await capture(page, 'settings-name');
+
+  await page.route('**/me/devices', () => undefined);
+  await page.goto('/settings/devices');
+  await page.getByRole('progressbar').waitFor();
+  await capture(page, 'settings-devices-loading');
+
+  await page.route('**/api/v1/**', (route) => route.abort());
+  await page.reload();
+  await page.getByRole('button', { name: localize('Try again', 'Erneut versuchen') }).waitFor();
+  await capture(page, 'settings-devices-error');
+
+  await page.goto('/settings');
+  await page.getByText('Offline', { exact: true }).waitFor();
+  await capture(page, 'settings-offline');
+});
