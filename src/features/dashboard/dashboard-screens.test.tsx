@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { BRUNO, buildFeeding, buildTask, LUNA } from '../../../dev/fakes/api';
+import { ANNA, BRUNO, buildFeeding, buildMember, buildTask, LUNA } from '../../../dev/fakes/api';
 import { pressControl } from '../../../test/interactions';
 import { advanceTime, renderApp } from '../../../test/render';
 
@@ -84,5 +84,21 @@ describe('Dashboard', () => {
     await pressControl('Choose routines');
 
     expect(screen).toHavePathname(`${DASHBOARD_URL}/routine-templates`);
+  });
+
+  test('stops offering the routine templates once they are declined', async () => {
+    await renderApp(DASHBOARD_URL);
+
+    await pressControl('No thanks');
+
+    expect(screen.queryByText('Choose routines')).toBeNull();
+  });
+
+  test('leads an owner without caregivers to the invites', async () => {
+    await renderApp(DASHBOARD_URL, { records: { members: [buildMember(BRUNO, ANNA)] } });
+
+    await pressControl('Add family or a sitter');
+
+    expect(screen).toHavePathname(`${DASHBOARD_URL}/pack`);
   });
 });

@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/core/i18n';
 import { useServices } from '@/core/services';
 
-import { spacing } from '../theme';
-
-import { Button } from './button';
 import type { Icon } from './icon';
-import { PromptCard } from './prompt-card';
+import { PromptActions, PromptCard } from './prompt-card';
 import type { Action } from './section';
 
 export interface PermissionNoticeProps {
@@ -36,15 +32,7 @@ export function PermissionNotice({
   };
   return (
     <PromptCard icon={icon} tone={requestAction ? 'primary' : 'other'} title={title} message={message}>
-      <View style={styles.actions}>
-        {dismissAction && <Button variant="plain" size="small" {...dismissAction} style={styles.action} />}
-        <Button variant="secondary" size="small" {...action} style={styles.action} />
-      </View>
+      <PromptActions action={action} dismissAction={dismissAction} />
     </PromptCard>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
-  action: { flexGrow: 1 },
-});

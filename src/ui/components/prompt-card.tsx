@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, useIsLargeText, type Tone } from '../theme';
 
+import { Button } from './button';
 import { Card } from './card';
 import type { Icon } from './icon';
 import { IconTile } from './icon-tile';
+import type { Action } from './section';
 import { Text } from './text';
 
 export interface PromptCardProps {
@@ -36,7 +38,23 @@ export function PromptCard({ icon, tone, title, message, children }: PromptCardP
   );
 }
 
+export interface PromptActionsProps {
+  action: Action;
+  dismissAction?: Action;
+}
+
+export function PromptActions({ action, dismissAction }: PromptActionsProps): ReactElement {
+  return (
+    <View style={styles.actions}>
+      {dismissAction && <Button variant="plain" size="small" {...dismissAction} style={styles.action} />}
+      <Button variant="secondary" size="small" {...action} style={styles.action} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   explanation: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1, gap: 2 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
+  action: { flexGrow: 1 },
 });

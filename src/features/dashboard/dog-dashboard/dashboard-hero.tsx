@@ -1,13 +1,15 @@
 import { router } from 'expo-router';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import { UserPlusIcon } from 'phosphor-react-native/src/icons/UserPlus';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { compareInstants, formatList, useToday } from '@/core/format';
+import { formatList, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useRecords, type Dog } from '@/core/sync';
 import { describeDog, MemberAvatar } from '@/features/dogs';
+import { selectActiveMembers } from '@/features/members';
 import { BackButton, IconButton, PressableScale, sizes, spacing } from '@/ui';
 
 import { CoverTitle } from '../cover-title';
@@ -47,24 +49,24 @@ export function DashboardHero({ dog, hasToolbar }: { dog: Dog; hasToolbar: boole
       </View>
       <View style={styles.summary}>
         <CoverTitle dog={dog} headingLevel={1} caption={describeDog(dog, today)} />
-        <MemberAvatars dogId={dog.id} />
+        <PackButton dogId={dog.id} />
       </View>
     </View>
   );
 }
 
-function MemberAvatars({ dogId }: { dogId: string }): ReactElement | null {
+/** Shows the members, or offers an invite while the owner is the only one. */
+function PackButton({ dogId }: { dogId: string }): ReactElement {
   const { t } = useTranslation('dashboard');
-  const members = useRecords('members', dogId)
-    .filter((member) => !member.is_former)
-    .sort((first, second) => compareInstants(first.joined_at, second.joined_at));
+  const members = selectActiveMembers(useRecords('members', dogId));
+  const openPack = (): void => router.push(`/dogs/${dogId}/pack`);
   if (members.length < 2) {
-    return null;
+    return <IconButton icon={UserPlusIcon} accessibilityLabel={t('invite')} onPress={openPack} />;
   }
   return (
     <PressableScale
       aria-label={t('members', { names: formatList(members.map((member) => member.display_name)) })}
-      onPress={() => router.push(`/dogs/${dogId}/pack`)}
+      onPress={openPack}
       style={styles.avatars}
     >
       {members.slice(0, MAX_AVATAR_COUNT).map((member) => (

@@ -1,15 +1,23 @@
 import { router } from 'expo-router';
 import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
 import type { ReactElement } from 'react';
+import { z } from 'zod';
 
 import { useTranslation } from '@/core/i18n';
-import { useRecords, type Dog } from '@/core/sync';
-import { Button, PromptCard } from '@/ui';
+import { usePreference, useRecords, type Dog, type Preference } from '@/core/sync';
+import { PromptActions, PromptCard } from '@/ui';
 
-/** Offers the routine templates until the dog has a routine. */
+const DISMISSED_DOG_IDS: Preference<string[]> = {
+  key: 'routine-prompt-dismissed-dog-ids',
+  schema: z.array(z.string()),
+  defaultValue: [],
+};
+
+/** Offers the routine templates until the dog has a routine or the user declines. */
 export function RoutinePrompt({ dog }: { dog: Dog }): ReactElement | null {
   const { t } = useTranslation('dashboard');
-  if (useRecords('routines', dog.id).length > 0) {
+  const [dismissedIds, setDismissedIds] = usePreference(DISMISSED_DOG_IDS);
+  if (useRecords('routines', dog.id).length > 0 || dismissedIds.includes(dog.id)) {
     return null;
   }
   return (
@@ -18,10 +26,15 @@ export function RoutinePrompt({ dog }: { dog: Dog }): ReactElement | null {
       title={t('routinePrompt.title', { name: dog.name })}
       message={t('routinePrompt.message')}
     >
-      <Button
-        size="small"
-        label={t('routinePrompt.action')}
-        onPress={() => router.push(`/dogs/${dog.id}/routine-templates`)}
+      <PromptActions
+        action={{
+          label: t('routinePrompt.action'),
+          onPress: () => router.push(`/dogs/${dog.id}/routine-templates`),
+        }}
+        dismissAction={{
+          label: t('routinePrompt.dismiss'),
+          onPress: () => void setDismissedIds((ids) => [...ids, dog.id]),
+        }}
       />
     </PromptCard>
   );

@@ -23,6 +23,7 @@ export const dashboard: Translation<'dashboard'> = {
   pass: 'Pass',
   openPass: 'Klinikpass von {{name}}',
   edit: 'Profil bearbeiten',
+  invite: 'Familie oder Sitter dazuholen',
   members: 'Rudel: {{names}}',
   quick: {
     meal: 'Mahlzeit',
@@ -44,6 +45,7 @@ export const dashboard: Translation<'dashboard'> = {
     title: 'Plane den Tag für {{name}}',
     message: 'Wähle Mahlzeiten, Gassi und Pflege, dann sehen alle, was noch offen ist.',
     action: 'Routinen wählen',
+    dismiss: 'Nein danke',
   },
   contactsHint: 'Tierarztpraxis, Notdienst und mehr',
   tiles: { health: 'Gesundheit', routines: 'Routinen', feeding: 'Fütterung', pack: 'Rudel' },

@@ -21,6 +21,7 @@ export const dashboard = {
   pass: 'Pass',
   openPass: 'Clinic Pass of {{name}}',
   edit: 'Edit profile',
+  invite: 'Add family or a sitter',
   members: 'Pack: {{names}}',
   quick: {
     meal: 'Meal',
@@ -42,6 +43,7 @@ export const dashboard = {
     title: 'Plan {{name}}’s day',
     message: 'Choose meals, walks and care, and everyone sees what’s still open.',
     action: 'Choose routines',
+    dismiss: 'No thanks',
   },
   contactsHint: 'Your vet, the emergency clinic and more',
   tiles: { health: 'Health', routines: 'Routines', feeding: 'Feeding', pack: 'Pack' },
