@@ -4,7 +4,8 @@ import type { Schemas } from './support/api-client';
 import { readDevice } from './support/fake-device';
 import { expect, test } from './support/fixtures';
 
-const INSULIN = { name: 'Insulin', dose: '8 IU', times: ['10:00', '22:00'], supply_count: 60 };
+// A medication gets no task in the past, and the server's clock runs on from 09:41 throughout the suite.
+const INSULIN = { name: 'Insulin', dose: '8 IU', times: ['11:30', '23:30'], supply_count: 60 };
 
 async function pickValue(page: Page, field: RegExp, value: string) {
   await page.getByRole('button', { name: field }).click();
@@ -18,7 +19,7 @@ async function fillNewMedication(page: Page, dogId: string, name: string, dose: 
   await page.getByRole('button', { name: 'Add medication' }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await page.getByRole('textbox', { name: 'Dose', exact: true }).fill(dose);
-  await pickValue(page, /^Time 1,/, '10:00');
+  await pickValue(page, /^Time 1,/, '11:30');
 }
 
 async function saveSheet(page: Page) {
@@ -36,12 +37,12 @@ test('insulin every 12 hours: the second member is warned, and the evening dose 
   await fillNewMedication(anna.page, dog.id, 'Insulin', '8 IU');
   await anna.page.getByRole('button', { name: 'Add a time' }).click();
   await saveSheet(anna.page);
-  await expect(anna.page.getByText('8 IU · daily at 10:00 and 22:00')).toBeVisible();
+  await expect(anna.page.getByText('8 IU · daily at 11:30 and 23:30')).toBeVisible();
 
   await ben.page.goto(`/dogs/${dog.id}`);
-  await ben.page.getByRole('checkbox', { name: /Insulin 10:00/ }).waitFor();
+  await ben.page.getByRole('checkbox', { name: /Insulin 11:30/ }).waitFor();
   await ben.page.getByRole('button', { name: 'Med given' }).click();
-  await expect(ben.page.getByText('Counts as the dose due today at 10:00')).toBeVisible();
+  await expect(ben.page.getByText('Counts as the dose due today at 11:30')).toBeVisible();
   await saveSheet(ben.page);
 
   await expect(anna.page.getByText(/Last given today at .* by Ben/)).toBeVisible();
@@ -50,8 +51,8 @@ test('insulin every 12 hours: the second member is warned, and the evening dose 
   await expect(anna.page.getByText(/Ben already gave Insulin today/)).toBeVisible();
   await saveSheet(anna.page);
 
-  await expect(anna.page.getByRole('button', { name: /Today, 10:00/ })).toContainText(/Ben · .*Anna · /);
-  await expect(ben.page.getByRole('checkbox', { name: /Insulin 22:00/ })).not.toBeChecked();
+  await expect(anna.page.getByRole('button', { name: /Today, 11:30/ })).toContainText(/Ben · .*Anna · /);
+  await expect(ben.page.getByRole('checkbox', { name: /Insulin 23:30/ })).not.toBeChecked();
 });
 
 test('two members mark one dose, one of them offline: both are told', async ({ openSignedInPhone }) => {
@@ -96,8 +97,30 @@ test('a taper of three steps gives 13 tasks with the dose of each step', async (
   await pickValue(page, /^Last day,/, '2027-02-05');
   await saveSheet(page);
 
-  await expect(page.getByText('every 2 days at 10:00')).toBeVisible();
+  await expect(page.getByText('every 2 days at 11:30')).toBeVisible();
   await expect
     .poll(async () => (await api.list<Schemas['Task']>(`/dogs/${dog.id}/tasks`)).map(({ dose }) => dose))
     .toEqual([...Array(8).fill('5 mg'), ...Array(5).fill('10 mg')]);
+});
+
+test('a travelling member sees an extra dose on the next task, and is warned when marking it', async ({
+  openSignedInPhone,
+  server,
+}) => {
+  const { api, page } = await openSignedInPhone({
+    timezoneId: 'Europe/London',
+    time: new Date('2027-01-15T11:00:00+01:00'),
+  });
+  const ben = await server.createUser('Ben');
+  const dog = await api.createDog();
+  await api.shareDog(dog.id, ben);
+  const { id } = await api.create(`/dogs/${dog.id}/medications`, INSULIN);
+
+  await ben.create(`/dogs/${dog.id}/medications/${id}/doses`, { done_at: '2027-01-15T07:20:00+01:00' });
+
+  await expect(
+    page.getByRole('button', { name: /11:30 at home.*Ben gave a dose today at 06:20/ }),
+  ).toBeVisible();
+  await page.getByRole('checkbox', { name: /Insulin 10:30/ }).click();
+  await expect(page.getByRole('dialog').getByText(/Ben already gave Insulin today at 06:20/)).toBeVisible();
 });

@@ -45,3 +45,26 @@ test('no medication', async ({ openSignedInPhone, capture, localize }) => {
   await page.getByRole('button', { name: localize('Save', 'Speichern') }).click();
   await capture(page, 'medications-form-errors');
 });
+
+test('medication offline and without reminders', async ({ openSignedInPhone, capture, localize }) => {
+  const { api, context, page } = await openSignedInPhone({
+    device: { permissions: { notifications: 'denied' } },
+  });
+  const dog = await api.createDog();
+  const name = localize('Milbemycin oxime and praziquantel', 'Milbemycinoxim und Praziquantel');
+  const dose = localize('1.5 tablets', '1,5 Tabletten');
+  await api.create(`/dogs/${dog.id}/medications`, {
+    name,
+    dose,
+    times: ['08:00'],
+    rrule: 'FREQ=MONTHLY;INTERVAL=3',
+  });
+  await page.goto(`/dogs/${dog.id}/health?tab=meds`);
+  await page.getByText(localize('Next dose', 'Nächste Gabe')).waitFor();
+  await capture(page, 'medications-list-denied');
+
+  await context.setOffline(true);
+  await page.getByRole('button', { name }).click();
+  await page.getByText(localize('Older entries', 'Ältere Einträge')).waitFor();
+  await capture(page, 'medications-offline');
+});

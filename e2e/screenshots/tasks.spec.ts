@@ -26,3 +26,42 @@ test('task screen', async ({ openSignedInPhone, server, capture, localize }) => 
   await page.getByRole('heading', { name: localize('no longer here', 'nicht mehr') }).waitFor();
   await capture(page, 'task-unavailable');
 });
+
+test('dose that may have been given', async ({ openSignedInPhone, server, capture, localize }) => {
+  const { api, context, page } = await openSignedInPhone();
+  const ben = await server.createUser('Ben-Alexander');
+  const dog = await api.createDog();
+  await api.shareDog(dog.id, ben);
+  const medication = await api.create(`/dogs/${dog.id}/medications`, {
+    name: localize('Long-acting insulin 40 IU/ml', 'Verzögerungsinsulin 40 IE/ml'),
+    dose: localize('8 IU', '8 IE'),
+    note: localize('Right after the meal', 'Direkt nach dem Fressen'),
+    times: ['11:30', '23:30'],
+  });
+  await ben.create(`/dogs/${dog.id}/medications/${medication.id}/doses`, {
+    done_at: '2027-01-15T07:20:00+01:00',
+  });
+  await page.goto(`/dogs/${dog.id}`);
+  const row = page.getByRole('button', { name: /11:30.*Ben-Alexander/ });
+  await row.scrollIntoViewIfNeeded();
+  await capture(page, 'task-row-recent-dose');
+
+  await row.click();
+  await context.setOffline(true);
+  await page.getByText(localize('last synced', 'synchronisiert')).waitFor();
+  await capture(page, 'task-recent-dose-offline');
+});
+
+test('time of a missed dose', async ({ openSignedInPhone, capture, localize }) => {
+  const { api, page } = await openSignedInPhone();
+  const dog = await api.createDog();
+  const task = await api.createTask(dog.id, {
+    title: 'Insulin',
+    category: 'medication',
+    due_at: '2027-01-14T19:00:00+01:00',
+  });
+  await page.goto(`/dogs/${dog.id}/tasks/${task.id}`);
+  await page.getByRole('button', { name: localize('Mark as done', 'Als erledigt markieren') }).click();
+  await page.getByRole('dialog').waitFor();
+  await capture(page, 'task-done-time');
+});

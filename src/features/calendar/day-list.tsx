@@ -43,6 +43,9 @@ export function DayList(props: DayListProps): ReactElement {
   const { t } = useTranslation(['calendar', 'common']);
   const today = useToday();
   const showsDog = useDogs().length > 1;
+  const isBeyondHorizon = countDaysBetween(today, date) > TASK_HORIZON_DAYS;
+  const upcomingEmptyKey = isBeyondHorizon ? 'empty.beyondHorizon' : 'empty.future';
+  const emptyMessage = t(date < today ? 'empty.past' : upcomingEmptyKey);
   const heading =
     date === today
       ? t('todayHeading', { date: formatDate(date, 'dayMonth') })
@@ -76,12 +79,12 @@ export function DayList(props: DayListProps): ReactElement {
         month.hasFailed ? null : (
           <View style={styles.empty}>
             <SectionHeader title={heading} />
-            {month.isLoading ? <SkeletonRows /> : <EmptyDay {...props} isPast={date < today} />}
+            {month.isLoading ? <SkeletonRows /> : <EmptyDay {...props} message={emptyMessage} />}
           </View>
         )
       }
       ListFooterComponent={
-        countDaysBetween(today, date) > TASK_HORIZON_DAYS ? (
+        isBeyondHorizon ? (
           <Banner icon={InfoIcon} message={t('beyondHorizon', { days: TASK_HORIZON_DAYS })} />
         ) : null
       }
@@ -89,13 +92,12 @@ export function DayList(props: DayListProps): ReactElement {
   );
 }
 
-function EmptyDay({ isPast, onAddTask, onResetFilter }: DayListProps & { isPast: boolean }): ReactElement {
+function EmptyDay({ message, onAddTask, onResetFilter }: DayListProps & { message: string }): ReactElement {
   const { t } = useTranslation('calendar');
-  const unfilteredMessage = t(isPast ? 'empty.past' : 'empty.future');
   return (
     <Card>
       <Text color="muted" align="center">
-        {onResetFilter ? t('empty.filtered') : unfilteredMessage}
+        {onResetFilter ? t('empty.filtered') : message}
       </Text>
       <Button
         variant="secondary"

@@ -10,20 +10,24 @@ import { DogAvatar } from '@/features/dogs';
 import { FeedingRow } from '@/features/feeding';
 import { getVaccineLabel } from '@/features/health';
 import { CATEGORY_ICONS, TaskRow } from '@/features/tasks';
-import { CheckCircle, Row } from '@/ui';
+import { CheckCircle, Row, useScaledWidth } from '@/ui';
 
 import type { CalendarEntry } from './entries';
+
+// Below it the caption alone names the dog, which keeps a title on one line.
+const MIN_AVATAR_SCREEN_WIDTH = 360;
 
 export function EntryRow({ entry, showsDog }: { entry: CalendarEntry; showsDog: boolean }): ReactElement {
   const { t } = useTranslation('calendar');
   const dogId = entry.record.dog_id;
   const dog = useDog(dogId);
   const dogName = showsDog ? dog?.name : undefined;
-  const avatar = showsDog && dog ? <DogAvatar dog={dog} size={28} /> : undefined;
+  const hasRoomForAvatar = useScaledWidth() >= MIN_AVATAR_SCREEN_WIDTH;
+  const avatar = showsDog && hasRoomForAvatar && dog ? <DogAvatar dog={dog} size={28} /> : undefined;
 
   switch (entry.collection) {
     case 'tasks':
-      return <TaskRow task={entry.record} showsDog={showsDog} />;
+      return <TaskRow task={entry.record} dogName={dogName} dogAvatar={avatar} />;
     case 'feedings':
       return (
         <FeedingRow

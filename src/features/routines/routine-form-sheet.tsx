@@ -46,7 +46,6 @@ export function RoutineFormSheet({ dog, initialFields, ...sheetProps }: RoutineF
         control={control}
         name="category"
         label={t('form.category')}
-        isStretched
         hint={category === 'medication' ? t('form.medicationHint') : undefined}
         options={listCategoryOptions()}
       />

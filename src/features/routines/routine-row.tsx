@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { formatDay, joinDetails, useNow } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
-import { useDog, useIsPending } from '@/core/sync';
+import { useDog, useIsPending, useRecord } from '@/core/sync';
 import { CATEGORY_ICONS, type Task } from '@/features/tasks';
 import { Row, Text, type Tone } from '@/ui';
 
@@ -17,11 +17,13 @@ interface RoutineRowProps {
 
 export function RoutineRow({ routine, tasks, onPress }: RoutineRowProps): ReactElement {
   const status = useRoutineStatus(routine, tasks);
+  // The steps of a taper share a name.
+  const dose = useRecord('medications', routine.dog_id, routine.medication_id)?.dose;
   return (
     <Row
       icon={CATEGORY_ICONS[routine.category]}
       tone={routine.active ? routine.category : 'other'}
-      title={routine.title}
+      title={joinDetails([routine.title, dose])}
       subtitle={describeRoutineSchedule(routine)}
       onPress={onPress}
     >

@@ -4,7 +4,6 @@ import { memo, useState, type ReactElement } from 'react';
 import { formatDate, formatTime, joinDetails, toPlainDate, useNow } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useDog, useIsPending, useMemberNames } from '@/core/sync';
-import { DogAvatar } from '@/features/dogs';
 import { CheckButton, Row, Text } from '@/ui';
 
 import { CATEGORY_ICONS } from './categories';
@@ -20,14 +19,16 @@ export interface TaskRowProps {
   task: Task;
   /** `timeline` has the time in the title; `compact` has it in the caption. */
   variant?: 'timeline' | 'compact';
-  /** Adds the dog's name and picture, for a list of several dogs. */
-  showsDog?: boolean;
+  /** Starts the caption, in a list of several dogs. */
+  dogName?: string;
+  /** Shown before the check button. */
+  dogAvatar?: ReactElement;
   /** Appended to the caption. */
   detail?: string;
 }
 
 export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactElement {
-  const { task, variant = 'timeline', showsDog = false } = props;
+  const { task, variant = 'timeline', dogAvatar } = props;
   const dog = useDog(task.dog_id);
   // The task and not a flag, because a list reuses a row for other tasks.
   const [sheetTask, setSheetTask] = useState<Task | null>(null);
@@ -54,11 +55,11 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactElement 
         icon={CATEGORY_ICONS[task.category]}
         tone={task.category}
         title={variant === 'compact' ? task.title : formatTaskTitle(task)}
-        subtitle={<TaskCaption {...props} dogName={showsDog ? dog?.name : undefined} />}
+        subtitle={<TaskCaption {...props} />}
         onPress={openTask}
         trailing={
           <>
-            {showsDog && dog && <DogAvatar dog={dog} size={28} />}
+            {dogAvatar}
             <CheckButton
               state={task.state}
               accessibilityLabel={joinDetails([formatTaskTitle(task), dog?.name])}
@@ -74,7 +75,7 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactElement 
   );
 });
 
-function TaskCaption({ task, variant, detail, dogName }: TaskRowProps & { dogName?: string }): ReactElement {
+function TaskCaption({ task, variant, detail, dogName }: TaskRowProps): ReactElement {
   const { t } = useTranslation(['tasks', 'common']);
   const now = useNow();
   const getMemberName = useMemberNames(task.dog_id);

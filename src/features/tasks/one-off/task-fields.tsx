@@ -25,7 +25,6 @@ export function TaskFields({ control }: { control: Control<TaskValues, unknown, 
         name="category"
         label={t('form.category')}
         options={listCategoryOptions()}
-        isStretched
       />
       <FormDateField control={control} name="date" label={t('form.date')} />
       <FormSwitchField control={control} name="isAllDay" label={t('allDay')} />

@@ -18,10 +18,11 @@ export const calendar: Translation<'calendar'> = {
   empty: {
     past: 'An diesem Tag wurde nichts eingetragen',
     future: 'Nichts geplant',
+    beyondHorizon: 'Noch keine einmaligen Aufgaben',
     filtered: 'Nichts passt zu deinen Filtern',
     showAll: 'Alles anzeigen',
   },
-  beyondHorizon: 'Aufgaben aus Routinen erscheinen {{days}} Tage im Voraus.',
+  beyondHorizon: 'Routinen und Medikamente erscheinen {{days}} Tage im Voraus.',
   loadFailed: 'Ältere Einträge konnten nicht geladen werden.',
   noDogs: {
     title: 'Ohne Hund keine Termine',

@@ -16,10 +16,11 @@ export const calendar = {
   empty: {
     past: 'Nothing was logged on this day',
     future: 'Nothing planned',
+    beyondHorizon: 'No one-off tasks yet',
     filtered: 'Nothing matches your filters',
     showAll: 'Show everything',
   },
-  beyondHorizon: 'Tasks from routines appear {{days}} days ahead.',
+  beyondHorizon: 'Routines and medication appear {{days}} days ahead.',
   loadFailed: 'Older entries couldn’t be loaded.',
   noDogs: {
     title: 'No dog, no dates',
