@@ -29,7 +29,9 @@ export function CourseCard({ course, onPress }: { course: Course; onPress: () =>
           <CourseProgress course={course} endDate={step.end_date} />
         )}
         <View style={styles.status}>
-          <DoseStatus course={course} />
+          <View style={styles.doseStatus}>
+            <DoseStatus course={course} />
+          </View>
           {step.supply_count !== null && (
             <Tag
               label={t('supply.left', { count: step.supply_count })}
@@ -45,5 +47,6 @@ export function CourseCard({ course, onPress }: { course: Course; onPress: () =>
 
 const styles = StyleSheet.create({
   details: { gap: spacing.md, paddingHorizontal: 14, paddingVertical: spacing.md },
-  status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  doseStatus: { flex: 1 },
 });

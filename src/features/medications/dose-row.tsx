@@ -17,7 +17,7 @@ import { CheckCircle, Row, Text } from '@/ui';
 
 /** One scheduled or extra dose in a medication's history, with everyone who marked it. */
 export function DoseRow({ task }: { task: Task }): ReactElement {
-  const { t } = useTranslation(['medications', 'tasks']);
+  const { t } = useTranslation('tasks');
   const now = useNow();
   const getMemberName = useMemberNames(task.dog_id);
   const doneCount = countDoneCompletions(task);
@@ -31,19 +31,19 @@ export function DoseRow({ task }: { task: Task }): ReactElement {
     >
       {task.state === 'open' && (
         <Text variant="captionStrong" color="danger">
-          {t(`tasks:statuses.${getTaskStatus(task, now)}`)}
+          {t(`statuses.${getTaskStatus(task, now)}`)}
         </Text>
       )}
       {doneCount > 1 && (
         <Text variant="captionStrong" color="danger">
-          {t('tasks:doseCount', { count: doneCount })}
+          {t('doseCount', { count: doneCount })}
         </Text>
       )}
       {task.completions.map(({ id, state, user_id, done_at, dose }) => (
         <Text key={id} variant="caption" color="muted">
           {joinDetails([
             state === 'done' ? getMemberName(user_id) : formatCompletedBy(state, getMemberName(user_id)),
-            isExtra ? t('history.extraDose') : formatCompletionTime(task, done_at, now),
+            isExtra ? t('doses.extra') : formatCompletionTime(task, done_at, now),
             state === 'done' && dose,
           ])}
         </Text>

@@ -68,4 +68,4 @@ export function DoseStatus({ course }: { course: Course }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ container: { flexShrink: 1, gap: 2 } });
+const styles = StyleSheet.create({ container: { gap: 2 } });

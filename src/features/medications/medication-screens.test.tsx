@@ -32,7 +32,7 @@ describe('Meds tab', () => {
 
   test.each([
     ['2027-01-15T19:00:00+01:00', 'Next dose today at 19:00'],
-    ['2027-01-15T07:00:00+01:00', 'Still open: the dose due today at 07:00'],
+    ['2027-01-15T07:00:00+01:00', 'Overdue: today at 07:00'],
   ])('an open dose due at %s reads "%s"', async (dueAt, expected) => {
     await renderTab({ medications: [INSULIN], tasks: [buildTask(getDoseFields(INSULIN, dueAt))] });
 

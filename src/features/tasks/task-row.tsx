@@ -93,7 +93,12 @@ function TaskCaption({ task, variant, detail, dogName }: TaskRowProps): ReactEle
   function describeTiming(): string | null {
     if (task.state !== 'open' && task.done_at) {
       const completedBy = formatCompletedBy(task.state, getMemberName(task.done_by_id));
-      return joinDetails([completedBy, formatCompletionTime(task, task.done_at, now)]);
+      // The title of an extra dose already has the time at which it was given.
+      const isExtraDose = task.origin === 'extra_dose';
+      return joinDetails([
+        completedBy,
+        isExtraDose ? t('doses.extra') : formatCompletionTime(task, task.done_at, now),
+      ]);
     }
     if (status === 'overdue' && getTaskDate(task) < toPlainDate(now)) {
       return formatDate(getTaskDate(task), 'dayMonthShort');

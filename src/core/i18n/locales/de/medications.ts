@@ -11,7 +11,7 @@ export const medications: Translation<'medications'> = {
   starts: 'Beginnt {{day}}',
   lastGiven: 'Zuletzt {{when}} von {{name}} gegeben',
   nextDose: 'Nächste Gabe {{when}}',
-  openDose: 'Die Gabe {{when}} ist noch offen',
+  openDose: 'Überfällig: {{when}}',
   pending: 'Noch nicht synchronisiert. An neue Uhrzeiten erinnert Rudel erst, wenn du wieder online warst.',
   noRecentDose: 'In letzter Zeit keine Gabe eingetragen',
   statuses: { current: 'Aktuell', planned: 'Geplant', finished: 'Beendet', stopped: 'Abgesetzt' },
@@ -73,7 +73,6 @@ export const medications: Translation<'medications'> = {
   history: {
     title: 'Verlauf',
     empty: 'Hier steht für jede Dosis, wer sie wann gegeben hat.',
-    extraDose: 'Zusätzliche Gabe',
   },
   given: {
     title: 'Medikament gegeben',

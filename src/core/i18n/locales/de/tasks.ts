@@ -57,6 +57,7 @@ export const tasks: Translation<'tasks'> = {
   doses: {
     alreadyGiven: '{{member}} hat {{name}} schon {{when}} gegeben ({{timeAgo}}).',
     otherDose: '{{member}} hat {{when}} eine Dosis gegeben',
+    extra: 'Zusätzliche Gabe',
     stopped: 'Dieses Medikament wurde abgesetzt.',
   },
   form: {

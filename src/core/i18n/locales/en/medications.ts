@@ -9,7 +9,7 @@ export const medications = {
   starts: 'Starts {{day}}',
   lastGiven: 'Last given {{when}} by {{name}}',
   nextDose: 'Next dose {{when}}',
-  openDose: 'Still open: the dose due {{when}}',
+  openDose: 'Overdue: {{when}}',
   pending: 'Not synced yet. New times get their reminders once you’re online.',
   noRecentDose: 'No recent dose recorded',
   statuses: { current: 'Current', planned: 'Planned', finished: 'Finished', stopped: 'Stopped' },
@@ -71,7 +71,6 @@ export const medications = {
   history: {
     title: 'Dose history',
     empty: 'Each dose appears here, with who gave it and when.',
-    extraDose: 'Extra dose',
   },
   given: {
     title: 'Med given',

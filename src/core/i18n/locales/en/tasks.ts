@@ -45,6 +45,7 @@ export const tasks = {
   doses: {
     alreadyGiven: '{{member}} already gave {{name}} {{when}}, {{timeAgo}}.',
     otherDose: '{{member}} gave a dose {{when}}',
+    extra: 'Extra dose',
     stopped: 'This medication was stopped.',
   },
   form: {
