@@ -1,9 +1,10 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { BRUNO, createErrorResponse } from '../../../dev/fakes/api';
 import { buildClinic } from '../../../dev/fakes/api/routes/clinics';
 import { pressControl, typeText } from '../../../test/interactions';
-import { advanceTime, renderElement } from '../../../test/render';
+import { advanceTime, renderApp, renderElement } from '../../../test/render';
 
 import { NearbyHelpScreen } from './nearby-help-screen';
 
@@ -174,6 +175,19 @@ describe('after the connection is lost', () => {
 
     expect(screen.getByText('Sample Practice')).toBeOnTheScreen();
     expect(screen.getByText(/Distances are from where you were before/)).toBeOnTheScreen();
+  });
+
+  test('the list is still there after 10 minutes on another screen', async () => {
+    const { api } = await renderApp('/nearby-help');
+    await advanceTime(1);
+    api.isReachable = false;
+
+    await act(async () => router.navigate('/'));
+    await advanceTime(10 * 60_000);
+    await act(async () => router.navigate('/nearby-help'));
+    await advanceTime(1);
+
+    expect(screen.getByText('Sample Practice')).toBeOnTheScreen();
   });
 
   test('a failed search keeps the saved contacts in view', async () => {

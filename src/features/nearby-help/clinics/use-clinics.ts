@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { useApi } from '@/core/api';
-import { MINUTE_MS, roundTo, useNow } from '@/core/format';
+import { HOUR_MS, MINUTE_MS, roundTo, useNow } from '@/core/format';
 import type { Coordinates } from '@/core/services';
 
 import { expireStatus, type Clinic, type ClinicFilter } from './clinic';
@@ -33,6 +33,8 @@ export function useClinics(origin: Coordinates, filter: ClinicFilter): UseQueryR
     queryKey: ['clinics', query],
     queryFn: async ({ signal }) => (await api.get('/clinics', { query, signal })).results,
     select: (clinics) => clinics.map((clinic) => expireStatus(clinic, now)),
+    // The default of 5 minutes would drop the list while the user is on another screen, maybe without reception.
+    gcTime: 2 * HOUR_MS,
     subscribed: useIsFocused(),
     refetchInterval: ({ state }) => getRefreshDelayMs(state.data ?? [], state.dataUpdatedAt),
   });
