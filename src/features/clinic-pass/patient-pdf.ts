@@ -4,6 +4,7 @@ import {
   renderPdfAlert,
   renderPdfDocument,
   renderPdfFacts,
+  renderPdfSection,
   renderPdfTable,
   type Html,
   type HtmlContent,
@@ -34,9 +35,24 @@ export function renderPatientPdf({ title, pass, photoBase64, sections }: Patient
       pass.allergies.value ? renderPdfAlert(allergies) : renderPdfFacts([allergies]),
       renderPdfFacts([pass.weight, pass.birthDate, pass.chipNumber].map(toFact)),
       renderPdfFacts([toFact(pass.conditions)]),
+      renderPdfSection(t('medication'), renderMedicationTable(pass)),
       sections,
     ],
     footer: joinDetails([t('footer'), pass.lastUpdated]),
+  });
+}
+
+function renderMedicationTable({ medications, language }: PassContent): Html {
+  const t = getTranslator('clinicPass', language);
+  return renderPdfTable({
+    columns: [
+      { title: t('columns.medication'), widthPercent: 26 },
+      { title: t('columns.dose'), widthPercent: 21 },
+      { title: t('columns.schedule'), widthPercent: 34 },
+      { title: t('columns.lastGiven') },
+    ],
+    rows: medications.map(({ name, dose, schedule, lastGiven }) => [name, dose, schedule, lastGiven]),
+    emptyText: t('noneRecorded'),
   });
 }
 
@@ -44,8 +60,8 @@ export function renderVaccineTable(vaccines: VaccineText[], language: Language):
   const t = getTranslator('clinicPass', language);
   return renderPdfTable({
     columns: [
-      { title: t('columns.vaccine'), widthPercent: 36 },
-      { title: t('columns.givenOn'), widthPercent: 26 },
+      { title: t('columns.vaccine'), widthPercent: 26 },
+      { title: t('columns.givenOn'), widthPercent: 21 },
       { title: t('columns.dueOn') },
     ],
     rows: vaccines.map(({ name, givenOn, dueOn }) => [name, givenOn, dueOn]),

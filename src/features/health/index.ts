@@ -5,7 +5,6 @@ export { SymptomRow } from './symptoms/symptom-row';
 export { SymptomSheet } from './symptoms/symptom-sheet';
 export { getSeverityLabel, getSymptomLabel } from './symptoms/symptom-text';
 export { getVaccineLabel, selectLatestVaccinations, sortVaccinations } from './vaccines/vaccinations';
-export { VetVisitSheet } from './visits/vet-visit-sheet';
 export { buildChartGeometry } from './weight/chart-geometry';
 export { WeightCard } from './weight/weight-card';
 export { describeWeightTrend } from './weight/weight-chart';

@@ -2,19 +2,17 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTranslation } from '@/core/i18n';
-import { Card, PressableScale, spacing, Text, useScaledWidth } from '@/ui';
+import { Card, PressableScale, spacing, Text, useIsLargeText } from '@/ui';
 
 import { BadgeMedal } from './badge-medal';
 import { BadgeSheet } from './badge-sheet';
 import type { BadgeCode } from './badge-symbols';
 import type { BadgeState } from './use-badge-states';
 
-const MIN_WIDTH_FOR_THREE_COLUMNS = 300;
-
 export function BadgeGrid({ badges }: { badges: BadgeState[] }): ReactElement {
   const { t } = useTranslation('achievements');
   const [openCode, setOpenCode] = useState<BadgeCode | null>(null);
-  const width = useScaledWidth() < MIN_WIDTH_FOR_THREE_COLUMNS ? '50%' : '33.33%';
+  const isLargeText = useIsLargeText();
   const openBadge = badges.find(({ code }) => code === openCode);
   return (
     <Card style={styles.grid}>
@@ -26,7 +24,7 @@ export function BadgeGrid({ badges }: { badges: BadgeState[] }): ReactElement {
             key={code}
             aria-label={t(isEarned ? 'badges.earned' : 'badges.locked', { name })}
             onPress={() => setOpenCode(code)}
-            style={[styles.cell, { width }]}
+            style={[styles.cell, isLargeText && styles.wideCell]}
           >
             <BadgeMedal
               code={code}
@@ -57,5 +55,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
   },
-  cell: { alignItems: 'center', gap: 6, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  cell: { width: '33.33%', alignItems: 'center', gap: 6, paddingHorizontal: 2, paddingVertical: spacing.sm },
+  wideCell: { width: '50%', paddingHorizontal: spacing.sm },
 });

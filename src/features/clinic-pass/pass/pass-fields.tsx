@@ -39,8 +39,8 @@ export function PassFields({ pass, isLarge }: PassFieldsProps): ReactElement {
   }
 
   function renderList(list: PassList, color?: TextColor): ReactElement {
-    const lines = list.items.map((text) => ({ text }));
-    const isLong = list.value !== null && list.value.length > MAX_SINGLE_LINE_LENGTH;
+    const lines = list.items.map((item) => ({ text: `•\u00a0${item}` }));
+    const isLong = lines.length > 1 && (list.value?.length ?? 0) > MAX_SINGLE_LINE_LENGTH;
     return isLong ? renderLines(list.label, lines, color) : renderField(list, color);
   }
 

@@ -9,20 +9,10 @@ import type { PassContent } from './pass-content';
 export function renderPassPdf(pass: PassContent, photoBase64: string | null): string {
   const { language, emergencyContact } = pass;
   const t = getTranslator('clinicPass', language);
-  const medicationTable = renderPdfTable({
-    columns: [
-      { title: t('columns.medication'), widthPercent: 26 },
-      { title: t('columns.dose'), widthPercent: 22 },
-      { title: t('columns.schedule'), widthPercent: 30 },
-      { title: t('columns.lastGiven') },
-    ],
-    rows: pass.medications.map(({ name, dose, schedule, lastGiven }) => [name, dose, schedule, lastGiven]),
-    emptyText: t('noneRecorded'),
-  });
   const contactTable = renderPdfTable({
     columns: [
-      { title: t('columns.name'), widthPercent: 36 },
-      { title: t('columns.phone'), widthPercent: 26 },
+      { title: t('columns.name'), widthPercent: 26 },
+      { title: t('columns.phone'), widthPercent: 21 },
       { title: t('columns.details') },
     ],
     rows: pass.contacts.map(({ kind, name, phone, address }) => [
@@ -37,7 +27,6 @@ export function renderPassPdf(pass: PassContent, photoBase64: string | null): st
     pass,
     photoBase64,
     sections: [
-      renderPdfSection(t('medication'), medicationTable),
       renderPdfSection(t('vaccines'), renderVaccineTable(pass.vaccines, language)),
       renderPdfSection(
         emergencyContact.label,

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { BRUNO, buildFeeding } from '../../../../dev/fakes/api';
+import { buildMedication } from '../../../../dev/fakes/api/schedule-builders';
 import { pressControl } from '../../../../test/interactions';
 import { advanceTime, renderApp } from '../../../../test/render';
 
@@ -14,6 +15,15 @@ test('the PDF leaves out a section that is switched off', async () => {
 
   expect(device.state.sharedItems).toMatchObject([{ html: expect.stringContaining('<h2>Feeding</h2>') }]);
   expect(device.state.sharedItems).toMatchObject([{ html: expect.not.stringContaining('Symptoms') }]);
+});
+
+test('the PDF lists a current medication that has no dose in the period', async () => {
+  const medications = [buildMedication({ name: 'Diazepam', times: [] })];
+  const { device } = await renderApp(REPORT_URL, { records: { medications } });
+
+  await pressControl('Share as PDF');
+
+  expect(device.state.sharedItems).toMatchObject([{ html: expect.stringContaining('<td>Diazepam</td>') }]);
 });
 
 test('a long period includes feedings from before the synced window', async () => {

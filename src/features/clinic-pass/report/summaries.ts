@@ -1,7 +1,7 @@
 import { toPlainDate, type PlainDate } from '@/core/format';
 import type { RecordOf } from '@/core/sync';
 import type { Feeding } from '@/features/feeding';
-import { getTaskDate } from '@/features/tasks';
+import { getTaskDate, listGivenDoses } from '@/features/tasks';
 
 const FEEDING_KIND_ORDER = ['meal', 'snack', 'water'];
 
@@ -30,9 +30,7 @@ export function summarizeDoses(tasks: readonly RecordOf<'tasks'>[]): DoseSummary
       givenCount: group.filter(({ state }) => state === 'done').length,
       missedDates: group.filter(({ state }) => state === 'open').map(getTaskDate),
       skippedDates: group.filter(({ state }) => state === 'skipped').map(getTaskDate),
-      repeatedDates: group
-        .filter(({ completions }) => completions.filter(({ state }) => state === 'done').length > 1)
-        .map(getTaskDate),
+      repeatedDates: group.filter((task) => listGivenDoses([task]).length > 1).map(getTaskDate),
     }))
     .sort((first, second) => first.title.localeCompare(second.title));
 }
