@@ -59,6 +59,21 @@ test('the walk timer survives a killed app', async ({ openSignedInPhone }) => {
     .toMatchObject([{ start_at: '2027-01-14T16:00:00Z', duration_min: 42, source: 'timer' }]);
 });
 
+test('two dogs that earn a badge on one walk share its celebration', async ({ openSignedInPhone }) => {
+  const { api, page } = await openSignedInPhone();
+  const dog = await api.createDog();
+  await api.createDog({ name: 'Luna' });
+  await page.goto(`/dogs/${dog.id}/activity`);
+
+  await page.getByRole('checkbox', { name: 'Luna' }).click();
+  await page.getByRole('button', { name: 'Start walk' }).click();
+  await page.getByRole('button', { name: 'Finish walk' }).click();
+
+  await expect(page.getByRole('status', { name: /Bruno and Luna|Luna and Bruno/ })).toContainText(
+    'First walk',
+  );
+});
+
 test('an assigned workout is not offered again after a reinstall', async ({ openSignedInPhone }) => {
   const device = { workouts: [WORKOUT] };
   const { api, email, page } = await openSignedInPhone({ device });

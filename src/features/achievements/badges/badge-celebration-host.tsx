@@ -26,7 +26,7 @@ export function BadgeCelebrationHost(): ReactElement | null {
     dogs.map((dog) => dog.id),
   );
   const [seenCodesByDogId, setSeenCodesByDogId] = usePreference(SEEN_CODES_BY_DOG_ID);
-  const [shownBadges, setShownBadges] = useState<Badge[] | null>(null);
+  const [shownBadges, setShownBadges] = useState<Badge[]>([]);
   const isEmergencyScreen = EMERGENCY_PATH_PATTERN.test(usePathname());
   const isSheetOpen = useIsSheetOpen();
   const isForeground = useSyncExternalStore(
@@ -47,7 +47,7 @@ export function BadgeCelebrationHost(): ReactElement | null {
   }, [arrivedDogId]);
 
   function markShown(newBadges: Badge[]): void {
-    setShownBadges(newBadges);
+    setShownBadges([...shownBadges, ...newBadges]);
     void setSeenCodesByDogId((current) => ({
       ...current,
       ...Object.fromEntries(
@@ -60,18 +60,18 @@ export function BadgeCelebrationHost(): ReactElement | null {
     ({ dog_id, code }) => BADGE_CODES.includes(code) && seenCodesByDogId[dog_id]?.includes(code) === false,
   );
   const canStart = isForeground && !isSheetOpen && !isEmergencyScreen;
-  // Dogs that earned the same badge share one celebration.
-  const nextBadges = canStart ? unseenBadges.filter(({ code }) => code === unseenBadges[0]?.code) : [];
-  const celebratedBadges = shownBadges ?? nextBadges;
-  const [badge] = celebratedBadges;
+  const badge = shownBadges[0] ?? (canStart ? unseenBadges[0] : undefined);
+  // A dog that earns the same badge joins the celebration, also when that has already begun.
+  const newBadges = unseenBadges.filter(({ code }) => code === badge?.code);
+  const celebratedBadges = [...shownBadges, ...newBadges];
   const celebratedDogs = dogs.filter((dog) => celebratedBadges.some(({ dog_id }) => dog_id === dog.id));
   return badge ? (
     <BadgeCelebration
       key={badge.id}
       badge={badge}
       dogNames={celebratedDogs.map((dog) => dog.name)}
-      onShown={() => markShown(celebratedBadges)}
-      onEnd={() => setShownBadges(null)}
+      onShown={() => markShown(newBadges)}
+      onEnd={() => setShownBadges([])}
     />
   ) : null;
 }

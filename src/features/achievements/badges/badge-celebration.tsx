@@ -32,6 +32,7 @@ interface BadgeCelebrationProps {
   badge: Badge;
   /** Of all dogs that earned it. */
   dogNames: string[];
+  /** Called at the start, and again when a dog joins. */
   onShown: () => void;
   onEnd: () => void;
 }
@@ -50,8 +51,10 @@ export function BadgeCelebration({ badge, dogNames, onShown, onEnd }: BadgeCeleb
     transform: [{ scale: entrance.get() }, { rotate: `${(1 - entrance.get()) * -60}deg` }],
   }));
 
+  const handleShown = useEffectEvent(onShown);
+  useEffect(() => handleShown(), [dogNames.length]);
+
   const handleStart = useEffectEvent(() => {
-    onShown();
     playHaptic('success');
     AccessibilityInfo.announceForAccessibility(`${heading}: ${name}`);
     entrance.set(withSpring(1, { damping: 9, stiffness: 120, mass: 1 }));

@@ -2,17 +2,19 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTranslation } from '@/core/i18n';
-import { Card, PressableScale, spacing, Text, useIsLargeText } from '@/ui';
+import { Card, PressableScale, spacing, Text, useScaledWidth } from '@/ui';
 
 import { BadgeMedal } from './badge-medal';
 import { BadgeSheet } from './badge-sheet';
 import type { BadgeCode } from './badge-symbols';
 import type { BadgeState } from './use-badge-states';
 
+const MIN_WIDTH_FOR_THREE_COLUMNS = 300;
+
 export function BadgeGrid({ badges }: { badges: BadgeState[] }): ReactElement {
   const { t } = useTranslation('achievements');
   const [openCode, setOpenCode] = useState<BadgeCode | null>(null);
-  const isLargeText = useIsLargeText();
+  const isNarrow = useScaledWidth() < MIN_WIDTH_FOR_THREE_COLUMNS;
   const openBadge = badges.find(({ code }) => code === openCode);
   return (
     <Card style={styles.grid}>
@@ -24,7 +26,7 @@ export function BadgeGrid({ badges }: { badges: BadgeState[] }): ReactElement {
             key={code}
             aria-label={t(isEarned ? 'badges.earned' : 'badges.locked', { name })}
             onPress={() => setOpenCode(code)}
-            style={[styles.cell, isLargeText && styles.wideCell]}
+            style={[styles.cell, isNarrow && styles.wideCell]}
           >
             <BadgeMedal
               code={code}

@@ -5,19 +5,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/core/i18n';
-import { Button, spacing, useIsLargeText } from '@/ui';
+import { Button, spacing, useScaledWidth } from '@/ui';
 
 import { buildDirectionsUrl } from '../external-links';
 import { useCallPhone, useOpenUrl } from '../use-external-links';
 
 import { getClinicName, selectPhone, type Clinic } from './clinic';
 
+const MIN_SIDE_BY_SIDE_WIDTH = 300;
+
 /** Call and Directions. Without a phone number, the website takes the place of Call. */
 export function ClinicActions({ clinic }: { clinic: Clinic }): ReactElement {
   const { t } = useTranslation('nearbyHelp');
   const callPhone = useCallPhone();
   const openUrl = useOpenUrl();
-  const isSideBySide = !useIsLargeText();
+  const isSideBySide = useScaledWidth() >= MIN_SIDE_BY_SIDE_WIDTH;
   const name = getClinicName(clinic);
   const phone = selectPhone(clinic);
   const { website } = clinic;
