@@ -90,7 +90,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   stackedToast: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   content: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  message: { flexShrink: 1, paddingVertical: spacing.md, color: colors.onInverse },
+  message: { flex: 1, paddingVertical: spacing.md, color: colors.onInverse },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
