@@ -11,7 +11,7 @@ import { takePendingInvite } from './pending-invite';
 /** Mounted once while a user is signed in. */
 export function AccountHost(): null {
   useOpenPendingInvite();
-  useRefreshUser();
+  useSendLanguage();
   return null;
 }
 
@@ -21,10 +21,10 @@ function useOpenPendingInvite(): void {
   }, []);
 }
 
-/** Loads a display name that another device has set, and tells the server this device's language. */
-function useRefreshUser(): void {
+/** Tells the server this device's language, for pushes and e-mails. A query, so that it retries on reconnect. */
+function useSendLanguage(): void {
   const api = useApi();
-  const { id: userId } = useCurrentUser();
+  const user = useCurrentUser();
   const { isTokenExpired } = useSession();
   const { updateUser } = useSessionActions();
   // Renders again when the language changes.
@@ -32,13 +32,11 @@ function useRefreshUser(): void {
   const locale = getLanguage();
 
   useQuery({
-    queryKey: ['me', userId, locale],
-    enabled: !isTokenExpired,
-    async queryFn({ signal }) {
-      const serverUser = await api.get('/me', { signal });
-      const user = serverUser.locale === locale ? serverUser : await api.patch('/me', { body: { locale } });
-      await updateUser(user);
-      return user;
+    queryKey: ['locale', user.id, locale],
+    enabled: !isTokenExpired && user.locale !== locale,
+    async queryFn() {
+      await updateUser(await api.patch('/me', { body: { locale } }));
+      return null;
     },
   });
 }

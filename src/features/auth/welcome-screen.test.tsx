@@ -155,3 +155,9 @@ test('the server learns the language of the device', async () => {
 
   expect(api.user.locale).toBe('de');
 });
+
+test('a launch sends no account request while the language is unchanged', async () => {
+  const { api } = await renderElement(<AccountHost />);
+
+  expect(api.requests.filter(({ path }) => path === '/me')).toEqual([]);
+});

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildCreateWrite } from '@/core/sync';
 
-import { buildFeeding } from '../../../dev/fakes/api';
+import { ANNA, buildFeeding } from '../../../dev/fakes/api';
 import { pressControl, typeText } from '../../../test/interactions';
 import { renderElement } from '../../../test/render';
 
@@ -16,6 +16,14 @@ test('a new display name shows at once', async () => {
   await pressControl(/anna@example.com/);
   await typeText('Your name', 'Anni');
   await pressControl('Save');
+
+  expect(screen.getByText('Anni')).toBeOnTheScreen();
+});
+
+test('a display name that another device has set is loaded', async () => {
+  await renderElement(<SettingsScreen />, {
+    configureApi: (api) => (api.user = { ...ANNA, display_name: 'Anni' }),
+  });
 
   expect(screen.getByText('Anni')).toBeOnTheScreen();
 });

@@ -19,6 +19,7 @@ import { Avatar, requestConfirmation, Row, RowGroup, Section, TabScreen, Text } 
 import { DisplayNameSheet } from './display-name-sheet';
 import { ExportRow } from './export-row';
 import { usePlan } from './plan/use-plan';
+import { useRefreshUser } from './use-refresh-user';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation('settings');
@@ -85,6 +86,7 @@ export function SettingsScreen(): ReactElement {
 function ProfileCard(): ReactElement {
   const user = useCurrentUser();
   const [isEditing, setIsEditing] = useState(false);
+  useRefreshUser();
   return (
     <>
       <RowGroup>
