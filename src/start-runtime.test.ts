@@ -155,6 +155,22 @@ describe('device token', () => {
     );
   });
 
+  test.each([
+    ['abc', 1],
+    ['renewed', 2],
+  ])(
+    'a restart with deviceToken=%s after abc makes %i registrations in all',
+    async (deviceToken, expected) => {
+      const { api, device, services } = await startApp({ device: { deviceToken: 'abc' } });
+      device.configure({ deviceToken });
+
+      await startRuntime(services).synchronize();
+      await advanceTime();
+
+      expect(api.requests.filter(({ path }) => path === '/me/push-token')).toHaveLength(expected);
+    },
+  );
+
   test('an unavailable server is tried again after the next pull', async () => {
     const handle = jest.fn(() => ({ status: 503 }));
     const { device } = await startApp({

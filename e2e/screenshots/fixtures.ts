@@ -18,6 +18,8 @@ const VARIANTS = [
   { colorScheme: 'light', viewport: { width: 390, height: 844 } },
 ] as const;
 
+const BACKGROUND_COLORS = { light: 'rgb(247, 246, 240)', dark: 'rgb(16, 23, 19)' };
+
 // Layout callbacks and sheets react to a resize over several frames.
 const SETTLE_FRAME_COUNT = 12;
 
@@ -38,6 +40,18 @@ function waitForFrames(page: Page, frameCount: number): Promise<void> {
   }, frameCount);
 }
 
+/** react-native-web resubscribes on every render, so a page that is rendering can miss the change. */
+async function setColorScheme(page: Page, colorScheme: keyof typeof BACKGROUND_COLORS): Promise<void> {
+  await expect(async () => {
+    await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+    await waitForFrames(page, 2);
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator('body')).toHaveCSS('background-color', BACKGROUND_COLORS[colorScheme], {
+      timeout: 1000,
+    });
+  }).toPass();
+}
+
 async function findSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
@@ -54,8 +68,7 @@ export const test = base.extend<ScreenshotFixtures>({
     await provide(async (page, name) => {
       await emulateSafeArea(page);
       for (const { colorScheme, viewport } of VARIANTS) {
-        await page.emulateMedia({ colorScheme });
-        await waitForFrames(page, 2);
+        await setColorScheme(page, colorScheme);
         await page.setViewportSize(viewport);
         await waitForFrames(page, SETTLE_FRAME_COUNT);
         const fileName = `${name}.${project.name}.${colorScheme}.${viewport.width}.png`;
