@@ -1,6 +1,7 @@
+// The sync simulation loads this module in Node, so it must not import React Native or a native module.
 import { compareInstants } from '@/core/format/dates';
-import { createId } from '@/core/id';
-import { selectRecord, type Effect, type RecordOf, type SyncState, type WriteInput } from '@/core/sync';
+import type { Effect, RecordOf, SyncState, WriteInput } from '@/core/sync';
+import { selectRecord } from '@/core/sync/selectors';
 
 export type Task = RecordOf<'tasks'>;
 export type Completion = Task['completions'][number];
@@ -8,14 +9,6 @@ export type Completion = Task['completions'][number];
 /** `task` as the store has it now, for a write that is built after a dialog or a toast. */
 export function selectLatestTask(state: SyncState, task: Task): Task {
   return selectRecord(state, 'tasks', task.dog_id, task.id) ?? task;
-}
-
-/** Clamps a future `time` to now. The server does too, but only when the write arrives. */
-export function buildCompletion(
-  fields: Pick<Completion, 'user_id' | 'state' | 'dose'>,
-  time: Date,
-): Completion {
-  return { ...fields, id: createId(), done_at: new Date(Math.min(time.getTime(), Date.now())).toISOString() };
 }
 
 /** Predicts the task's state until the server, which decides it, has been pulled. */

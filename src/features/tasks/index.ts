@@ -5,8 +5,8 @@ export {
   TASK_CATEGORIES,
   type TaskCategory,
 } from './categories';
+export { buildCompletion } from './build-completion';
 export {
-  buildCompletion,
   buildCompletionEffects,
   buildCompletionWrite,
   buildReopenEffects,

@@ -3,8 +3,8 @@ import { useTranslation } from '@/core/i18n';
 import { useSyncClient } from '@/core/sync';
 import { useUndoableWrites } from '@/features/sync-status';
 
+import { buildCompletion } from './build-completion';
 import {
-  buildCompletion,
   buildCompletionWrite,
   buildReopenWrite,
   selectLatestTask,
