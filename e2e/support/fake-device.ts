@@ -22,10 +22,6 @@ export async function tapNotification(page: Page, notification: { path: string }
   await page.evaluate((path) => window.fakeDevice.tapNotification({ path }), notification.path);
 }
 
-export async function runBackgroundTask(page: Page) {
-  await page.evaluate(() => window.fakeDevice.runBackgroundTask());
-}
-
 /** Simulates the return from another app: React Native Web maps `visibilitychange` to an AppState change. */
 export async function returnToForeground(page: Page) {
   await page.evaluate(() => {
