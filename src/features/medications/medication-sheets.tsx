@@ -34,6 +34,7 @@ export function AddMedicationSheet({ dogId, onClose }: SheetProps & { dogId: str
       dogId={dogId}
       title={t('add')}
       initialFields={getNewMedicationFields(today)}
+      startHint={t('form.startHint')}
       onSubmit={(fields) => submitWrites(buildCreateMedicationWrite(dogId, fields))}
       onClose={onClose}
     />

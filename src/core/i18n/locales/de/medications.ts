@@ -42,6 +42,7 @@ export const medications: Translation<'medications'> = {
     addTime: 'Weitere Uhrzeit',
     removeTime: 'Uhrzeit {{number}} entfernen',
     startDate: 'Erster Tag',
+    startHint: 'Geplant wird ab jetzt. Eine frühere Gabe von heute trägst du unter „Medizin“ ein.',
     endDate: 'Letzter Tag',
     noEnd: 'Dauerhaft',
     note: 'Notiz',

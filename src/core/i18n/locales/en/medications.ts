@@ -40,6 +40,7 @@ export const medications = {
     addTime: 'Add a time',
     removeTime: 'Remove time {{number}}',
     startDate: 'First day',
+    startHint: 'Only times from now on are planned. Log a dose for earlier today with “Med given”.',
     endDate: 'Last day',
     noEnd: 'Ongoing',
     note: 'Note',
