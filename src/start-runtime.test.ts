@@ -56,6 +56,19 @@ describe('reminders', () => {
     expect(getReminderTitles()).toEqual([]);
   });
 
+  test.each([
+    ['done', []],
+    ['open', ['Bruno: Dinner']],
+  ] as const)('a delivered reminder whose task is %s leaves %j listed', async (state, expected) => {
+    const { api, device } = await startApp();
+    device.store.setState({ presentedNotifications: device.state.scheduledNotifications });
+    api.records.put({ tasks: [{ ...DINNER, state }] });
+
+    await device.runBackgroundTask();
+
+    expect(device.state.presentedNotifications.map(({ title }) => title)).toEqual(expected);
+  });
+
   test('an archived dog has no reminders', async () => {
     const dogs = [{ ...BRUNO, archived_at: '2027-01-14T10:00:00Z' }];
 

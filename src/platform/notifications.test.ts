@@ -11,10 +11,12 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getAllScheduledNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -41,6 +43,15 @@ beforeEach(() => {
   Object.values(expo).forEach((value) => jest.isMockFunction(value) && value.mockReset());
   expo.getAllScheduledNotificationsAsync.mockResolvedValue([]);
   expo.addNotificationResponseReceivedListener.mockReturnValue({ remove: jest.fn() });
+});
+
+test('only the selected delivered notifications are dismissed', async () => {
+  const delivered = ['kept', 'obsolete'].map((identifier) => ({ request: { identifier } }));
+  expo.getPresentedNotificationsAsync.mockResolvedValue(delivered as ExpoNotifications.Notification[]);
+
+  await createNotifications().dismissNotifications((id) => id === 'obsolete');
+
+  expect(expo.dismissNotificationAsync.mock.calls).toEqual([['obsolete']]);
 });
 
 describe('permission', () => {

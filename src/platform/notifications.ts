@@ -78,6 +78,14 @@ async function replaceScheduledNotifications(notifications: ScheduledNotificatio
   }
 }
 
+async function dismissNotifications(shouldDismiss: (id: string) => boolean): Promise<void> {
+  for (const { request } of await ExpoNotifications.getPresentedNotificationsAsync()) {
+    if (shouldDismiss(request.identifier)) {
+      await ExpoNotifications.dismissNotificationAsync(request.identifier);
+    }
+  }
+}
+
 async function getDeviceToken(): ReturnType<Notifications['getDeviceToken']> {
   try {
     const { data } = await ExpoNotifications.getDevicePushTokenAsync();
@@ -121,6 +129,7 @@ export function createNotifications(): Notifications {
       await createChannels();
       return ExpoNotifications.requestPermissionsAsync();
     }),
+    dismissNotifications,
     getDeviceToken,
     openExactAlarmSettings: hasExactAlarmSwitch
       ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')

@@ -8,6 +8,13 @@ export function createFakeNotifications(device: FakeDevice): Notifications {
   return {
     ...createPermissionGate(device, 'notifications'),
 
+    async dismissNotifications(shouldDismiss) {
+      const presentedNotifications = device.state.presentedNotifications.filter(
+        ({ id }) => !shouldDismiss(id),
+      );
+      device.store.setState({ presentedNotifications });
+    },
+
     async getDeviceToken() {
       const token = device.state.deviceToken;
       return token === null ? null : { token, platform: 'android' };

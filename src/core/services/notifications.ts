@@ -20,6 +20,8 @@ export interface ScheduledNotification extends NotificationContent {
 }
 
 export interface Notifications extends PermissionGate {
+  /** Removes the delivered notifications whose id passes `shouldDismiss` from the system's list. */
+  dismissNotifications: (shouldDismiss: (id: string) => boolean) => Promise<void>;
   /** Returns null when the build has no push configuration. */
   getDeviceToken: () => Promise<{ token: string; platform: 'ios' | 'android' } | null>;
   /** Opens the system switch without which reminders can be an hour late. Null where there is no such switch. */

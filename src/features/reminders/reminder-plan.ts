@@ -6,7 +6,7 @@ import type { Dog, RecordOf } from '@/core/sync';
 import type { ReminderSettings } from './reminder-settings';
 import { getTaskReminders, getVetVisitReminders, type Reminder } from './reminder-times';
 
-interface DogRecords {
+export interface DogRecords {
   dog: Pick<Dog, 'name'>;
   tasks: readonly RecordOf<'tasks'>[];
   vetVisits: readonly RecordOf<'vet_visits'>[];
@@ -66,6 +66,17 @@ function toOverflowNotification({ channel, fireAt }: Reminder): ScheduledNotific
     path: '/',
     fireAt,
   };
+}
+
+/** True for a reminder whose task is closed or whose record is gone. A push's id has no colon. */
+export function isObsoleteReminder(notificationId: string, dogs: DogRecords[]): boolean {
+  const [subjectId, fireTime] = notificationId.split(':');
+  const isStillDue = dogs.some(
+    ({ tasks, vetVisits }) =>
+      tasks.some(({ id, state }) => id === subjectId && state === 'open') ||
+      vetVisits.some(({ id }) => id === subjectId),
+  );
+  return fireTime !== undefined && !isStillDue;
 }
 
 /** The notifications that should be pending at `now`, earliest first. */

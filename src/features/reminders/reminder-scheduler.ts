@@ -1,10 +1,10 @@
 import { AppState } from 'react-native';
 
 import type { Runtime } from '@/core/runtime';
-import type { ScheduledNotification, Services } from '@/core/services';
+import type { Services } from '@/core/services';
 import { selectDogs, selectPreference, selectRecords, type SyncState } from '@/core/sync';
 
-import { planReminders } from './reminder-plan';
+import { isObsoleteReminder, planReminders, type DogRecords } from './reminder-plan';
 import { REMINDER_SETTINGS } from './reminder-settings';
 
 export interface ReminderScheduler {
@@ -12,13 +12,12 @@ export interface ReminderScheduler {
   updateReminders: () => Promise<void>;
 }
 
-function selectPlan(state: SyncState): ScheduledNotification[] {
-  const dogs = selectDogs(state).map((dog) => ({
+function selectDogRecords(state: SyncState): DogRecords[] {
+  return selectDogs(state).map((dog) => ({
     dog,
     tasks: selectRecords(state, 'tasks', dog.id),
     vetVisits: selectRecords(state, 'vet_visits', dog.id),
   }));
-  return planReminders(dogs, selectPreference(state, REMINDER_SETTINGS), new Date());
 }
 
 /** Keeps the system's pending notifications equal to the plan for the record store, pending writes included. */
@@ -35,12 +34,17 @@ export function startReminderScheduler(
     isUpdateWaiting = false;
     try {
       const isGranted = (await notifications.getPermission()) === 'granted';
-      const plan = isGranted ? selectPlan(sync.store.getState()) : [];
+      const state = sync.store.getState();
+      const dogs = selectDogRecords(state);
+      const plan = isGranted
+        ? planReminders(dogs, selectPreference(state, REMINDER_SETTINGS), new Date())
+        : [];
       const planJson = JSON.stringify(plan);
       if (planJson !== appliedPlanJson) {
         appliedPlanJson = planJson;
         await notifications.replaceScheduledNotifications(plan);
       }
+      await notifications.dismissNotifications((id) => isObsoleteReminder(id, dogs));
     } catch {
       appliedPlanJson = null;
       crashReporter.recordError(new Error('Scheduling the reminders failed'));
