@@ -7,6 +7,7 @@ from itertools import product
 from typing import Generic, NamedTuple, TypeVar
 
 EARTH_RADIUS_KM = 6371.0088
+BAND_HEIGHT_KM = 10
 
 ItemT = TypeVar("ItemT")
 Cell = tuple[int, int, int]
@@ -28,6 +29,11 @@ def convert_to_vector(lat: float, lng: float) -> Vector:
         parallel_radius * math.sin(lng_radians),
         EARTH_RADIUS_KM * math.sin(lat_radians),
     )
+
+
+def get_band_index(z: float) -> int:
+    """Returns the number of the slice of the Earth, parallel to the equator, that contains `z`."""
+    return math.floor(z / BAND_HEIGHT_KM)
 
 
 def compute_distance_km(start: Vector, end: Vector) -> float:

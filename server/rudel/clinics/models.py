@@ -49,6 +49,9 @@ class Clinic(models.Model):
     x = models.FloatField()
     y = models.FloatField()
     z = models.FloatField()
+    # A range on `z` would end the index's use, and scan a band across the whole country. A list of
+    # `band_index` values lets the index narrow `y` as well.
+    band_index = models.SmallIntegerField()
 
     # The text as mapped, for display.
     opening_hours = models.CharField(max_length=MAX_HOURS_LENGTH, null=True)
@@ -68,8 +71,8 @@ class Clinic(models.Model):
 
     class Meta:
         indexes = [
-            models.Index(fields=["z", "y", "x"]),
-            models.Index(fields=["is_emergency", "z", "y", "x"]),
+            models.Index(fields=["band_index", "y", "x"]),
+            models.Index(fields=["is_emergency", "band_index", "y", "x"]),
         ]
 
 

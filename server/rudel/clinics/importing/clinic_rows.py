@@ -3,7 +3,7 @@ from datetime import datetime
 
 from opening_hours import OpeningHours
 
-from rudel.clinics.geometry import SpatialGrid, Vector, convert_to_vector
+from rudel.clinics.geometry import SpatialGrid, Vector, convert_to_vector, get_band_index
 from rudel.clinics.holidays import has_holiday_calendar
 from rudel.clinics.importing import tags as osm_tags
 from rudel.clinics.importing.hours_expressions import build_hours_expression, build_open_hour_mask
@@ -45,6 +45,7 @@ class ClinicBuilder:
             lat=lat,
             lng=lng,
             **vector._asdict(),
+            band_index=get_band_index(vector.z),
             opening_hours=opening_hours and opening_hours[:MAX_HOURS_LENGTH],
             hours_expression=hours_expression,
             open_hour_mask=open_hour_mask,
