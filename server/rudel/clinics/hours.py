@@ -110,6 +110,8 @@ def evaluate_day(clinic: Clinic, day: date) -> list[Period]:
 def get_opening_status(clinic: Clinic, now: datetime) -> OpeningStatus:
     if clinic.hours_expression is None:
         return OpeningStatus(OpenState.UNKNOWN)
+    if clinic.hours_expression == ALWAYS_OPEN_EXPRESSION:
+        return OpeningStatus(OpenState.OPEN)
     zone = ZoneInfo(clinic.time_zone)
     local_now = now.astimezone(zone).replace(tzinfo=None)
     today = local_now.date()

@@ -34,8 +34,10 @@ class Contact(DogRecord):
 
 
 class Clinic(models.Model):
+    # InnoDB stores rows in primary key order, so a search reads neighbours without a lookup for each.
+    pk = models.CompositePrimaryKey("band_index", "y", "id")
     # The OpenStreetMap type and id, such as "node-268917040", so that it survives a new import.
-    id = models.CharField(primary_key=True, max_length=40)
+    id = models.CharField(max_length=40, unique=True)
     name = models.CharField(max_length=MAX_NAME_LENGTH, null=True)
     address = models.CharField(max_length=MAX_ADDRESS_LENGTH, null=True)
     phones = models.JSONField(default=list)
@@ -49,8 +51,7 @@ class Clinic(models.Model):
     x = models.FloatField()
     y = models.FloatField()
     z = models.FloatField()
-    # A range on `z` would end the index's use, and scan a band across the whole country. A list of
-    # `band_index` values lets the index narrow `y` as well.
+    # `z` in steps. An index can narrow `y` after a list of `band_index` values, but not after a range of `z`.
     band_index = models.SmallIntegerField()
 
     # The text as mapped, for display.
@@ -70,10 +71,7 @@ class Clinic(models.Model):
     state_codes = models.CharField(max_length=48)
 
     class Meta:
-        indexes = [
-            models.Index(fields=["band_index", "y", "x"]),
-            models.Index(fields=["is_emergency", "band_index", "y", "x"]),
-        ]
+        indexes = [models.Index(fields=["is_emergency", "band_index", "y", "x"])]
 
 
 class Place(models.Model):
