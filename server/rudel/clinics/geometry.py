@@ -36,6 +36,14 @@ def get_band_index(z: float) -> int:
     return math.floor(z / BAND_HEIGHT_KM)
 
 
+def list_band_indexes(center: Vector, radius_km: float) -> range:
+    """Returns the bands of all positions within `radius_km` of `center`."""
+    # Northward, z changes with the cosine of the latitude; the second term bounds the Earth's curvature.
+    cos_latitude = math.hypot(center.x, center.y) / EARTH_RADIUS_KM
+    z_extent = radius_km * cos_latitude + radius_km**2 / (2 * EARTH_RADIUS_KM)
+    return range(get_band_index(center.z - z_extent), get_band_index(center.z + z_extent) + 1)
+
+
 def compute_distance_km(start: Vector, end: Vector) -> float:
     """Returns the great-circle distance."""
     half_chord = math.dist(start, end) / 2

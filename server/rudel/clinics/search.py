@@ -7,7 +7,7 @@ from django.db.models import QuerySet
 from django.db.models.expressions import RawSQL
 from django.db.models.functions import Substr
 
-from rudel.clinics.geometry import Vector, compute_distance_km, convert_to_vector, get_band_index
+from rudel.clinics.geometry import Vector, compute_distance_km, convert_to_vector, list_band_indexes
 from rudel.clinics.hours import OpeningStatus, OpenState, get_opening_status
 from rudel.clinics.models import Clinic
 
@@ -70,7 +70,7 @@ def iterate_by_distance(
     clinics_in_cube = candidates.filter(
         x__range=(center.x - radius_km, center.x + radius_km),
         y__range=(center.y - radius_km, center.y + radius_km),
-        band_index__in=range(get_band_index(center.z - radius_km), get_band_index(center.z + radius_km) + 1),
+        band_index__in=list_band_indexes(center, radius_km),
     ).order_by(dot_product.desc(), "id")
     for clinic in iterate_in_pages(clinics_in_cube, page_size):
         distance_km = compute_distance_km(center, Vector(clinic.x, clinic.y, clinic.z))
