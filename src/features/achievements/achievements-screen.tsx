@@ -3,9 +3,8 @@ import { useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/core/i18n';
 import type { Dog } from '@/core/sync';
-import { DogGuard } from '@/features/dogs';
-import { SyncBanner } from '@/features/sync-status';
-import { Button, Card, EmptyState, RowGroup, Section, StackScreen } from '@/ui';
+import { DogGuard, DogScreen } from '@/features/dogs';
+import { Button, Card, EmptyState, RowGroup, Section } from '@/ui';
 
 import { BadgeGrid } from './badges/badge-grid';
 import { useBadgeStates } from './badges/use-badge-states';
@@ -27,12 +26,7 @@ export function DogAchievements({ dog }: { dog: Dog }): ReactElement {
   const earnedCount = badges.filter((badge) => badge.earnedAt !== null).length;
 
   return (
-    <StackScreen
-      title={t('title')}
-      subtitle={dog.name}
-      fallbackHref={`/dogs/${dog.id}`}
-      banner={<SyncBanner />}
-    >
+    <DogScreen dog={dog} title={t('title')}>
       <Section title={t('challenges.title')} action={current.length > 0 ? addAction : undefined}>
         {current.length > 0 ? (
           <RowGroup>
@@ -68,6 +62,6 @@ export function DogAchievements({ dog }: { dog: Dog }): ReactElement {
         </Section>
       )}
       {isPicking && <ChallengePickerSheet dogId={dog.id} onClose={() => setIsPicking(false)} />}
-    </StackScreen>
+    </DogScreen>
   );
 }

@@ -4,9 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { addDays, getWeekStart, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import type { Dog } from '@/core/sync';
-import { ArchivedBanner, DogGuard } from '@/features/dogs';
-import { SyncBanner } from '@/features/sync-status';
-import { IconButton, RowGroup, StackScreen } from '@/ui';
+import { ArchivedBanner, DogGuard, DogScreen } from '@/features/dogs';
+import { IconButton, RowGroup } from '@/ui';
 
 import { WalkSheet } from './entry/walk-sheet';
 import { useHealthConnection } from './health/use-health-connection';
@@ -32,11 +31,9 @@ export function DogActivity({ dog }: { dog: Dog }): ReactElement {
   const isActive = dog.archived_at === null;
 
   return (
-    <StackScreen
+    <DogScreen
+      dog={dog}
       title={t('title')}
-      subtitle={dog.name}
-      fallbackHref={`/dogs/${dog.id}`}
-      banner={<SyncBanner />}
       actions={
         isActive && (
           <IconButton
@@ -62,6 +59,6 @@ export function DogActivity({ dog }: { dog: Dog }): ReactElement {
       </RowGroup>
       {!week.isLoading && !week.error && <WeekLog days={week.progress.days} />}
       {isAdding && <WalkSheet dogId={dog.id} offersTimer={false} onClose={() => setIsAdding(false)} />}
-    </StackScreen>
+    </DogScreen>
   );
 }

@@ -3,6 +3,7 @@ export { ArchivedBanner } from './archived-banner';
 export { DogAvatar } from './dog-avatar';
 export { describeDog, formatChipNumber, formatDogAge, formatDogSex } from './dog-description';
 export { DogGuard } from './dog-guard';
+export { DogScreen } from './dog-screen';
 export { DogSelector, SingleDogSelector } from './dog-selector';
 export { EditDogScreen } from './edit-dog-screen';
 export { MemberAvatar, useMemberTones } from './member-avatar';

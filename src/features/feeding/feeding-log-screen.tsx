@@ -4,9 +4,9 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { formatDay, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useRecordHistory, type Dog } from '@/core/sync';
-import { DogGuard } from '@/features/dogs';
-import { HistoryFooter, SyncBanner } from '@/features/sync-status';
-import { Button, EmptyState, GroupedList, StackScreen } from '@/ui';
+import { DogGuard, DogScreen } from '@/features/dogs';
+import { HistoryFooter } from '@/features/sync-status';
+import { Button, EmptyState, GroupedList } from '@/ui';
 
 import { EditFeedingSheet } from './edit-feeding-sheet';
 import { FeedingLogRow } from './feeding-row';
@@ -37,11 +37,9 @@ function FeedingLog({ dog }: { dog: Dog }): ReactElement {
   const isEmpty = sections.length === 0;
 
   return (
-    <StackScreen
+    <DogScreen
+      dog={dog}
       title={t('title')}
-      subtitle={dog.name}
-      fallbackHref={`/dogs/${dog.id}`}
-      banner={<SyncBanner />}
       isScrollable={isEmpty}
       footer={<Button icon={PlusIcon} label={t('logTitles.meal')} onPress={() => setIsLogging(true)} />}
     >
@@ -59,6 +57,6 @@ function FeedingLog({ dog }: { dog: Dog }): ReactElement {
       )}
       {isLogging && <FeedingSheet dogId={dog.id} onClose={() => setIsLogging(false)} />}
       {editedFeeding && <EditFeedingSheet feeding={editedFeeding} onClose={() => setEditedFeeding(null)} />}
-    </StackScreen>
+    </DogScreen>
   );
 }

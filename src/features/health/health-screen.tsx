@@ -5,10 +5,10 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 
 import { useTranslation } from '@/core/i18n';
 import type { Dog } from '@/core/sync';
-import { DogGuard } from '@/features/dogs';
+import { DogGuard, DogScreen } from '@/features/dogs';
 import { AddMedicationButton, MedicationsTab } from '@/features/medications';
 import { SyncBanner } from '@/features/sync-status';
-import { Button, IconButton, StackScreen } from '@/ui';
+import { Button, IconButton } from '@/ui';
 
 import { AddDocumentSheet } from './documents/add-document-sheet';
 import { DocumentsTab } from './documents/documents-tab';
@@ -51,10 +51,9 @@ function HealthRecords({ dog }: { dog: Dog }): ReactElement {
   const tab = HEALTH_TABS.find((name) => name === params.tab) ?? 'meds';
   const List = LISTS[tab];
   return (
-    <StackScreen
+    <DogScreen
+      dog={dog}
       title={t('title')}
-      subtitle={dog.name}
-      fallbackHref={`/dogs/${dog.id}`}
       isScrollable={false}
       actions={
         <IconButton
@@ -74,7 +73,7 @@ function HealthRecords({ dog }: { dog: Dog }): ReactElement {
       }
     >
       <List dogId={dog.id} />
-    </StackScreen>
+    </DogScreen>
   );
 }
 

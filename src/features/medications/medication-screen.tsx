@@ -6,9 +6,9 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useNow } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useRecordHistory, type Dog } from '@/core/sync';
-import { DogGuard } from '@/features/dogs';
-import { HistoryFooter, SyncBanner } from '@/features/sync-status';
-import { Button, EmptyState, GroupedList, IconButton, navigateBack, Section, StackScreen, Text } from '@/ui';
+import { DogGuard, DogScreen } from '@/features/dogs';
+import { HistoryFooter } from '@/features/sync-status';
+import { Button, EmptyState, GroupedList, IconButton, navigateBack, Section, Text } from '@/ui';
 
 import { CourseSummary } from './course-summary';
 import { selectCourseTasks, type Course, type Medication } from './courses';
@@ -40,16 +40,11 @@ function CourseLookup({ dog }: { dog: Dog }): ReactElement {
     return <CourseDetails dog={dog} course={course} />;
   }
   return (
-    <StackScreen
-      title={t('title')}
-      subtitle={dog.name}
-      fallbackHref={getListHref(dog)}
-      banner={<SyncBanner />}
-    >
+    <DogScreen dog={dog} title={t('title')} fallbackHref={getListHref(dog)}>
       <EmptyState tone="medication" title={t('unavailable.title')}>
         <Button label={t('unavailable.openList')} onPress={() => router.dismissTo(getListHref(dog))} />
       </EmptyState>
-    </StackScreen>
+    </DogScreen>
   );
 }
 
@@ -75,9 +70,9 @@ function CourseDetails({ dog, course }: { dog: Dog; course: Course }): ReactElem
   }
 
   return (
-    <StackScreen
+    <DogScreen
+      dog={dog}
       title={course.step.name}
-      subtitle={dog.name}
       fallbackHref={getListHref(dog)}
       actions={
         <IconButton
@@ -86,7 +81,6 @@ function CourseDetails({ dog, course }: { dog: Dog; course: Course }): ReactElem
           onPress={() => setSheet({ kind: 'edit', step: course.step })}
         />
       }
-      banner={<SyncBanner />}
       footer={
         course.status === 'current' && (
           <Button icon={CheckIcon} label={t('given.title')} onPress={() => setSheet({ kind: 'medGiven' })} />
@@ -127,6 +121,6 @@ function CourseDetails({ dog, course }: { dog: Dog; course: Course }): ReactElem
       {sheet?.kind === 'medGiven' && (
         <MedGivenSheet dogId={dog.id} courseId={course.id} onClose={closeSheet} />
       )}
-    </StackScreen>
+    </DogScreen>
   );
 }

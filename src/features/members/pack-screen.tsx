@@ -4,9 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { useCurrentUser } from '@/core/auth';
 import { useTranslation } from '@/core/i18n';
 import { useIsOwner, useMemberNames, useRecords, type Dog, type Member } from '@/core/sync';
-import { DogGuard } from '@/features/dogs';
-import { SyncBanner } from '@/features/sync-status';
-import { ActionRow, Avatar, Row, RowGroup, Section, StackScreen, Text } from '@/ui';
+import { DogGuard, DogScreen } from '@/features/dogs';
+import { ActionRow, Avatar, Row, RowGroup, Section, Text } from '@/ui';
 
 import { CareSheetSection } from './care-sheet-section';
 import { InviteSection } from './invite-section';
@@ -30,12 +29,7 @@ function Pack({ dog }: { dog: Dog }): ReactElement {
   const ownMember = members.find((member) => member.user_id === user.id);
 
   return (
-    <StackScreen
-      title={t('title')}
-      subtitle={dog.name}
-      fallbackHref={`/dogs/${dog.id}`}
-      banner={<SyncBanner />}
-    >
+    <DogScreen dog={dog} title={t('title')}>
       <Section
         title={t('members')}
         detail={t('memberCount', { memberCount: Math.max(members.length, 1), limit: MAX_MEMBER_COUNT })}
@@ -73,7 +67,7 @@ function Pack({ dog }: { dog: Dog }): ReactElement {
       {isOwner && selectedMember && (
         <MemberSheet dog={dog} member={selectedMember} onClose={() => setSelectedId(null)} />
       )}
-    </StackScreen>
+    </DogScreen>
   );
 }
 

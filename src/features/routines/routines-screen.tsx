@@ -5,10 +5,9 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/core/i18n';
 import { useRecords, type Dog } from '@/core/sync';
-import { DogGuard } from '@/features/dogs';
-import { SyncBanner } from '@/features/sync-status';
+import { DogGuard, DogScreen } from '@/features/dogs';
 import { getCategoryLabel, TASK_CATEGORIES } from '@/features/tasks';
-import { Button, EmptyState, GroupedList, IconButton, ScreenScrollView, StackScreen } from '@/ui';
+import { Button, EmptyState, GroupedList, IconButton, ScreenScrollView } from '@/ui';
 
 import { RoutineRow } from './routine-row';
 import { AddRoutineSheet, EditRoutineSheet } from './routine-sheets';
@@ -44,14 +43,12 @@ function RoutineList({ dog }: { dog: Dog }): ReactElement {
   }
 
   return (
-    <StackScreen
+    <DogScreen
+      dog={dog}
       title={t('title')}
-      subtitle={dog.name}
-      fallbackHref={`/dogs/${dog.id}`}
       actions={
         <IconButton icon={ListPlusIcon} accessibilityLabel={t('templates.title')} onPress={openTemplates} />
       }
-      banner={<SyncBanner />}
       footer={<Button icon={PlusIcon} label={t('add')} onPress={() => setIsAdding(true)} />}
       isScrollable={false}
     >
@@ -73,6 +70,6 @@ function RoutineList({ dog }: { dog: Dog }): ReactElement {
       {editedRoutine && (
         <EditRoutineSheet dog={dog} routine={editedRoutine} onClose={() => setEditedRoutine(null)} />
       )}
-    </StackScreen>
+    </DogScreen>
   );
 }

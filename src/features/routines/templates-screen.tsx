@@ -4,10 +4,10 @@ import { useRef, useState, type ReactElement } from 'react';
 import { formatDay, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useRecords, type Dog } from '@/core/sync';
-import { DogGuard } from '@/features/dogs';
-import { SyncBanner, useUndoableWrites } from '@/features/sync-status';
+import { DogGuard, DogScreen } from '@/features/dogs';
+import { useUndoableWrites } from '@/features/sync-status';
 import { CATEGORY_ICONS } from '@/features/tasks';
-import { Button, CheckButton, EmptyState, navigateBack, Row, RowGroup, StackScreen, Text } from '@/ui';
+import { Button, CheckButton, EmptyState, navigateBack, Row, RowGroup, Text } from '@/ui';
 
 import { RoutineFormSheet } from './routine-form-sheet';
 import { buildCreateRoutineWrite } from './routine-writes';
@@ -49,11 +49,9 @@ function TemplateList({ dog }: { dog: Dog }): ReactElement {
   }
 
   return (
-    <StackScreen
+    <DogScreen
+      dog={dog}
       title={t('templates.title')}
-      subtitle={dog.name}
-      fallbackHref={dashboardHref}
-      banner={<SyncBanner />}
       footer={
         <>
           {count > 0 && <Button label={t('templates.add', { count })} onPress={() => void addRoutines()} />}
@@ -97,7 +95,7 @@ function TemplateList({ dog }: { dog: Dog }): ReactElement {
           onClose={() => setEditedDraft(null)}
         />
       )}
-    </StackScreen>
+    </DogScreen>
   );
 }
 

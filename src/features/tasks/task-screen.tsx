@@ -7,9 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { useNow } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useRecord, type Dog } from '@/core/sync';
-import { DogGuard } from '@/features/dogs';
-import { SyncBanner } from '@/features/sync-status';
-import { Banner, Button, EmptyState, RowGroup, Section, spacing, StackScreen } from '@/ui';
+import { DogGuard, DogScreen } from '@/features/dogs';
+import { Banner, Button, EmptyState, RowGroup, Section, spacing } from '@/ui';
 
 import { isTooEarly } from './completion-checks';
 import { CompletionRow } from './completion-row';
@@ -32,16 +31,11 @@ function TaskLookup({ dog }: { dog: Dog }): ReactElement {
     return <TaskDetails dog={dog} task={task} />;
   }
   return (
-    <StackScreen
-      title={t('title')}
-      subtitle={dog.name}
-      fallbackHref={`/dogs/${dog.id}`}
-      banner={<SyncBanner />}
-    >
+    <DogScreen dog={dog} title={t('title')}>
       <EmptyState tone="other" title={t('unavailable.title')} message={t('unavailable.message')}>
         <Button label={t('unavailable.openDog')} onPress={() => router.dismissTo(`/dogs/${dog.id}`)} />
       </EmptyState>
-    </StackScreen>
+    </DogScreen>
   );
 }
 
@@ -54,11 +48,9 @@ function TaskDetails({ dog, task }: { dog: Dog; task: Task }): ReactElement {
   const doneCount = countDoneCompletions(task);
 
   return (
-    <StackScreen
+    <DogScreen
+      dog={dog}
       title={t('title')}
-      subtitle={dog.name}
-      fallbackHref={`/dogs/${dog.id}`}
-      banner={<SyncBanner />}
       actions={task.origin === 'manual' && <EditTaskButton task={task} />}
       footer={
         task.state !== 'done' && (
@@ -104,7 +96,7 @@ function TaskDetails({ dog, task }: { dog: Dog; task: Task }): ReactElement {
         </Section>
       )}
       {isEnteringTime && <DoneTimeSheet task={task} onClose={() => setIsEnteringTime(false)} />}
-    </StackScreen>
+    </DogScreen>
   );
 }
 

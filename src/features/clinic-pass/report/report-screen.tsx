@@ -10,9 +10,8 @@ import { useState, type ReactElement } from 'react';
 import { formatNumber, useToday } from '@/core/format';
 import { getLanguage, getTranslator, useTranslation } from '@/core/i18n';
 import type { Dog } from '@/core/sync';
-import { DogGuard } from '@/features/dogs';
-import { SyncBanner } from '@/features/sync-status';
-import { Banner, RowGroup, Section, StackScreen, SwitchRow, type Icon, type Tone } from '@/ui';
+import { DogGuard, DogScreen } from '@/features/dogs';
+import { Banner, RowGroup, Section, SwitchRow, type Icon, type Tone } from '@/ui';
 
 import { LanguageSwitch } from '../language-switch';
 import { usePassContent } from '../pass/use-pass-content';
@@ -55,11 +54,10 @@ function ReportOptions({ dog }: { dog: Dog }): ReactElement {
   }
 
   return (
-    <StackScreen
+    <DogScreen
+      dog={dog}
       title={t('report.title')}
-      subtitle={dog.name}
       fallbackHref={`/dogs/${dog.id}/health`}
-      banner={<SyncBanner />}
       footer={
         <SharePdfButton
           dog={dog}
@@ -100,6 +98,6 @@ function ReportOptions({ dog }: { dog: Dog }): ReactElement {
       <Section title={t('language')}>
         <LanguageSwitch value={language} onChange={setLanguage} />
       </Section>
-    </StackScreen>
+    </DogScreen>
   );
 }

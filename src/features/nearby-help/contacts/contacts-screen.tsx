@@ -3,9 +3,8 @@ import { useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/core/i18n';
 import { useRecords, type Dog } from '@/core/sync';
-import { DogGuard } from '@/features/dogs';
-import { SyncBanner } from '@/features/sync-status';
-import { Button, EmptyState, StackScreen } from '@/ui';
+import { DogGuard, DogScreen } from '@/features/dogs';
+import { Button, EmptyState } from '@/ui';
 
 import { ContactList } from './contact-list';
 import { ContactSheet } from './contact-sheet';
@@ -20,11 +19,9 @@ function DogContacts({ dog }: { dog: Dog }): ReactElement {
   const [isAdding, setIsAdding] = useState(false);
 
   return (
-    <StackScreen
+    <DogScreen
+      dog={dog}
       title={t('contacts.title')}
-      subtitle={dog.name}
-      fallbackHref={`/dogs/${dog.id}`}
-      banner={<SyncBanner />}
       footer={<Button icon={PlusIcon} label={t('contacts.add')} onPress={() => setIsAdding(true)} />}
     >
       {contacts.length > 0 ? (
@@ -33,6 +30,6 @@ function DogContacts({ dog }: { dog: Dog }): ReactElement {
         <EmptyState title={t('contacts.emptyTitle')} message={t('contacts.emptyMessage')} />
       )}
       {isAdding && <ContactSheet dogId={dog.id} onClose={() => setIsAdding(false)} />}
-    </StackScreen>
+    </DogScreen>
   );
 }
