@@ -1,12 +1,13 @@
 import path from 'node:path';
 
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../scripts/processes';
 import { emulateSafeArea } from '../support/fake-device';
 import { test as base, expect } from '../support/fixtures';
 import type { SeededHousehold } from '../support/server-stack';
+
+import { findSeriousViolations, findSmallTouchTargets } from './accessibility';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build', 'screenshots');
 
@@ -26,7 +27,7 @@ const SETTLE_FRAME_COUNT = 12;
 interface ScreenshotFixtures {
   /** Returns the text of the project's language. */
   localize: (english: string, german: string) => string;
-  /** Saves `<name>.<language>.<scheme>.<width>.png` for each variant, and fails on a serious axe violation. */
+  /** Saves `<name>.<language>.<scheme>.<width>.png` for each variant, and checks accessibility. */
   capture: (page: Page, name: string) => Promise<void>;
   /** A new copy of the sample household. */
   household: SeededHousehold;
@@ -52,13 +53,6 @@ async function setColorScheme(page: Page, colorScheme: keyof typeof BACKGROUND_C
   }).toPass();
 }
 
-async function findSeriousViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
-}
-
 export const test = base.extend<ScreenshotFixtures>({
   localize: async ({}, provide, { project }) => {
     await provide((english, german) => (project.name === 'de' ? german : english));
@@ -75,6 +69,7 @@ export const test = base.extend<ScreenshotFixtures>({
         await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
       }
       expect.soft(await findSeriousViolations(page), `axe violations on ${name}`).toEqual([]);
+      expect.soft(await findSmallTouchTargets(page), `small touch targets on ${name}`).toEqual([]);
     });
   },
 
