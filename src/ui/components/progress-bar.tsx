@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { clampProgress, useSpringProgress } from '../motion';
+import { useSpringProgress } from '../motion';
 import { useTheme, type Tone } from '../theme';
+
+import { getProgressAccessibilityProps } from './progress-accessibility';
 
 export interface ProgressBarProps {
   /** From 0 to 1. */
@@ -22,12 +24,7 @@ export function ProgressBar({
   const fillStyle = useAnimatedStyle(() => ({ width: `${animatedProgress.get() * 100}%` }));
   return (
     <View
-      accessible
-      role="progressbar"
-      aria-label={accessibilityLabel}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(clampProgress(progress) * 100)}
+      {...getProgressAccessibilityProps(progress, accessibilityLabel)}
       style={[styles.bar, { backgroundColor: soft }]}
     >
       <Animated.View style={[styles.bar, { backgroundColor: strong }, fillStyle]} />

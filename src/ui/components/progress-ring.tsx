@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
-import { clampProgress, useSpringProgress } from '../motion';
+import { useSpringProgress } from '../motion';
 import { brandColors, fonts, useTheme } from '../theme';
 
+import { getProgressAccessibilityProps } from './progress-accessibility';
 import { Text } from './text';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
@@ -41,12 +42,7 @@ export function ProgressRing({
 
   return (
     <View
-      accessible
-      role="progressbar"
-      aria-label={accessibilityLabel}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(clampProgress(progress) * 100)}
+      {...getProgressAccessibilityProps(progress, accessibilityLabel)}
       aria-valuetext={label}
       style={[styles.ring, { width: size, height: size }]}
     >
