@@ -27,7 +27,7 @@ export function Banner({ message, icon: BannerIcon, tone = 'other', action }: Ba
       aria-live="polite"
       style={[styles.banner, { backgroundColor: soft }]}
     >
-      <BannerIcon color={strong} size={20} weight={isAlert ? 'fill' : 'regular'} />
+      {!isLargeText && <BannerIcon color={strong} size={20} weight={isAlert ? 'fill' : 'regular'} />}
       <View style={styles.content}>
         <Text
           variant="captionStrong"

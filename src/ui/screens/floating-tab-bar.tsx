@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text, type Icon } from '../components';
 import { PressableScale } from '../motion';
@@ -16,7 +16,7 @@ import {
   useTheme,
 } from '../theme';
 
-const MIN_WIDTH_FOR_EQUAL_TABS = 375;
+const MIN_REGULAR_WIDTH = 375;
 
 export interface TabItem {
   routeName: string;
@@ -31,7 +31,9 @@ export function FloatingTabBar({
 }: BottomTabBarProps & { tabs: TabItem[] }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const hasEqualWidths = useScaledWidth() >= MIN_WIDTH_FOR_EQUAL_TABS;
+  const hasEqualWidths = useScaledWidth() >= MIN_REGULAR_WIDTH;
+  // Four German labels fill the bar of a narrow phone at their default size.
+  const maxFontScale = useWindowDimensions().width >= MIN_REGULAR_WIDTH ? 1.15 : 1;
   const bottom = useBottomOffset(spacing.md);
   const focusedRouteName = state.routes[state.index]?.name;
   return (
@@ -50,6 +52,8 @@ export function FloatingTabBar({
               role="tab"
               aria-label={label}
               aria-selected={isSelected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
               haptic="selection"
               onPress={() => navigation.navigate(routeName)}
               style={[styles.tab, hasEqualWidths && styles.equalWidthTab, isSelected && styles.selectedTab]}
@@ -63,7 +67,7 @@ export function FloatingTabBar({
                 variant="small"
                 color={isSelected ? 'onPrimary' : 'muted'}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.15}
+                maxFontSizeMultiplier={maxFontScale}
               >
                 {label}
               </Text>
