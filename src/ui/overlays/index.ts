@@ -1,10 +1,4 @@
 export * from './overlay-provider';
-export {
-  requestConfirmation,
-  showToast,
-  useIsSheetOpen,
-  type ConfirmOptions,
-  type ToastOptions,
-} from './overlay-store';
+export { requestConfirmation, showToast, useIsSheetOpen, type ConfirmOptions } from './overlay-store';
 export * from './sheet';
 export * from './use-back-button';

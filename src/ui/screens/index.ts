@@ -1,7 +1,7 @@
 export * from './floating-tab-bar';
 export * from './grouped-list';
 export * from './navigate-back';
-export { ScreenScrollView, useBottomBarHeight, useScreenPadding } from './screen-layout';
+export { ScreenScrollView, useBottomBarHeight } from './screen-layout';
 export * from './screen-list';
 export * from './stack-header';
 export * from './stack-screen';
