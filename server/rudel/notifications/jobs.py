@@ -12,6 +12,8 @@ from rudel.notifications.senders import PushSender, PushSubject, create_push_sen
 
 logger = logging.getLogger(__name__)
 
+# After this, a message whose worker died is due again.
+CLAIM_TIMEOUT = timedelta(minutes=2)
 FIRST_RETRY_DELAY = timedelta(seconds=5)
 MAX_BACKOFF_EXPONENT = 8
 NOTIFICATION_RETENTION = timedelta(days=3)
@@ -21,36 +23,42 @@ NOTIFICATION_RETENTION = timedelta(days=3)
 def send_push_messages() -> None:
     """Sends every due PushMessage. It runs after each write that adds one, and periodically for retries."""
     sender = create_push_sender()
-    while send_next_message(sender):
-        pass
+    while message := claim_next_message():
+        send_message(sender, message)
 
 
 @transaction.atomic
-def send_next_message(sender: PushSender) -> bool:
-    """Returns False when no message is due."""
+def claim_next_message() -> PushMessage | None:
+    """Defers a due message instead of keeping it locked, since no write may wait for the PushSender."""
     now = timezone.now()
     due_messages = PushMessage.objects.filter(next_attempt_at__lte=now).order_by("next_attempt_at", "id")
     message = due_messages.select_for_update(skip_locked=True).first()
-    if message is None:
-        return False
+    if message:
+        message.next_attempt_at = now + CLAIM_TIMEOUT
+        message.save(update_fields=["next_attempt_at"])
+    return message
 
+
+def send_message(sender: PushSender, message: PushMessage) -> None:
+    # A queryset, because a write may have withdrawn the row since it was claimed.
+    stored_message = PushMessage.objects.filter(id=message.id)
     try:
         with transaction.atomic():
             send_to_member(sender, message)
+            stored_message.delete()
     except Exception as error:
         logger.warning("PushMessage %s failed with %s", message.id, type(error).__name__)
-        exponent = min(message.attempt_count, MAX_BACKOFF_EXPONENT)
-        message.next_attempt_at = now + FIRST_RETRY_DELAY * 2**exponent
-        message.attempt_count += 1
-        message.save(update_fields=["next_attempt_at", "attempt_count"])
-    else:
-        message.delete()
-    return True
+        retry_delay = FIRST_RETRY_DELAY * 2 ** min(message.attempt_count, MAX_BACKOFF_EXPONENT)
+        stored_message.update(
+            next_attempt_at=timezone.now() + retry_delay, attempt_count=message.attempt_count + 1
+        )
 
 
 def send_to_member(sender: PushSender, message: PushMessage) -> None:
     if Membership.objects.filter_active().filter(dog_id=message.dog_id, user_id=message.user_id).exists():
-        subject = PushSubject(dog_id=message.dog_id, kind=message.kind, record_id=message.record_id)
+        subject = PushSubject(
+            message_id=message.id, dog_id=message.dog_id, kind=message.kind, record_id=message.record_id
+        )
         sender.send(message.user_id, message.title, message.body, subject)
 
 

@@ -7,13 +7,15 @@ from django.utils.module_loading import import_string
 
 from rudel.accounts.models import Device
 from rudel.common.live_updates import signal_users
-from rudel.notifications.models import DeviceNotification
+from rudel.notifications.models import DeviceNotification, PushMessage
 
 
 @dataclass(frozen=True, kw_only=True)
 class PushSubject:
     """What a push is about, so that a tap can open it."""
 
+    # The same in every attempt at one PushMessage.
+    message_id: int
     dog_id: UUID
     kind: str
     record_id: UUID | None
@@ -28,6 +30,9 @@ class DeviceQueueSender:
     """Needs no push gateway: queues the push for each device's next pull, and signals the open apps."""
 
     def send(self, user_id: UUID, title: str, body: str, subject: PushSubject) -> None:
+        # The lock lasts until the job commits, so delete_pushes either precedes the insert or sees it.
+        if not PushMessage.objects.select_for_update().filter(id=subject.message_id).exists():
+            return
         DeviceNotification.objects.bulk_create(
             DeviceNotification(
                 device=device,

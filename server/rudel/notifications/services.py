@@ -3,6 +3,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import Q
 
 from rudel.accounts.models import Device, User
 from rudel.common.localization import LocalizedText
@@ -58,11 +59,16 @@ def queue_push(
 
 def withdraw_pushes(write: DogWrite, *, record_id: UUID) -> None:
     """Deletes the undelivered pushes about `record_id`, for a write that makes them untrue."""
-    messages = PushMessage.objects.filter(dog=write.dog, record_id=record_id)
-    # A locked message is being sent, and a write must not wait for the PushSender.
-    message_ids = list(messages.select_for_update(skip_locked=True).values_list("id", flat=True))
+    delete_pushes(Q(dog=write.dog, record_id=record_id))
+
+
+def delete_pushes(push_filter: Q) -> None:
+    """Deletes the undelivered pushes that match `push_filter`, including one that is being sent."""
+    # Delete by primary key: locking a secondary index first deadlocks with the job that holds the row.
+    message_ids = list(PushMessage.objects.filter(push_filter).values_list("id", flat=True))
     PushMessage.objects.filter(id__in=message_ids).delete()
-    DeviceNotification.objects.filter(dog=write.dog, record_id=record_id).delete()
+    # Last, since a message becomes a DeviceNotification until it is deleted.
+    DeviceNotification.objects.filter(push_filter).delete()
 
 
 @transaction.atomic

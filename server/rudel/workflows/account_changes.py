@@ -6,13 +6,14 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import Q
 
 from rudel.accounts.email_codes import hash_email
 from rudel.accounts.models import EmailCode, User
 from rudel.accounts.sessions import lock_user
 from rudel.common.live_updates import disconnect_devices
 from rudel.dogs.writes import DogWrite, lock_dog, open_dog_write
-from rudel.notifications.models import DeviceNotification, PushMessage
+from rudel.notifications.services import delete_pushes
 from rudel.schedule.models import Completion
 from rudel.workflows.dogs import delete_dog
 
@@ -63,5 +64,4 @@ def delete_account(user: User) -> None:
 def delete_pushes_naming(user: User, *, dog_ids: list[UUID]) -> None:
     """A push names only members who have a completion of its task, since an undo withdraws it."""
     task_ids = Completion.objects.filter(user=user).values("task_id")
-    PushMessage.objects.filter(dog_id__in=dog_ids, record_id__in=task_ids).delete()
-    DeviceNotification.objects.filter(dog_id__in=dog_ids, record_id__in=task_ids).delete()
+    delete_pushes(Q(dog_id__in=dog_ids, record_id__in=task_ids))

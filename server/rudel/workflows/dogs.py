@@ -3,6 +3,8 @@
 from datetime import datetime
 from typing import Any
 
+from django.db.models import Q
+
 from rudel.accounts.models import User
 from rudel.activity.services import apply_goal_change, initialize_progress, rebuild_progress
 from rudel.common.errors import FieldError, LimitReachedError
@@ -13,6 +15,7 @@ from rudel.dogs.models import Dog, DogRevision, Membership
 from rudel.dogs.serializers import MAX_LIST_LENGTH
 from rudel.dogs.writes import DogWrite, open_dog_write
 from rudel.health.vaccination_tasks import refresh_vaccination_tasks
+from rudel.notifications.services import delete_pushes
 from rudel.schedule.routines import refresh_schedule
 
 TEXT_LIST_FIELDS = ("allergies", "conditions")
@@ -83,4 +86,6 @@ def set_archived_at(write: DogWrite, archived_at: datetime | None) -> Dog:
 
 def delete_dog(write: DogWrite) -> None:
     delete_dog_directory_after_commit(write.dog.id)
+    # The cascade could miss a push that is being queued for a device.
+    delete_pushes(Q(dog=write.dog))
     write.delete_dog()

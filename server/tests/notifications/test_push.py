@@ -7,7 +7,7 @@ from rudel.accounts.models import User
 from rudel.common.localization import LocalizedText
 from rudel.dogs.models import Membership
 from rudel.dogs.writes import open_dog_write
-from rudel.notifications.jobs import prune_notifications, send_push_messages
+from rudel.notifications.jobs import claim_next_message, prune_notifications, send_push_messages
 from rudel.notifications.models import PushMessage, PushToken
 from rudel.notifications.services import PushTemplate, queue_push
 from tests.support.client import UserClient
@@ -108,6 +108,19 @@ def test_periodic_job_sends_a_push_that_the_broker_missed(push_as_caregiver, sen
     send_push_messages()
 
     assert len(sent_pushes) == 1
+
+
+@pytest.mark.parametrize(("instant", "expected_count"), [("05:02:04", 0), ("05:02:05", 1)])
+def test_claimed_push_is_due_again_after_the_claim_timeout(
+    failed_push, sent_pushes, set_clock, instant, expected_count
+):
+    set_clock("2027-02-01T05:00:05Z")
+    claim_next_message()
+    set_clock(f"2027-02-01T{instant}Z")
+
+    send_push_messages()
+
+    assert len(sent_pushes) == expected_count
 
 
 def test_unsent_push_is_pruned_after_three_days(failed_push, set_clock):
