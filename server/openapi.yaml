@@ -3911,15 +3911,11 @@ components:
           type: string
           format: uuid
           readOnly: true
-        streak_days:
-          type: integer
-          maximum: 2147483647
-          minimum: 0
-        streak_expires_at:
-          type: string
-          format: date-time
-          readOnly: true
-          nullable: true
+        latest_streaks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Streak'
+          description: At most two, newest first.
         longest_streak_days:
           type: integer
           maximum: 2147483647
@@ -3942,11 +3938,10 @@ components:
       - available_challenges
       - dog_id
       - id
+      - latest_streaks
       - longest_streak_days
       - milestones
       - past_goals
-      - streak_days
-      - streak_expires_at
     Badge:
       type: object
       properties:
@@ -5969,6 +5964,25 @@ components:
       required:
       - done_at
       - id
+    Streak:
+      type: object
+      properties:
+        day_count:
+          type: integer
+        start_at:
+          type: string
+          format: date-time
+        end_at:
+          type: string
+          format: date-time
+        expires_at:
+          type: string
+          format: date-time
+      required:
+      - day_count
+      - end_at
+      - expires_at
+      - start_at
     Symptom:
       type: object
       properties:

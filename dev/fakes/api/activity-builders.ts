@@ -1,5 +1,5 @@
 import type { Schemas } from '@/core/api';
-import { addDays, toDate } from '@/core/format';
+import { addDays, toDate, type PlainDate } from '@/core/format';
 import { createId } from '@/core/id';
 import type { RecordOf } from '@/core/sync';
 
@@ -33,13 +33,23 @@ export function buildActivitySummary(
   return {
     id: createId(),
     dog_id: BRUNO.id,
-    streak_days: 0,
-    streak_expires_at: null,
+    latest_streaks: [],
     longest_streak_days: 0,
     past_goals: [],
     milestones: [],
     available_challenges: SAMPLE_CHALLENGES,
     ...fields,
+  };
+}
+
+/** A streak of `dayCount` days whose last is `lastDate`, in the device's time zone. */
+export function buildStreak(dayCount: number, lastDate: PlainDate): Schemas['Streak'] {
+  const getDayStart = (dayOffset: number): string => toDate(addDays(lastDate, dayOffset)).toISOString();
+  return {
+    day_count: dayCount,
+    start_at: getDayStart(1 - dayCount),
+    end_at: getDayStart(1),
+    expires_at: getDayStart(2),
   };
 }
 

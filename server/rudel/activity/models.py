@@ -62,6 +62,23 @@ class Streak(models.Model):
     class Meta:
         indexes = [models.Index(fields=["dog", "ends_on"]), models.Index(fields=["dog", "day_count"])]
 
+    @classmethod
+    def from_range(cls, dog: Dog, starts_on: date, ends_on: date) -> "Streak":
+        return cls(dog=dog, starts_on=starts_on, ends_on=ends_on, day_count=(ends_on - starts_on).days + 1)
+
+    @property
+    def start_at(self) -> datetime:
+        return self.dog.get_day_start(self.starts_on)
+
+    @property
+    def end_at(self) -> datetime:
+        return self.dog.get_day_start(self.ends_on + ONE_DAY)
+
+    @property
+    def expires_at(self) -> datetime:
+        """The end of the day after `ends_on`: an unfinished day does not end a streak."""
+        return self.dog.get_day_start(self.ends_on + 2 * ONE_DAY)
+
 
 class ActivitySummary(DogRecord):
     """A dog's running totals, so that neither a write nor a phone has to read the whole history."""
@@ -73,9 +90,9 @@ class ActivitySummary(DogRecord):
     outing_count = models.PositiveIntegerField(default=0)
     distance_km = models.DecimalField(max_digits=12, decimal_places=2, default=Decimal(0))
     completed_challenge_count = models.PositiveIntegerField(default=0)
-    # The dog's latest Streak, which may have expired.
-    streak_days = models.PositiveIntegerField(default=0)
-    streak_ends_on = models.DateField(null=True, blank=True)
+    # `{"starts_on": <ISO date>, "ends_on": <ISO date>}` of the dog's two latest Streak rows, newest first.
+    # An activity can be dated tomorrow, so the running streak is not always the latest.
+    latest_streak_ranges = models.JSONField(default=list)
     longest_streak_days = models.PositiveIntegerField(default=0)
     # `{"ends_on": <ISO date>, "goal_min": <int>}` items, oldest first. Later days have the current goal.
     past_goals = models.JSONField(default=list)
@@ -85,9 +102,14 @@ class ActivitySummary(DogRecord):
         constraints = [models.UniqueConstraint(fields=["dog"], name="unique_activity_summary")]
 
     @property
-    def streak_expires_at(self) -> datetime | None:
-        """The end of the day after `streak_ends_on`: an unfinished day does not end a streak."""
-        return self.dog.get_day_start(self.streak_ends_on + 2 * ONE_DAY) if self.streak_ends_on else None
+    def latest_streaks(self) -> list[Streak]:
+        """Unsaved copies of the rows in `latest_streak_ranges`."""
+        return [
+            Streak.from_range(
+                self.dog, date.fromisoformat(item["starts_on"]), date.fromisoformat(item["ends_on"])
+            )
+            for item in self.latest_streak_ranges
+        ]
 
     def get_goal_min(self, day: date) -> int:
         for past_goal in self.past_goals:

@@ -66,6 +66,13 @@ class MilestoneSerializer(Serializer):
     target = serializers.IntegerField()
 
 
+class StreakSerializer(Serializer):
+    day_count = serializers.IntegerField()
+    start_at = InstantField()
+    end_at = InstantField()
+    expires_at = InstantField()
+
+
 class PastGoalSerializer(Serializer):
     ends_on = serializers.DateField()
     goal_min = serializers.IntegerField()
@@ -73,7 +80,7 @@ class PastGoalSerializer(Serializer):
 
 # The two catalogs are synced with the summary, so that phones show them offline and repeat no rule.
 class ActivitySummarySerializer(RecordSerializer[ActivitySummary]):
-    streak_expires_at = InstantField(read_only=True, allow_null=True)
+    latest_streaks = StreakSerializer(many=True, help_text="At most two, newest first.")
     past_goals = PastGoalSerializer(many=True)
     milestones = serializers.SerializerMethodField()
     available_challenges = serializers.SerializerMethodField()
@@ -83,8 +90,7 @@ class ActivitySummarySerializer(RecordSerializer[ActivitySummary]):
         fields = [
             "id",
             "dog_id",
-            "streak_days",
-            "streak_expires_at",
+            "latest_streaks",
             "longest_streak_days",
             "past_goals",
             "milestones",

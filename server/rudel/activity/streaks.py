@@ -4,7 +4,6 @@ from datetime import date
 
 from rudel.activity.days import TotalsByDay
 from rudel.activity.models import ONE_DAY, ActivitySummary, Streak
-from rudel.dogs.models import Dog
 
 
 def update_streaks(summary: ActivitySummary, *, day: date, is_goal_met: bool) -> None:
@@ -30,10 +29,11 @@ def update_streaks(summary: ActivitySummary, *, day: date, is_goal_met: bool) ->
 
 
 def is_day_up_to_date(summary: ActivitySummary, *, day: date, is_goal_met: bool) -> bool:
-    """Saves most writes a query. `summary` knows only the latest streak, so an earlier `day` gives False."""
-    if summary.streak_ends_on is None or day > summary.streak_ends_on:
+    """Saves most writes a query. It reads only the latest streak, so an earlier `day` gives False."""
+    latest_streak = next(iter(summary.latest_streaks), None)
+    if latest_streak is None or day > latest_streak.ends_on:
         return not is_goal_met
-    return is_goal_met and (summary.streak_ends_on - day).days < summary.streak_days
+    return is_goal_met and day >= latest_streak.starts_on
 
 
 def rebuild_streaks(summary: ActivitySummary, totals_by_day: TotalsByDay) -> None:
@@ -53,18 +53,15 @@ def replace_streaks(
 ) -> None:
     Streak.objects.filter(id__in=[streak.id for streak in old_streaks]).delete()
     Streak.objects.bulk_create(
-        build_streak(summary.dog, starts_on, ends_on)
+        Streak.from_range(summary.dog, starts_on, ends_on)
         for starts_on, ends_on in day_ranges
         if starts_on <= ends_on
     )
 
     streaks = Streak.objects.filter(dog=summary.dog)
-    latest_streak = streaks.order_by("ends_on").last()
+    summary.latest_streak_ranges = [
+        {"starts_on": streak.starts_on.isoformat(), "ends_on": streak.ends_on.isoformat()}
+        for streak in streaks.order_by("-ends_on")[:2]
+    ]
     longest_streak = streaks.order_by("day_count").last()
-    summary.streak_days = latest_streak.day_count if latest_streak else 0
-    summary.streak_ends_on = latest_streak.ends_on if latest_streak else None
     summary.longest_streak_days = longest_streak.day_count if longest_streak else 0
-
-
-def build_streak(dog: Dog, starts_on: date, ends_on: date) -> Streak:
-    return Streak(dog=dog, starts_on=starts_on, ends_on=ends_on, day_count=(ends_on - starts_on).days + 1)

@@ -58,3 +58,6 @@ class DogApi:
         dogs = self.client.post("/sync", {}).json()["dogs"]
         [summary] = next(dog for dog in dogs if dog["id"] == self.dog_id)["records"]["activity_summaries"]
         return summary
+
+    def get_latest_streak(self):
+        return self.get_summary()["latest_streaks"][0]

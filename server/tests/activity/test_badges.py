@@ -107,4 +107,4 @@ def test_concurrent_writes_award_each_badge_once(owner, dog):
     run_concurrently([lambda day=day: apis[day].create_daily_walks("2027-01", [day]) for day in apis])
 
     assert sorted(Badge.objects.values_list("code", flat=True)) == ["first_walk", "streak_3", "streak_7"]
-    assert apis[31].get_summary()["streak_days"] == 12
+    assert apis[31].get_latest_streak()["day_count"] == 12

@@ -68,4 +68,4 @@ def test_walk_that_extends_a_long_streak_reads_few_rows(api, dog):
     api.create_activity("2027-02-01T05:00+01:00")
 
     assert count_rows_read() - initial_row_count < 100
-    assert api.get_summary()["streak_days"] == 1001
+    assert api.get_latest_streak()["day_count"] == 1001

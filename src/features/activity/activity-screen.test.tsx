@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { BEN, BRUNO, LUNA } from '../../../dev/fakes/api';
-import { buildActivitySummary, buildWalk } from '../../../dev/fakes/api/activity-builders';
+import { buildActivitySummary, buildStreak, buildWalk } from '../../../dev/fakes/api/activity-builders';
 import { pressControl, typeText } from '../../../test/interactions';
 import { setLocale } from '../../../test/locale';
 import { advanceTime, renderElement } from '../../../test/render';
@@ -129,13 +129,21 @@ test('a week that cannot load shows an error instead of 0 minutes', async () => 
 });
 
 test('the streak disappears at its expiry without a sync', async () => {
-  const summary = buildActivitySummary({ streak_days: 5, streak_expires_at: '2027-01-15T09:42:00+01:00' });
-  await renderScreen({ activity_summaries: [summary] });
+  const streak = { ...buildStreak(5, '2027-01-13'), expires_at: '2027-01-15T09:42:00+01:00' };
+  await renderScreen({ activity_summaries: [buildActivitySummary({ latest_streaks: [streak] })] });
   expect(screen.getByText('5 days in a row')).toBeOnTheScreen();
 
   await advanceTime(60_000);
 
   expect(screen.queryByText('5 days in a row')).toBeNull();
+});
+
+test('a streak that begins tomorrow does not replace the running one', async () => {
+  const latest_streaks = [buildStreak(1, '2027-01-16'), buildStreak(5, '2027-01-14')];
+
+  await renderScreen({ activity_summaries: [buildActivitySummary({ latest_streaks })] });
+
+  expect(screen.getByText('5 days in a row')).toBeOnTheScreen();
 });
 
 describe('the dogs of a new walk', () => {

@@ -6,12 +6,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from '@/core/i18n';
 import { Row } from '@/ui';
 
-import { useStreakDays } from './use-activity-summary';
+import { useRunningStreak } from './use-activity-summary';
 
 /** The running streak, and the way to the challenges and badges. */
 export function StreakRow({ dogId }: { dogId: string }): ReactElement {
   const { t } = useTranslation(['activity', 'achievements']);
-  const streakDays = useStreakDays(dogId);
+  const streakDays = useRunningStreak(dogId)?.day_count ?? 0;
   const hasStreak = streakDays > 0;
   return (
     <Row

@@ -1,16 +1,19 @@
+import type { Schemas } from '@/core/api';
 import { useNow } from '@/core/format';
 import { useRecords, type RecordOf } from '@/core/sync';
 
 export type ActivitySummary = RecordOf<'activity_summaries'>;
+export type Streak = Schemas['Streak'];
 
 /** Undefined while the dog's creation has not reached the server. */
 export function useActivitySummary(dogId: string): ActivitySummary | undefined {
   return useRecords('activity_summaries', dogId)[0];
 }
 
-/** The length of the running streak. It drops to 0 at the server's expiry instant, which needs no sync. */
-export function useStreakDays(dogId: string): number {
-  const summary = useActivitySummary(dogId);
+/** A streak begins and expires at instants that the server has set, so neither needs a sync. */
+export function useRunningStreak(dogId: string): Streak | undefined {
   const now = useNow();
-  return summary?.streak_expires_at && now < new Date(summary.streak_expires_at) ? summary.streak_days : 0;
+  return useActivitySummary(dogId)?.latest_streaks.find(
+    ({ start_at, expires_at }) => new Date(start_at) <= now && now < new Date(expires_at),
+  );
 }

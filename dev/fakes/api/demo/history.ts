@@ -1,7 +1,13 @@
 import { addDays, addMonths, combineDateAndTime } from '@/core/format';
 import type { Dog } from '@/core/sync';
 
-import { buildActivitySummary, buildBadge, buildChallenge, buildWalk } from '../activity-builders';
+import {
+  buildActivitySummary,
+  buildBadge,
+  buildChallenge,
+  buildStreak,
+  buildWalk,
+} from '../activity-builders';
 import { ANNA, BEN } from '../builders';
 import { buildSymptom, buildVaccination, buildVetVisit, buildWeight } from '../health-builders';
 import type { RecordSet } from '../record-table';
@@ -27,9 +33,8 @@ export function buildActivityRecords({ id: dog_id }: Dog): RecordSet {
     activity_summaries: [
       buildActivitySummary({
         dog_id,
-        streak_days: 3,
+        latest_streaks: [buildStreak(3, addDays(new Date(), -1))],
         longest_streak_days: 3,
-        streak_expires_at: getInstant(-1, '00:00'),
       }),
     ],
     challenges: [buildChallenge({ dog_id, started_at: getInstant(3, '07:00'), value: 173 })],

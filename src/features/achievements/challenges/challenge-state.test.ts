@@ -1,10 +1,10 @@
-import { buildChallenge } from '../../../../dev/fakes/api/activity-builders';
+import { buildChallenge, buildStreak } from '../../../../dev/fakes/api/activity-builders';
 
 import { selectChallengeStates } from './challenge-state';
 import { describeChallengeState } from './challenge-text';
 
-function describeAttempts(attempts, streakDays = 0) {
-  return selectChallengeStates(attempts, { now: new Date(), streakDays }).map(describeChallengeState);
+function describeAttempts(attempts, streak?) {
+  return selectChallengeStates(attempts, { now: new Date(), streak }).map(describeChallengeState);
 }
 
 test.each([
@@ -17,13 +17,21 @@ test.each([
   expect(describeAttempts([buildChallenge(fields)])).toEqual([expectedText]);
 });
 
-test.each([
-  [3, '3 / 7 · 9 days left'],
-  [0, '0 / 7 · 9 days left'],
-])('with a running streak of %i days a streak challenge reads "%s"', (streakDays, expectedText) => {
-  const attempt = buildChallenge({ code: 'streak_7', started_at: '2027-01-10T12:00:00+01:00', value: 3 });
+describe('a streak challenge', () => {
+  // The stored value is that of the latest streak, which may have expired or begin tomorrow.
+  const attempt = buildChallenge({ code: 'streak_7', started_at: '2027-01-10T12:00:00+01:00', value: 1 });
 
-  expect(describeAttempts([attempt], streakDays)).toEqual([expectedText]);
+  test('shows the running streak', () => {
+    expect(describeAttempts([attempt], buildStreak(3, '2027-01-14'))).toEqual(['3 / 7 · 9 days left']);
+  });
+
+  test('omits the days before its start', () => {
+    expect(describeAttempts([attempt], buildStreak(20, '2027-01-14'))).toEqual(['5 / 7 · 9 days left']);
+  });
+
+  test('shows 0 without a running streak', () => {
+    expect(describeAttempts([attempt])).toEqual(['0 / 7 · 9 days left']);
+  });
 });
 
 test('a repeat replaces the earlier attempt', () => {

@@ -1,6 +1,7 @@
 import type { Schemas } from '@/core/api';
 import { compareInstants, DAY_MS } from '@/core/format';
 import type { RecordOf } from '@/core/sync';
+import type { Streak } from '@/features/activity';
 
 export type Challenge = Schemas['Challenge'];
 export type Attempt = RecordOf<'challenges'>;
@@ -16,7 +17,7 @@ export interface ChallengeState {
 /** The latest attempt at each challenge, in the order in which they were started. */
 export function selectChallengeStates(
   attempts: readonly Attempt[],
-  context: { now: Date; streakDays: number },
+  context: { now: Date; streak: Streak | undefined },
 ): ChallengeState[] {
   const sortedAttempts = [...attempts].sort((first, second) =>
     compareInstants(first.started_at, second.started_at),
@@ -27,13 +28,12 @@ export function selectChallengeStates(
     .map((attempt) => {
       const status = getStatus(attempt, context.now);
       const remainingDays = Math.ceil((Date.parse(attempt.period_end_at) - context.now.getTime()) / DAY_MS);
-      // A streak ends without a write, so the stored value can be that of one that has expired since.
-      const isStreakLost =
-        attempt.metric === 'streak_days' && status === 'running' && context.streakDays === 0;
+      // The stored value is that of the latest streak, which may have expired or begin tomorrow.
+      const isRunningStreak = attempt.metric === 'streak_days' && status === 'running';
       return {
         attempt,
         status,
-        value: isStreakLost ? 0 : attempt.value,
+        value: isRunningStreak ? countStreakDays(attempt, context.streak) : attempt.value,
         daysLeft: Math.min(Math.max(remainingDays, 0), attempt.period_days),
       };
     });
@@ -41,6 +41,16 @@ export function selectChallengeStates(
 
 export function isOpen({ status }: ChallengeState): boolean {
   return status === 'upcoming' || status === 'running';
+}
+
+/** The days of `streak` within the attempt's period. Rounding absorbs a clock change. */
+function countStreakDays(attempt: Attempt, streak: Streak | undefined): number {
+  if (!streak) {
+    return 0;
+  }
+  const startMs = Math.max(Date.parse(streak.start_at), Date.parse(attempt.period_start_at));
+  const endMs = Math.min(Date.parse(streak.end_at), Date.parse(attempt.period_end_at));
+  return Math.max(Math.round((endMs - startMs) / DAY_MS), 0);
 }
 
 function getStatus(attempt: Attempt, now: Date): ChallengeState['status'] {

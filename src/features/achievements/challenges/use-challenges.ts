@@ -2,7 +2,7 @@ import { addDays, toDate, useNow, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { createId } from '@/core/id';
 import { buildCreateWrite, buildDeleteWrite, useRecords, type WriteInput } from '@/core/sync';
-import { useActivitySummary, useStreakDays } from '@/features/activity';
+import { useActivitySummary, useRunningStreak } from '@/features/activity';
 import { useUndoableWrites } from '@/features/sync-status';
 
 import {
@@ -26,7 +26,7 @@ export interface Challenges {
 export function useChallenges(dogId: string): Challenges {
   const attempts = useRecords('challenges', dogId);
   const summary = useActivitySummary(dogId);
-  const states = selectChallengeStates(attempts, { now: useNow(), streakDays: useStreakDays(dogId) });
+  const states = selectChallengeStates(attempts, { now: useNow(), streak: useRunningStreak(dogId) });
   const openCodes = states.filter(isOpen).map(({ attempt }) => attempt.code);
   return {
     current: states.filter(({ daysLeft }) => daysLeft > 0),
