@@ -3,7 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 
 import { useSession } from '@/core/auth';
-import { BadgeCelebrationHost } from '@/features/achievements';
+import { CelebrationHost } from '@/features/achievements';
 import { AccountHost, useIsSignedIn } from '@/features/auth';
 import { RemindersHost } from '@/features/reminders';
 import { WriteNoticeHost } from '@/features/sync-status';
@@ -49,7 +49,7 @@ export default function RootLayout(): ReactElement | null {
       {isSignedIn && (
         <>
           <AccountHost />
-          <BadgeCelebrationHost />
+          <CelebrationHost />
           <RemindersHost />
           <WriteNoticeHost />
         </>

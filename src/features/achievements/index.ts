@@ -1,3 +1,3 @@
 export { AchievementsScreen } from './achievements-screen';
-export { BadgeCelebrationHost } from './badges/badge-celebration-host';
+export { CelebrationHost } from './celebration/celebration-host';
 export { RecentBadgesCard } from './badges/recent-badges-card';

@@ -4,9 +4,10 @@ import { StyleSheet } from 'react-native';
 import { useTranslation } from '@/core/i18n';
 import { Card, PressableScale, spacing, Text, useScaledWidth } from '@/ui';
 
-import { BadgeMedal } from './badge-medal';
+import { Medal } from '../medal';
+
 import { BadgeSheet } from './badge-sheet';
-import type { BadgeCode } from './badge-symbols';
+import { BADGE_SYMBOLS, type BadgeCode } from './badge-symbols';
 import type { BadgeState } from './use-badge-states';
 
 const MIN_WIDTH_FOR_THREE_COLUMNS = 300;
@@ -28,8 +29,8 @@ export function BadgeGrid({ badges }: { badges: BadgeState[] }): ReactElement {
             onPress={() => setOpenCode(code)}
             style={[styles.cell, isNarrow && styles.wideCell]}
           >
-            <BadgeMedal
-              code={code}
+            <Medal
+              symbol={BADGE_SYMBOLS[code]}
               isEarned={isEarned}
               size={66}
               progress={milestone && milestone.value / milestone.target}

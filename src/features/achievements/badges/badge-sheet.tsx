@@ -6,7 +6,8 @@ import { formatDate, formatDistance, formatNumber } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { Sheet, spacing, Tag, Text } from '@/ui';
 
-import { BadgeMedal } from './badge-medal';
+import { Medal } from '../medal';
+
 import { BADGE_SYMBOLS } from './badge-symbols';
 import type { BadgeState } from './use-badge-states';
 
@@ -24,8 +25,8 @@ export function BadgeSheet({ badge, onClose }: { badge: BadgeState; onClose: () 
   return (
     <Sheet title={t(`badgeTexts.${code}.name`)} onClose={onClose}>
       <View style={styles.content}>
-        <BadgeMedal
-          code={code}
+        <Medal
+          symbol={BADGE_SYMBOLS[code]}
           isEarned={earnedAt !== null}
           size={132}
           progress={milestone && milestone.value / milestone.target}

@@ -15,13 +15,14 @@ import { TrophyIcon } from 'phosphor-react-native/src/icons/Trophy';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 
 import type { RecordOf } from '@/core/sync';
-import type { Icon, Tone } from '@/ui';
+
+import type { MedalSymbol } from '../medal';
 
 export type Badge = RecordOf<'badges'>;
 export type BadgeCode = Badge['code'];
 
 /** From the easiest badge to the hardest, which is the order of the locked ones in the grid. */
-export const BADGE_SYMBOLS: Record<BadgeCode, { icon: Icon; tone: Tone }> = {
+export const BADGE_SYMBOLS: Record<BadgeCode, MedalSymbol> = {
   first_walk: { icon: PawPrintIcon, tone: 'activity' },
   team_effort: { icon: UsersThreeIcon, tone: 'prevention' },
   streak_3: { icon: LightningIcon, tone: 'appointment' },

@@ -61,8 +61,8 @@ export const achievements: Translation<'achievements'> = {
     progress: '{{value}} von {{target}}',
     first: 'Diese Abzeichen warten',
     showAll: 'Alle Challenges und Abzeichen',
-    celebration: 'Neues Abzeichen für {{name}}',
   },
+  celebration: { badge: 'Neues Abzeichen für {{name}}', challenge: 'Challenge mit {{name}} geschafft' },
   badgeTexts: {
     first_walk: { name: 'Erste Runde', rule: 'Tragt euren ersten Spaziergang ein.' },
     streak_3: { name: '3-Tage-Serie', rule: 'Erreicht das Tagesziel an drei Tagen in Folge.' },

@@ -49,8 +49,8 @@ export const achievements = {
     progress: '{{value}} of {{target}}',
     first: 'Badges to earn',
     showAll: 'All challenges and badges',
-    celebration: 'New badge for {{name}}',
   },
+  celebration: { badge: 'New badge for {{name}}', challenge: 'Challenge completed with {{name}}' },
   badgeTexts: {
     first_walk: { name: 'First walk', rule: 'Log your first walk together.' },
     streak_3: { name: '3-day streak', rule: 'Reach the daily goal three days in a row.' },

@@ -2,11 +2,11 @@ import { act, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { BRUNO, LUNA } from '../../../../dev/fakes/api';
-import { buildBadge } from '../../../../dev/fakes/api/activity-builders';
+import { buildBadge, buildChallenge } from '../../../../dev/fakes/api/activity-builders';
 import { pressControl } from '../../../../test/interactions';
 import { advanceTime, renderApp, renderElement } from '../../../../test/render';
 
-import { BadgeCelebrationHost } from './badge-celebration-host';
+import { CelebrationHost } from './celebration-host';
 
 async function earnBadges(api, codes) {
   api.records.put({ badges: codes.map((code) => buildBadge({ code })) });
@@ -14,13 +14,13 @@ async function earnBadges(api, codes) {
 }
 
 test('badges that the dog had at sign-in are not celebrated', async () => {
-  await renderElement(<BadgeCelebrationHost />, { records: { badges: [buildBadge()] } });
+  await renderElement(<CelebrationHost />, { records: { badges: [buildBadge()] } });
 
   expect(screen.queryByText('New badge for Bruno')).toBeNull();
 });
 
 test('new badges are celebrated one after another', async () => {
-  const { api } = await renderElement(<BadgeCelebrationHost />);
+  const { api } = await renderElement(<CelebrationHost />);
 
   await earnBadges(api, ['first_walk', 'early_bird']);
   expect(screen.getByText('First walk')).toBeOnTheScreen();
@@ -32,18 +32,18 @@ test('new badges are celebrated one after another', async () => {
 });
 
 test('a celebration that was interrupted is not repeated', async () => {
-  const { api, Providers } = await renderElement(<BadgeCelebrationHost />);
+  const { api, Providers } = await renderElement(<CelebrationHost />);
   await earnBadges(api, ['first_walk']);
   expect(screen.getByText('First walk')).toBeOnTheScreen();
   screen.unmount();
 
-  render(<BadgeCelebrationHost />, { wrapper: Providers });
+  render(<CelebrationHost />, { wrapper: Providers });
 
   expect(screen.queryByText('First walk')).toBeNull();
 });
 
 test('a badge that this version does not know is not celebrated', async () => {
-  const { api } = await renderElement(<BadgeCelebrationHost />);
+  const { api } = await renderElement(<CelebrationHost />);
 
   await earnBadges(api, ['distance_5000']);
 
@@ -51,7 +51,7 @@ test('a badge that this version does not know is not celebrated', async () => {
 });
 
 test('a badge that two dogs earn together is celebrated once', async () => {
-  const { api } = await renderElement(<BadgeCelebrationHost />, { records: { dogs: [BRUNO, LUNA] } });
+  const { api } = await renderElement(<CelebrationHost />, { records: { dogs: [BRUNO, LUNA] } });
 
   // Each dog's walk is a write of its own, so the badges arrive in separate pulls.
   for (const dog of [BRUNO, LUNA]) {
@@ -62,6 +62,37 @@ test('a badge that two dogs earn together is celebrated once', async () => {
   await advanceTime(5000);
 
   expect(screen.queryByText(/New badge/)).toBeNull();
+});
+
+describe('a challenge', () => {
+  const attempt = buildChallenge();
+  const completedAttempt = { ...attempt, value: 300, completed_at: '2027-01-15T08:41:00Z' };
+
+  test('is celebrated when it is completed, before the badge that it earns', async () => {
+    const { api } = await renderElement(<CelebrationHost />, { records: { challenges: [attempt] } });
+
+    api.records.put({ challenges: [completedAttempt], badges: [buildBadge({ code: 'first_challenge' })] });
+    await advanceTime(10);
+    expect(screen.getByText('Challenge completed with Bruno')).toBeOnTheScreen();
+    await advanceTime(5000);
+
+    expect(screen.getByText('Challenger')).toBeOnTheScreen();
+  });
+
+  test('that was completed before sign-in is not celebrated', async () => {
+    await renderElement(<CelebrationHost />, { records: { challenges: [completedAttempt] } });
+
+    expect(screen.queryByText('300 minutes')).toBeNull();
+  });
+
+  test('is celebrated again when a repeat completes it', async () => {
+    const { api } = await renderElement(<CelebrationHost />, { records: { challenges: [completedAttempt] } });
+
+    api.records.put({ challenges: [buildChallenge({ value: 300, completed_at: '2027-01-15T08:42:00Z' })] });
+    await advanceTime(10);
+
+    expect(screen.getByText('300 minutes')).toBeOnTheScreen();
+  });
 });
 
 test('a celebration waits until the Clinic Pass is closed', async () => {

@@ -20,16 +20,17 @@ import {
   useTheme,
 } from '@/ui';
 
-import { BadgeMedal } from './badge-medal';
-import { BADGE_SYMBOLS, type Badge } from './badge-symbols';
+import { Medal } from '../medal';
+
+import type { Achievement } from './achievements';
 import { Confetti } from './confetti';
 
 const DURATION_MS = 5000;
 // Leaves a screen's header, and so its Back button, uncovered.
 const HEADER_HEIGHT = 60;
 
-interface BadgeCelebrationProps {
-  badge: Badge;
+interface CelebrationProps {
+  achievement: Achievement;
   /** Of all dogs that earned it. */
   dogNames: string[];
   /** Called at the start, and again when a dog joins. */
@@ -38,14 +39,13 @@ interface BadgeCelebrationProps {
 }
 
 /** It blocks nothing and ends by itself, since it may arrive while the user is busy. */
-export function BadgeCelebration({ badge, dogNames, onShown, onEnd }: BadgeCelebrationProps): ReactElement {
+export function Celebration({ achievement, dogNames, onShown, onEnd }: CelebrationProps): ReactElement {
   const { t } = useTranslation(['achievements', 'common']);
-  const { tone } = BADGE_SYMBOLS[badge.code];
-  const { strong, soft } = useTheme().tones[tone];
+  const { dogId, kind, name, symbol } = achievement;
+  const { strong, soft } = useTheme().tones[symbol.tone];
   const isNarrow = useScaledWidth() < 360;
   const insets = useSafeAreaInsets();
-  const heading = t('badges.celebration', { name: formatList(dogNames) });
-  const name = t(`badgeTexts.${badge.code}.name`);
+  const heading = t(`celebration.${kind}`, { name: formatList(dogNames) });
   const entrance = useSharedValue(0);
   const medalStyle = useAnimatedStyle(() => ({
     transform: [{ scale: entrance.get() }, { rotate: `${(1 - entrance.get()) * -60}deg` }],
@@ -66,9 +66,9 @@ export function BadgeCelebration({ badge, dogNames, onShown, onEnd }: BadgeCeleb
     return () => clearTimeout(timeout);
   }, []);
 
-  function openBadges(): void {
+  function openAchievements(): void {
     onEnd();
-    router.navigate(`/dogs/${badge.dog_id}/achievements`);
+    router.navigate(`/dogs/${dogId}/achievements`);
   }
 
   return (
@@ -79,12 +79,12 @@ export function BadgeCelebration({ badge, dogNames, onShown, onEnd }: BadgeCeleb
         aria-label={heading}
         style={[styles.card, { backgroundColor: soft, borderColor: strong }]}
       >
-        <PressableScale onPress={openBadges} style={styles.link}>
+        <PressableScale onPress={openAchievements} style={styles.link}>
           <Animated.View style={medalStyle}>
-            <BadgeMedal code={badge.code} isEarned size={isNarrow ? 52 : 72} />
+            <Medal symbol={symbol} isEarned size={isNarrow ? 52 : 72} />
           </Animated.View>
           <View style={styles.texts}>
-            <Text variant="captionStrong" color={tone}>
+            <Text variant="captionStrong" color={symbol.tone}>
               {heading}
             </Text>
             <Text variant={isNarrow ? 'heading' : 'subtitle'}>{name}</Text>

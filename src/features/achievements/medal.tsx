@@ -2,26 +2,29 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { useTheme } from '@/ui';
-
-import { BADGE_SYMBOLS, type BadgeCode } from './badge-symbols';
+import { useTheme, type Icon, type Tone } from '@/ui';
 
 // The drawing's own units: a circle of this radius has a circumference of 300.
 const VIEW_SIZE = 100;
 const RING_RADIUS = 47.75;
 const RING_LENGTH = 300;
 
-interface BadgeMedalProps {
-  code: BadgeCode;
+export interface MedalSymbol {
+  icon: Icon;
+  tone: Tone;
+}
+
+interface MedalProps {
+  symbol: MedalSymbol;
   isEarned: boolean;
   size: number;
-  /** From 0 to 1. Fills the dashed ring of a locked badge. */
+  /** From 0 to 1. Fills the dashed ring of a locked medal. */
   progress?: number;
 }
 
-export function BadgeMedal({ code, isEarned, size, progress = 0 }: BadgeMedalProps): ReactElement {
+export function Medal({ symbol, isEarned, size, progress = 0 }: MedalProps): ReactElement {
   const { colors, tones } = useTheme();
-  const { icon: BadgeIcon, tone } = BADGE_SYMBOLS[code];
+  const { icon: SymbolIcon, tone } = symbol;
   const { strong, soft } = tones[tone];
   const center = { cx: VIEW_SIZE / 2, cy: VIEW_SIZE / 2 };
   const ring = { ...center, r: RING_RADIUS, fill: 'none' };
@@ -55,7 +58,7 @@ export function BadgeMedal({ code, isEarned, size, progress = 0 }: BadgeMedalPro
         </Svg>
       </View>
       <View>
-        <BadgeIcon
+        <SymbolIcon
           color={isEarned ? strong : colors.muted}
           size={size * 0.44}
           weight={isEarned ? 'fill' : 'regular'}
