@@ -1,48 +1,31 @@
 import { joinDetails } from '@/core/format';
 import { getTranslator, type Language } from '@/core/i18n';
-import {
-  renderPdfAlert,
-  renderPdfDocument,
-  renderPdfFacts,
-  renderPdfSection,
-  renderPdfTable,
-  type Html,
-  type HtmlContent,
-  type PdfFact,
-} from '@/ui/pdf';
+import { renderPdfTable, type Html, type PdfSection } from '@/ui/pdf';
 
-import type { PassContent, PassField, VaccineText } from './pass/pass-content';
+import { renderDogPdf } from './dog-pdf';
+import type { PassContent, VaccineText } from './pass/pass-content';
 
 interface PatientPdf {
   title: string;
   pass: PassContent;
   photoBase64: string | null;
-  sections: HtmlContent;
+  sections: PdfSection[];
 }
 
-/** The page of the pass and of the vet report: who the dog is and what a vet must know first, then `sections`. */
+/** A PDF for a vet, with the weight and the current medication before `sections`. */
 export function renderPatientPdf({ title, pass, photoBase64, sections }: PatientPdf): string {
   const t = getTranslator('clinicPass', pass.language);
-  const toFact = ({ label, value }: PassField): PdfFact => ({ label, value: value ?? t('noneRecorded') });
-  const allergies = toFact(pass.allergies);
-  return renderPdfDocument({
-    language: pass.language,
+  return renderDogPdf({
     title,
-    heading: pass.name,
-    details: [pass.breed, pass.sexAndAge],
+    profile: pass,
+    keyFact: pass.weight,
     photoBase64,
-    content: [
-      pass.allergies.value ? renderPdfAlert(allergies) : renderPdfFacts([allergies]),
-      renderPdfFacts([pass.weight, pass.birthDate, pass.chipNumber].map(toFact)),
-      renderPdfFacts([toFact(pass.conditions)]),
-      renderPdfSection(t('medication'), renderMedicationTable(pass)),
-      sections,
-    ],
+    sections: [{ title: t('medication'), blocks: renderMedicationTable(pass) }, ...sections],
     footer: joinDetails([t('footer'), pass.lastUpdated]),
   });
 }
 
-function renderMedicationTable({ medications, language }: PassContent): Html {
+function renderMedicationTable({ medications, language }: PassContent): Html[] {
   const t = getTranslator('clinicPass', language);
   return renderPdfTable({
     columns: [
@@ -56,7 +39,7 @@ function renderMedicationTable({ medications, language }: PassContent): Html {
   });
 }
 
-export function renderVaccineTable(vaccines: VaccineText[], language: Language): Html {
+export function renderVaccineTable(vaccines: VaccineText[], language: Language): Html[] {
   const t = getTranslator('clinicPass', language);
   return renderPdfTable({
     columns: [

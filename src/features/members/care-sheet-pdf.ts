@@ -9,19 +9,12 @@ import {
 } from '@/core/format';
 import { getLanguage, getTranslator } from '@/core/i18n';
 import type { Dog, RecordOf } from '@/core/sync';
-import { describeDog, formatChipNumber } from '@/features/dogs';
+import { buildDogProfile, renderDogPdf } from '@/features/clinic-pass';
 import { formatPortion, type Feeding } from '@/features/feeding';
 import { describeMedicationSchedule, type Medication } from '@/features/medications';
 import { sortContacts, type Contact } from '@/features/nearby-help';
 import { describeRoutineSchedule } from '@/features/routines';
-import {
-  renderPdfAlert,
-  renderPdfDocument,
-  renderPdfFacts,
-  renderPdfSection,
-  renderPdfTable,
-  type Html,
-} from '@/ui/pdf';
+import { renderPdfTable, type PdfSection } from '@/ui/pdf';
 
 const FOOD_HISTORY_DAYS = 7;
 
@@ -44,43 +37,28 @@ export interface CareSheet {
 export function renderCareSheet(sheet: CareSheet): string {
   const t = getTranslator('members');
   const { dog, today } = sheet;
-  const noneRecorded = t('careSheet.noneRecorded');
-  const allergies = { label: t('careSheet.allergies'), value: dog.allergies.join(', ') || noneRecorded };
-  return renderPdfDocument({
-    language: getLanguage(),
+  return renderDogPdf({
     title: t('careSheet.title'),
-    heading: dog.name,
-    details: [describeDog(dog, today)],
+    profile: buildDogProfile(dog, today, getLanguage()),
+    keyFact: { label: t('careSheet.activityGoal'), value: formatDuration(dog.daily_activity_goal_min) },
     photoBase64: sheet.photoBase64,
-    content: [
-      dog.allergies.length > 0 ? renderPdfAlert(allergies) : renderPdfFacts([allergies]),
-      renderPdfFacts([
-        { label: t('careSheet.emergencyContact'), value: dog.emergency_contact ?? noneRecorded },
-        { label: t('careSheet.conditions'), value: dog.conditions.join(', ') || noneRecorded },
-      ]),
-      renderPdfFacts([
-        { label: t('careSheet.activityGoal'), value: formatDuration(dog.daily_activity_goal_min) },
-        {
-          label: t('careSheet.chipNumber'),
-          value: dog.chip_number ? formatChipNumber(dog.chip_number) : noneRecorded,
-        },
-      ]),
-      renderTable(t('careSheet.routines'), ['what', 'when'], listRoutines(sheet)),
-      renderTable(t('careSheet.medications'), ['what', 'dose', 'when', 'note'], listMedications(sheet)),
-      renderTable(t('careSheet.food'), ['what', 'amount', 'lastGiven'], listFoods(sheet)),
-      renderTable(t('careSheet.contacts'), ['name', 'phone', 'address'], listContacts(sheet)),
+    sections: [
+      buildSection(t('careSheet.routines'), ['what', 'when'], listRoutines(sheet)),
+      buildSection(t('careSheet.medications'), ['what', 'dose', 'when', 'note'], listMedications(sheet)),
+      buildSection(t('careSheet.food'), ['what', 'amount', 'lastGiven'], listFoods(sheet)),
+      buildSection(t('careSheet.contacts'), ['name', 'phone', 'address'], listContacts(sheet)),
     ],
     footer: t('careSheet.footer', { date: formatDate(today) }),
   });
 }
 
-function renderTable(title: string, columnNames: ColumnName[], rows: (string | null)[][]): Html {
+function buildSection(title: string, columnNames: ColumnName[], rows: (string | null)[][]): PdfSection {
   const t = getTranslator('members');
   const columns = columnNames.map((name) => ({
     title: t(`careSheet.columns.${name}`),
     widthPercent: COLUMN_WIDTH_PERCENTS[name],
   }));
-  return renderPdfSection(title, renderPdfTable({ columns, rows, emptyText: t('careSheet.noneRecorded') }));
+  return { title, blocks: renderPdfTable({ columns, rows, emptyText: t('careSheet.noneRecorded') }) };
 }
 
 /** "Every 2 days" or "monthly" does not tell a reader on which day to start. Null when every day is due. */

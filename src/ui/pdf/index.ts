@@ -1,2 +1,3 @@
 export * from './html';
 export * from './pdf-layout';
+export * from './pdf-table';

@@ -12,7 +12,9 @@ export interface PdfDocument {
   details: (string | null)[];
   /** A JPEG. It is inlined, because the iOS print view loads no local URL. */
   photoBase64: string | null;
-  content: HtmlContent;
+  /** Between the header and `sections`. */
+  summary: HtmlContent;
+  sections: PdfSection[];
   footer: string;
 }
 
@@ -21,17 +23,10 @@ export interface PdfFact {
   value: string;
 }
 
-export interface PdfColumn {
+export interface PdfSection {
   title: string;
-  /** Columns without a width share the rest of the page. */
-  widthPercent?: number;
-}
-
-export interface PdfTable {
-  columns: PdfColumn[];
-  rows: (string | null)[][];
-  /** Replaces the table when `rows` is empty. */
-  emptyText: string;
+  /** Each is printed under `title` and kept on one page. */
+  blocks: Html[];
 }
 
 /** Returns the page for `Sharing.sharePdf`. */
@@ -53,17 +48,27 @@ export function renderPdfDocument(page: PdfDocument): string {
             ${page.details.map((line) => line && html`<p>${line}</p>`)}
           </div>
         </header>
-        ${page.content}
-        <footer>${page.footer}</footer>
+        ${page.summary} ${page.sections.map((section) => renderSection(section, page.heading))}
+        <footer>${page.heading} · ${page.footer}</footer>
       </body>
     </html>`.markup;
 }
 
-export function renderPdfSection(title: string, content: HtmlContent): Html {
-  return html`<section>
-    <h2>${title}</h2>
-    ${content}
-  </section>`;
+/**
+ * iOS prints with WebKit, which has no running page header and does not repeat `thead`. So every block carries
+ * `documentHeading`, and a page can only begin with a block.
+ */
+function renderSection({ title, blocks }: PdfSection, documentHeading: string): Html[] {
+  return blocks.map(
+    (block, index) =>
+      html`<section>
+        <div class="section-header">
+          <h2>${blocks.length > 1 ? `${title} (${index + 1}/${blocks.length})` : title}</h2>
+          <p>${documentHeading}</p>
+        </div>
+        ${block}
+      </section>`,
+  );
 }
 
 /** A row of boxes, each with one short value. */
@@ -78,32 +83,6 @@ export function renderPdfAlert(fact: PdfFact): Html {
 
 export function renderPdfText(text: string, { isMuted = false } = {}): Html {
   return html`<p class="${isMuted ? 'muted' : 'text'}">${text}</p>`;
-}
-
-export function renderPdfTable({ columns, rows, emptyText }: PdfTable): Html {
-  if (rows.length === 0) {
-    return renderPdfText(emptyText, { isMuted: true });
-  }
-  const headerCells = columns.map(
-    ({ title, widthPercent }) =>
-      html`<th style="width: ${widthPercent ? `${widthPercent}%` : 'auto'}">${title}</th>`,
-  );
-  const bodyRows = rows.map(
-    (cells) =>
-      html`<tr>
-        ${cells.map((cell) => html`<td>${cell || '–'}</td>`)}
-      </tr>`,
-  );
-  return html`<table>
-    <thead>
-      <tr>
-        ${headerCells}
-      </tr>
-    </thead>
-    <tbody>
-      ${bodyRows}
-    </tbody>
-  </table>`;
 }
 
 function renderFact({ label, value }: PdfFact): Html {

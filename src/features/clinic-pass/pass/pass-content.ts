@@ -11,11 +11,12 @@ import {
 } from '@/core/format';
 import { getTranslator, type Language } from '@/core/i18n';
 import type { Dog, RecordOf } from '@/core/sync';
-import { formatChipNumber, formatDogAge, formatDogSex } from '@/features/dogs';
 import { getVaccineLabel, selectLatestVaccinations, sortWeights } from '@/features/health';
 import { describeMedicationSchedule, selectCurrentMedications } from '@/features/medications';
 import { sortContacts } from '@/features/nearby-help';
 import { listGivenDoses } from '@/features/tasks';
+
+import { buildDogProfile, type DogProfile, type ProfileField } from '../dog-profile';
 
 export interface PassRecords {
   dog: Dog;
@@ -28,17 +29,6 @@ export interface PassRecords {
   today: PlainDate;
 }
 
-export interface PassField {
-  label: string;
-  /** Null when nothing is recorded. */
-  value: string | null;
-}
-
-export interface PassList extends PassField {
-  /** `value` joins them. */
-  items: string[];
-}
-
 export interface VaccineText {
   name: string;
   givenOn: string;
@@ -46,17 +36,8 @@ export interface VaccineText {
 }
 
 /** The pass as text in one language, for the screen and both PDFs. */
-export interface PassContent {
-  language: Language;
-  name: string;
-  breed: string | null;
-  sexAndAge: string;
-  allergies: PassList;
-  conditions: PassList;
-  weight: PassField;
-  chipNumber: PassField;
-  birthDate: PassField;
-  emergencyContact: PassField;
+export interface PassContent extends DogProfile {
+  weight: ProfileField;
   medications: { name: string; dose: string; schedule: string; lastGiven: string | null }[];
   vaccines: VaccineText[];
   contacts: RecordOf<'contacts'>[];
@@ -67,24 +48,12 @@ export function buildPassContent(records: PassRecords, language: Language): Pass
   const { dog, lastSyncedAt, today } = records;
   const t = getTranslator('clinicPass', language);
   const [weight] = sortWeights(records.weights);
-  const age = dog.birth_date && formatDogAge(dog.birth_date, today, language);
   return {
-    language,
-    name: dog.name,
-    breed: dog.breed,
-    sexAndAge: joinDetails([formatDogSex(dog, language), age]),
-    allergies: buildPassList(t('allergies'), dog.allergies),
-    conditions: buildPassList(t('conditions'), dog.conditions),
+    ...buildDogProfile(dog, today, language),
     weight: {
       label: joinDetails([t('weight'), weight && formatShortDate(weight.on, today, language)]),
       value: weight ? formatDosingWeight(weight.kg) : null,
     },
-    chipNumber: { label: t('chipNumber'), value: dog.chip_number && formatChipNumber(dog.chip_number) },
-    birthDate: {
-      label: t('birthDate'),
-      value: dog.birth_date && formatDate(dog.birth_date, 'medium', language),
-    },
-    emergencyContact: { label: t('emergencyContact'), value: dog.emergency_contact },
     medications: selectCurrentMedications(records.medications, today).map((medication) => ({
       name: medication.name,
       dose: medication.dose,
@@ -97,10 +66,6 @@ export function buildPassContent(records: PassRecords, language: Language): Pass
     contacts: sortContacts(records.contacts),
     lastUpdated: lastSyncedAt && t('lastUpdated', { time: formatDateTime(lastSyncedAt, language) }),
   };
-}
-
-function buildPassList(label: string, items: string[]): PassList {
-  return { label, items, value: items.join(', ') || null };
 }
 
 /** "14 Jan, 19:04", followed by the dose if it differed, as it does after a step of a taper. */

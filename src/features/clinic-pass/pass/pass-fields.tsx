@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import { getTranslator } from '@/core/i18n';
 import { createStyles, radii, spacing, Text, useTheme, type TextColor } from '@/ui';
 
-import type { PassContent, PassField, PassList } from './pass-content';
+import type { ProfileField, ProfileList } from '../dog-profile';
+
+import type { PassContent } from './pass-content';
 
 // A longer list would wrap inside its items, so each gets a line of its own.
 const MAX_SINGLE_LINE_LENGTH = 32;
@@ -34,11 +36,11 @@ export function PassFields({ pass, isLarge }: PassFieldsProps): ReactElement {
     );
   }
 
-  function renderField({ label, value }: PassField, color?: TextColor): ReactElement {
+  function renderField({ label, value }: ProfileField, color?: TextColor): ReactElement {
     return renderLines(label, value === null ? [] : [{ text: value }], color);
   }
 
-  function renderList(list: PassList, color?: TextColor): ReactElement {
+  function renderList(list: ProfileList, color?: TextColor): ReactElement {
     const lines = list.items.map((item) => ({ text: `•\u00a0${item}` }));
     const isLong = lines.length > 1 && (list.value?.length ?? 0) > MAX_SINGLE_LINE_LENGTH;
     return isLong ? renderLines(list.label, lines, color) : renderField(list, color);

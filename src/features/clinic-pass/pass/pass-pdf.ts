@@ -1,13 +1,13 @@
 import { joinDetails } from '@/core/format';
 import { getTranslator } from '@/core/i18n';
-import { renderPdfSection, renderPdfTable, renderPdfText } from '@/ui/pdf';
+import { renderPdfTable } from '@/ui/pdf';
 
 import { renderPatientPdf, renderVaccineTable } from '../patient-pdf';
 
 import type { PassContent } from './pass-content';
 
 export function renderPassPdf(pass: PassContent, photoBase64: string | null): string {
-  const { language, emergencyContact } = pass;
+  const { language } = pass;
   const t = getTranslator('clinicPass', language);
   const contactTable = renderPdfTable({
     columns: [
@@ -27,12 +27,8 @@ export function renderPassPdf(pass: PassContent, photoBase64: string | null): st
     pass,
     photoBase64,
     sections: [
-      renderPdfSection(t('vaccines'), renderVaccineTable(pass.vaccines, language)),
-      renderPdfSection(
-        emergencyContact.label,
-        renderPdfText(emergencyContact.value ?? t('noneRecorded'), { isMuted: !emergencyContact.value }),
-      ),
-      pass.contacts.length > 0 && renderPdfSection(t('contacts'), contactTable),
+      { title: t('vaccines'), blocks: renderVaccineTable(pass.vaccines, language) },
+      { title: t('contacts'), blocks: contactTable },
     ],
   });
 }

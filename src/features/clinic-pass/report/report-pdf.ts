@@ -10,7 +10,7 @@ import {
 import { getTranslator, type Language, type TFunction } from '@/core/i18n';
 import { formatPortion } from '@/features/feeding';
 import { getSeverityLabel, getSymptomLabel } from '@/features/health';
-import { renderPdfSection, renderPdfTable, type HtmlContent } from '@/ui/pdf';
+import { renderPdfTable, type Html } from '@/ui/pdf';
 
 import { describeVaccination, formatShortDate, type PassContent } from '../pass/pass-content';
 import { renderPatientPdf, renderVaccineTable } from '../patient-pdf';
@@ -36,7 +36,7 @@ interface SectionContext {
   t: TFunction<'clinicPass'>;
 }
 
-const SECTION_RENDERERS: Record<ReportSection, (context: SectionContext) => HtmlContent> = {
+const SECTION_RENDERERS: Record<ReportSection, (context: SectionContext) => Html[]> = {
   doses: renderDoses,
   symptoms: renderSymptoms,
   weights: renderWeights,
@@ -58,16 +58,14 @@ export function renderReportPdf(
     title: joinDetails([t('report.title'), periodText]),
     pass,
     photoBase64,
-    sections: REPORT_SECTIONS.filter((section) => sections.includes(section)).map((section) =>
-      renderPdfSection(
-        t(`report.sections.${section}`),
-        SECTION_RENDERERS[section]({ records, period, language, t }),
-      ),
-    ),
+    sections: REPORT_SECTIONS.filter((section) => sections.includes(section)).map((section) => ({
+      title: t(`report.sections.${section}`),
+      blocks: SECTION_RENDERERS[section]({ records, period, language, t }),
+    })),
   });
 }
 
-function renderDoses({ records, period, language, t }: SectionContext): HtmlContent {
+function renderDoses({ records, period, language, t }: SectionContext): Html[] {
   function listDates(key: 'missedOn' | 'skippedOn' | 'repeatedOn', dates: PlainDate[]): string {
     const uniqueDates = [...new Set(dates)];
     const texts = uniqueDates
@@ -105,7 +103,7 @@ function renderDoses({ records, period, language, t }: SectionContext): HtmlCont
   });
 }
 
-function renderSymptoms({ records, language, t }: SectionContext): HtmlContent {
+function renderSymptoms({ records, language, t }: SectionContext): Html[] {
   return renderPdfTable({
     columns: [
       { title: t('columns.symptom'), widthPercent: 22 },
@@ -123,9 +121,9 @@ function renderSymptoms({ records, language, t }: SectionContext): HtmlContent {
   });
 }
 
-function renderWeights({ records: { weights }, language, t }: SectionContext): HtmlContent {
+function renderWeights({ records: { weights }, language, t }: SectionContext): Html[] {
   if (weights.length > 1) {
-    return renderWeightFigure(weights, language);
+    return [renderWeightFigure(weights, language)];
   }
   return renderPdfTable({
     columns: [{ title: t('weight'), widthPercent: 22 }, { title: t('columns.date') }],
@@ -134,7 +132,7 @@ function renderWeights({ records: { weights }, language, t }: SectionContext): H
   });
 }
 
-function renderFeedings({ records, language, t }: SectionContext): HtmlContent {
+function renderFeedings({ records, language, t }: SectionContext): Html[] {
   return renderPdfTable({
     columns: [
       { title: t('columns.kind'), widthPercent: 22 },
@@ -152,7 +150,7 @@ function renderFeedings({ records, language, t }: SectionContext): HtmlContent {
   });
 }
 
-function renderVisits({ records, language, t }: SectionContext): HtmlContent {
+function renderVisits({ records, language, t }: SectionContext): Html[] {
   return renderPdfTable({
     columns: [
       { title: t('columns.reason'), widthPercent: 22 },
@@ -168,7 +166,7 @@ function renderVisits({ records, language, t }: SectionContext): HtmlContent {
   });
 }
 
-function renderVaccinations({ records, language }: SectionContext): HtmlContent {
+function renderVaccinations({ records, language }: SectionContext): Html[] {
   const vaccines = records.vaccinations.map((vaccination) => describeVaccination(vaccination, language));
   return renderVaccineTable(vaccines, language);
 }
