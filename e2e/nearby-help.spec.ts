@@ -69,3 +69,35 @@ test('a saved clinic can be called by another member without a network', async (
 
   await expect.poll(() => readDevice(caregiver.page, 'openedUrls')).toEqual(['tel:04066969112']);
 });
+
+test('the clinics found earlier can be called after a cold start without a network', async ({
+  openSignedInPhone,
+  server,
+}) => {
+  const { page } = await openSignedInPhone();
+  await page.getByRole('tab', { name: 'Nearby Help' }).click();
+  await expect(page.getByText('Open 24 hours')).toBeVisible();
+
+  await server.stop();
+  await page.reload();
+  await expect(page.getByText('No connection')).toBeVisible();
+  await page
+    .getByRole('button', { name: /^Call / })
+    .first()
+    .click();
+
+  await expect.poll(() => readDevice(page, 'openedUrls')).toEqual(['tel:04066969112']);
+});
+
+test('with location denied, the last searched town opens with one tap', async ({ openSignedInPhone }) => {
+  const { page } = await openSignedInPhone({ device: { permissions: { location: 'denied' } } });
+  await page.getByRole('tab', { name: 'Nearby Help' }).click();
+  await page.getByRole('textbox', { name: 'Town or postcode' }).fill('Hamburg');
+  await page.keyboard.press('Enter');
+  await expect(page.getByTestId('clinic-card')).toHaveCount(7);
+
+  await page.reload();
+  await page.getByRole('button', { name: 'Hamburg Last search' }).click();
+
+  await expect(page.getByTestId('clinic-card')).toHaveCount(7);
+});

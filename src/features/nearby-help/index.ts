@@ -1,5 +1,5 @@
+export { CallRow } from './contacts/call-row';
 export { sortContacts, type Contact } from './contacts/contact';
-export { ContactRow } from './contacts/contact-row';
 export { ContactsScreen } from './contacts/contacts-screen';
+export { findPhoneNumbers } from './contacts/phone-numbers';
 export { NearbyHelpScreen } from './nearby-help-screen';
-export { useCallPhone } from './use-external-links';

@@ -204,6 +204,43 @@ describe('after the connection is lost', () => {
   });
 });
 
+test("a failed search offers the dog's emergency contact", async () => {
+  await renderScreen({
+    records: { dogs: [{ ...BRUNO, emergency_contact: 'Anna 040 66969 120' }] },
+    configureApi: (api) => api.addRoute('get', '/clinics', () => createErrorResponse(503, 'server_error')),
+  });
+
+  expect(screen.getByRole('button', { name: 'Call Anna 040 66969 120' })).toBeOnTheScreen();
+});
+
+describe('a search for another place', () => {
+  async function searchHamburg(handleClinicRequest) {
+    const { api } = await renderScreen({ device: { position: { lat: 52.52, lng: 13.4 } } });
+    api.addRoute('get', '/clinics', handleClinicRequest);
+    await pressControl('Search for a place');
+    await typeText('Town or postcode', 'Hamburg');
+    await advanceTime(300);
+    await advanceTime(1);
+    await pressControl('Hamburg');
+    await advanceTime(1);
+  }
+
+  test('that fails lists the clinics found earlier', async () => {
+    await searchHamburg(() => createErrorResponse(500, 'server_error'));
+
+    expect(screen.getByText(/^Near where you were on 15 Jan 2027/)).toBeOnTheScreen();
+  });
+
+  test('that is slow lists them after 3 seconds', async () => {
+    await searchHamburg(() => new Promise(() => {}));
+    expect(screen.queryByText('Vets found earlier')).toBeNull();
+
+    await advanceTime(3000);
+
+    expect(screen.getByText('Vets found earlier')).toBeOnTheScreen();
+  });
+});
+
 test("a failed search offers the phone's maps app", async () => {
   const { device } = await renderScreen({
     configureApi: (api) => api.addRoute('get', '/clinics', () => createErrorResponse(503, 'server_error')),

@@ -1,3 +1,4 @@
+import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { CrosshairIcon } from 'phosphor-react-native/src/icons/Crosshair';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
@@ -5,18 +6,18 @@ import { useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/core/i18n';
 import { useServices } from '@/core/services';
-import { useIsOffline } from '@/core/sync';
+import { useIsOffline, usePreference } from '@/core/sync';
 import { SyncBanner } from '@/features/sync-status';
 import { Chip, ChipGroup, IconButton, Row, RowGroup, TabScreen, usePermission } from '@/ui';
 
-import { toContactDetails, type Clinic } from './clinics/clinic';
+import { toContactDetails, type Clinic, type SearchOrigin } from './clinics/clinic';
 import { ClinicResults } from './clinics/clinic-results';
+import { LAST_SEARCH } from './clinics/last-search';
 import { ContactSheet } from './contacts/contact-sheet';
-import { EditableContacts } from './contacts/saved-contacts';
+import { EditableContacts } from './contacts/editable-contacts';
 import { LocationNotice } from './places/location-notice';
 import { PlaceSearch } from './places/place-search';
 import { useDevicePosition } from './places/use-device-position';
-import type { Place } from './places/use-place-search';
 import { SearchError } from './search-error';
 
 const FILTERS = ['all', 'open', 'emergency', 'saved'] as const;
@@ -27,7 +28,8 @@ export function NearbyHelpScreen(): ReactElement {
   const permission = usePermission(useServices().location);
   const { position, hasFailed } = useDevicePosition(permission.status === 'granted');
   const isOffline = useIsOffline();
-  const [place, setPlace] = useState<Place | null>(null);
+  const [lastSearch] = usePreference(LAST_SEARCH);
+  const [place, setPlace] = useState<SearchOrigin | null>(null);
   const [filter, setFilter] = useState<Filter>('all');
   // Null while the search is closed. Typing opens it, so that a late position does not remove the field.
   const [searchText, setSearchText] = useState<string | null>(null);
@@ -35,22 +37,38 @@ export function NearbyHelpScreen(): ReactElement {
   const origin = place ?? position;
   const isSearching = searchText !== null;
 
-  function selectPlace(selectedPlace: Place | null): void {
+  function selectPlace(selectedPlace: SearchOrigin | null): void {
     setPlace(selectedPlace);
     setSearchText(null);
     setFilter((current) => (current === 'saved' ? 'all' : current));
   }
 
-  function renderLocationOption(): ReactElement {
+  function renderSearchAlternatives(): ReactElement {
     if (isOffline) {
       return <SearchError error={null} />;
     }
-    return position ? (
-      <RowGroup>
-        <Row icon={CrosshairIcon} title={t('search.useLocation')} onPress={() => selectPlace(null)} />
-      </RowGroup>
-    ) : (
-      <LocationNotice permission={permission} hasFailed={hasFailed} />
+    if (position) {
+      return (
+        <RowGroup>
+          <Row icon={CrosshairIcon} title={t('search.useLocation')} onPress={() => selectPlace(null)} />
+        </RowGroup>
+      );
+    }
+    const lastPlace = lastSearch?.place;
+    return (
+      <>
+        {lastPlace && (
+          <RowGroup>
+            <Row
+              icon={ClockCounterClockwiseIcon}
+              title={lastPlace.name}
+              subtitle={t('search.lastSearch')}
+              onPress={() => selectPlace(lastPlace)}
+            />
+          </RowGroup>
+        )}
+        <LocationNotice permission={permission} hasFailed={hasFailed} />
+      </>
     );
   }
 
@@ -81,7 +99,7 @@ export function NearbyHelpScreen(): ReactElement {
         onSelect={selectPlace}
         autoFocus={origin !== null}
       >
-        {renderLocationOption()}
+        {renderSearchAlternatives()}
       </PlaceSearch>
     );
   }

@@ -1,17 +1,15 @@
-import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { joinDetails } from '@/core/format';
-import { getTranslator, useTranslation } from '@/core/i18n';
+import { getTranslator } from '@/core/i18n';
 import type { Dog } from '@/core/sync';
-import { useCallPhone } from '@/features/nearby-help';
-import { IconButton, RowGroup, spacing, Text } from '@/ui';
+import { CallRow, findPhoneNumbers } from '@/features/nearby-help';
+import { RowGroup } from '@/ui';
 
 import type { PassContent } from './pass-content';
 import { PassFields } from './pass-fields';
 import { PassHeader } from './pass-header';
-import { findPhoneNumber } from './phone-number';
 
 interface PassCardProps {
   dog: Dog;
@@ -32,7 +30,7 @@ export function PassCard({ dog, pass, isLarge = false }: PassCardProps): ReactEl
         <CallRow
           title={emergencyContact}
           subtitle={label}
-          phone={findPhoneNumber(emergencyContact)}
+          phones={findPhoneNumbers(emergencyContact)}
           isLarge={isLarge}
         />
       )}
@@ -41,52 +39,10 @@ export function PassCard({ dog, pass, isLarge = false }: PassCardProps): ReactEl
           key={id}
           title={name}
           subtitle={joinDetails([tContacts(`contactKinds.${kind}`), phone])}
-          phone={phone}
+          phones={[phone]}
           isLarge={isLarge}
         />
       ))}
     </RowGroup>
   );
 }
-
-interface CallRowProps {
-  title: string;
-  subtitle: string;
-  phone: string | null;
-  isLarge: boolean;
-}
-
-/** Unlike `ContactRow`, it follows the pass's language and type size. */
-function CallRow({ title, subtitle, phone, isLarge }: CallRowProps): ReactElement {
-  const { t } = useTranslation('clinicPass');
-  const callPhone = useCallPhone();
-  return (
-    <View style={styles.row}>
-      <View style={styles.texts}>
-        <Text variant={isLarge ? 'subtitle' : 'rowTitle'}>{title}</Text>
-        <Text variant={isLarge ? 'body' : 'caption'} color="muted">
-          {subtitle}
-        </Text>
-      </View>
-      {phone !== null && (
-        <IconButton
-          icon={PhoneIcon}
-          tone="primary"
-          accessibilityLabel={t('call', { name: title })}
-          onPress={() => callPhone(phone)}
-        />
-      )}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
-  },
-  texts: { flex: 1 },
-});

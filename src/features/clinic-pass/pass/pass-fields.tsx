@@ -127,7 +127,7 @@ function FieldText({ label, lines, emptyText, color, isLarge }: FieldTextProps):
 }
 
 const useStyles = createStyles(({ tones }) => ({
-  fields: { rowGap: 14, padding: spacing.lg },
+  fields: { rowGap: 14, padding: 14 },
   largeFields: { rowGap: spacing.xl },
   field: { flexShrink: 1, gap: 2 },
   pair: {

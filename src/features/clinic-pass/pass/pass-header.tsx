@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Dog } from '@/core/sync';
 import { DogAvatar } from '@/features/dogs';
-import { brandColors, radii, spacing, Text, useScaledWidth } from '@/ui';
+import { brandColors, radii, Text, useScaledWidth } from '@/ui';
 
 import type { PassContent } from './pass-content';
 
@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 14,
-    padding: spacing.lg,
+    padding: 14,
     backgroundColor: brandColors.forest,
   },
   texts: { flex: 1 },

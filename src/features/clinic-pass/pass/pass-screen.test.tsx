@@ -76,6 +76,27 @@ test('the emergency contact can be called', async () => {
   expect(device.state.openedUrls).toEqual(['tel:04066969120']);
 });
 
+test('the second number of the emergency contact can be called', async () => {
+  const { device } = await renderPass({
+    records: { dogs: [{ ...BRUNO, emergency_contact: 'Anna 040 66969 120, Ben 040 66969 121' }] },
+  });
+
+  await pressControl('Call 040 66969 121');
+
+  expect(device.state.openedUrls).toEqual(['tel:04066969121']);
+});
+
+test.each([
+  ['Find a vet nearby', 'Nearby Help'],
+  ['Health records', 'Health'],
+])('"%s" opens %s', async (label, expectedHeading) => {
+  await renderPass();
+
+  await pressControl(label);
+
+  expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+});
+
 test('only full-screen mode keeps the screen awake', async () => {
   jest.mocked(useKeepAwake).mockClear();
   await renderPass();

@@ -1,8 +1,4 @@
-import { router } from 'expo-router';
-import { AddressBookIcon } from 'phosphor-react-native/src/icons/AddressBook';
 import { ArrowsOutIcon } from 'phosphor-react-native/src/icons/ArrowsOut';
-import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
-import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,13 +6,14 @@ import { getLanguage, getTranslator, useTranslation } from '@/core/i18n';
 import type { Dog } from '@/core/sync';
 import { DogGuard } from '@/features/dogs';
 import { SyncBanner } from '@/features/sync-status';
-import { IconButton, Row, RowGroup, spacing, StackScreen, Text } from '@/ui';
+import { IconButton, spacing, StackScreen, Text } from '@/ui';
 
 import { LanguageSwitch } from '../language-switch';
 import { SharePdfButton } from '../share-pdf-button';
 
 import { FullScreenPass } from './full-screen-pass';
 import { PassCard } from './pass-card';
+import { PassLinks } from './pass-links';
 import { renderPassPdf } from './pass-pdf';
 import { usePassContent } from './use-pass-content';
 
@@ -67,23 +64,7 @@ function Pass({ dog }: { dog: Dog }): ReactElement {
         <LanguageSwitch isCompact value={language} onChange={setLanguage} />
       </View>
       <PassCard dog={dog} pass={pass} />
-      <RowGroup>
-        <Row
-          icon={PencilSimpleIcon}
-          title={t('editProfile')}
-          onPress={() => router.push(`/dogs/${dog.id}/edit`)}
-        />
-        <Row
-          icon={AddressBookIcon}
-          title={t('contacts')}
-          onPress={() => router.push(`/dogs/${dog.id}/contacts`)}
-        />
-        <Row
-          icon={ClipboardTextIcon}
-          title={t('report.title')}
-          onPress={() => router.push(`/dogs/${dog.id}/report`)}
-        />
-      </RowGroup>
+      <PassLinks dogId={dog.id} />
     </StackScreen>
   );
 }

@@ -3,15 +3,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/core/i18n';
-import { Banner, PressableScale, Section, sizes, spacing, Text } from '@/ui';
-
-import { useOpenUrl } from '../use-external-links';
+import { Banner, Section, spacing } from '@/ui';
 
 import { formatRadius, MAX_DISTANCE_KM, NEAR_DISTANCE_KM, type Clinic } from './clinic';
 import { ClinicCard } from './clinic-card';
 import type { ClinicListing, ClinicSection } from './clinic-listing';
-
-const COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
+import { DataCredits } from './data-credits';
 
 export interface ClinicListProps {
   listing: ClinicListing;
@@ -22,7 +19,6 @@ export interface ClinicListProps {
 
 export function ClinicList({ listing, pinnedClinic, onOpen }: ClinicListProps): ReactElement {
   const { t } = useTranslation('nearbyHelp');
-  const openUrl = useOpenUrl();
   const { shortage, sections } = listing;
   const distance = formatRadius(shortage === 'noEmergency' ? NEAR_DISTANCE_KM : MAX_DISTANCE_KM);
 
@@ -55,16 +51,9 @@ export function ClinicList({ listing, pinnedClinic, onOpen }: ClinicListProps): 
         />
       )}
       {sections.map(renderSection)}
-      <PressableScale role="link" onPress={() => openUrl(COPYRIGHT_URL)} style={styles.credits}>
-        <Text variant="caption" color="muted" align="center">
-          {t('credits')}
-        </Text>
-      </PressableScale>
+      <DataCredits />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  list: { gap: spacing.md },
-  credits: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-});
+const styles = StyleSheet.create({ list: { gap: spacing.md } });

@@ -3,22 +3,21 @@ import { MapTrifoldIcon } from 'phosphor-react-native/src/icons/MapTrifold';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { useTranslation } from '@/core/i18n';
-import type { Coordinates } from '@/core/services';
 import { Banner, Button, EmptyState, SkeletonRows } from '@/ui';
 
 import { SavedContacts } from '../contacts/saved-contacts';
 import { SearchError } from '../search-error';
 import { useSearchInMaps } from '../use-external-links';
 
-import { formatRadius, MAX_DISTANCE_KM, type Clinic, type ClinicFilter } from './clinic';
+import { formatRadius, MAX_DISTANCE_KM, type Clinic, type ClinicFilter, type SearchOrigin } from './clinic';
 import { ClinicList } from './clinic-list';
 import { ClinicMap } from './clinic-map';
 import { ClinicSheet } from './clinic-sheet';
+import { LastFoundClinics } from './last-found-clinics';
 import { useClinicListing } from './use-clinic-listing';
 
 export interface ClinicResultsProps {
-  /** `name` is set for a searched place. */
-  origin: Coordinates & { name?: string };
+  origin: SearchOrigin;
   filter: ClinicFilter;
   onSaveClinic: (clinic: Clinic) => void;
 }
@@ -73,6 +72,7 @@ export function ClinicResults({ origin, filter, onSaveClinic }: ClinicResultsPro
       )}
       {renderList()}
       {clinics.length === 0 && <SavedContacts />}
+      {!listing && !hasNoData && <LastFoundClinics isSearching={!hasFailed} />}
       {openedClinic && (
         <ClinicSheet
           clinic={openedClinic}

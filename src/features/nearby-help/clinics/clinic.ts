@@ -1,11 +1,14 @@
 import type { Schemas } from '@/core/api';
 import { convertFromKm, DAY_MS, formatDate, formatPlainTime, getRegion } from '@/core/format';
 import { getTranslator } from '@/core/i18n';
+import type { Coordinates } from '@/core/services';
 import type { Tone } from '@/ui';
 
 import type { ContactDetails } from '../contacts/contact';
 
 export type Clinic = Schemas['Clinic'];
+/** `name` is set for a searched place. */
+export type SearchOrigin = Coordinates & { name?: string };
 export type ClinicFilter = 'all' | 'open' | 'emergency';
 
 /** The server's search radius. */

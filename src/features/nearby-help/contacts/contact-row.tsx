@@ -6,24 +6,26 @@ import { StyleSheet, View } from 'react-native';
 import { joinDetails } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useIsPending } from '@/core/sync';
-import { IconButton, Row, spacing } from '@/ui';
+import { IconButton, Row, spacing, Text } from '@/ui';
 
 import { buildDirectionsUrl } from '../external-links';
 import { useCallPhone, useOpenUrl } from '../use-external-links';
 
-import type { Contact } from './contact';
+import type { ContactDetails } from './contact';
+import { preventPhoneWrapping } from './phone-numbers';
 
 export interface ContactRowProps {
-  contact: Contact;
+  contact: ContactDetails & { id: string };
+  showsAddress?: boolean;
   onPress?: () => void;
 }
 
-export function ContactRow({ contact, onPress }: ContactRowProps): ReactElement {
+export function ContactRow({ contact, showsAddress = false, onPress }: ContactRowProps): ReactElement {
   const { t } = useTranslation(['nearbyHelp', 'common']);
   const callPhone = useCallPhone();
   const openUrl = useOpenUrl();
   const isPending = useIsPending(contact.id);
-  const { name, kind, phone } = contact;
+  const { name, kind, phone, address } = contact;
   const directionsUrl = buildDirectionsUrl(contact);
 
   return (
@@ -31,8 +33,7 @@ export function ContactRow({ contact, onPress }: ContactRowProps): ReactElement 
       title={name}
       subtitle={joinDetails([
         kind !== 'other' && t(`contactKinds.${kind}`),
-        // No-break spaces keep the number on one line.
-        phone.replaceAll(' ', '\u00a0'),
+        preventPhoneWrapping(phone, [phone]),
         isPending && t('common:pending'),
       ])}
       onPress={onPress}
@@ -53,7 +54,13 @@ export function ContactRow({ contact, onPress }: ContactRowProps): ReactElement 
           />
         </View>
       }
-    />
+    >
+      {showsAddress && address && (
+        <Text variant="caption" color="muted">
+          {address}
+        </Text>
+      )}
+    </Row>
   );
 }
 

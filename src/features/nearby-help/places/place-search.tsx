@@ -4,8 +4,10 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { joinDetails } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
+import { useIsOffline } from '@/core/sync';
 import { EmptyState, Row, RowGroup, SkeletonRows, TextField } from '@/ui';
 
+import { LastFoundClinics } from '../clinics/last-found-clinics';
 import { SavedContacts } from '../contacts/saved-contacts';
 import { SearchError } from '../search-error';
 
@@ -31,6 +33,9 @@ export function PlaceSearch({
 }: PlaceSearchProps): ReactElement {
   const { t } = useTranslation('nearbyHelp');
   const { suggestions, error, retry, findBestMatch } = usePlaceSearch(text);
+  const isOffline = useIsOffline();
+  const hasText = text.trim() !== '';
+  const hasSuggestions = hasText && Boolean(suggestions?.length);
 
   async function selectBestMatch(): Promise<void> {
     const place = await findBestMatch();
@@ -91,8 +96,9 @@ export function PlaceSearch({
         enterKeyHint="search"
         clearButtonMode="while-editing"
       />
-      {text.trim() ? renderSuggestions() : children}
-      {!(text.trim() && suggestions?.length) && <SavedContacts />}
+      {hasText ? renderSuggestions() : children}
+      {!hasSuggestions && <SavedContacts />}
+      {!hasSuggestions && (isOffline || error) && <LastFoundClinics />}
     </>
   );
 }

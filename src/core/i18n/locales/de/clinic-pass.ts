@@ -16,10 +16,11 @@ export const clinicPass: Translation<'clinicPass'> = {
   lastUpdated: 'Stand: {{time}}',
   footer: 'Angaben der Betreuenden, erfasst mit Rudel',
   language: 'Sprache',
-  call: '{{name}} anrufen',
   fullScreen: 'Vollbild',
   exitFullScreen: 'Vollbild beenden',
   editProfile: 'Profil bearbeiten',
+  healthRecords: 'Gesundheit',
+  findVet: 'Tierarzt in der Nähe finden',
   sharePdf: 'Als PDF teilen',
   shareFailed: 'Das PDF ließ sich nicht erstellen. Bitte versuch es noch einmal.',
   columns: {

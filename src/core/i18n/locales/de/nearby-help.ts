@@ -11,6 +11,7 @@ export const nearbyHelp: Translation<'nearbyHelp'> = {
     label: 'Ort oder Postleitzahl',
     near: 'Bei {{city}}',
     useLocation: 'Meinen Standort verwenden',
+    lastSearch: 'Letzte Suche',
     noMatchTitle: 'Kein Ort gefunden',
     noMatchMessage: 'Prüfe die Schreibweise oder versuch es mit dem nächsten größeren Ort.',
   },
@@ -26,7 +27,12 @@ export const nearbyHelp: Translation<'nearbyHelp'> = {
   },
   offline: {
     title: 'Keine Verbindung',
-    message: 'Die Suche braucht Internet, deine Kontakte nicht.',
+    message: 'Für die Suche brauchst du Internet.',
+  },
+  lastFound: {
+    title: 'Zuletzt gefunden',
+    nearPlace: 'Rund um {{place}}, Stand {{date}}. Ruf an und frag, ob geöffnet ist.',
+    nearPosition: 'Rund um deinen Standort vom {{date}}. Ruf an und frag, ob geöffnet ist.',
   },
   noData: {
     title: 'Keine Daten für diese Gegend',
@@ -73,6 +79,7 @@ export const nearbyHelp: Translation<'nearbyHelp'> = {
   contactKinds: { vet: 'Unsere Praxis', emergency: 'Notdienst', other: 'Sonstiges' },
   contacts: {
     title: 'Kontakte',
+    emergencyContact: 'Notfallkontakt',
     add: 'Kontakt hinzufügen',
     edit: 'Kontakt bearbeiten',
     saveClinic: 'Als Kontakt speichern',

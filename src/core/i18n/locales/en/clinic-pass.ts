@@ -14,10 +14,11 @@ export const clinicPass = {
   lastUpdated: 'Last updated {{time}}',
   footer: 'Recorded by the dog’s carers in Rudel',
   language: 'Language',
-  call: 'Call {{name}}',
   fullScreen: 'Full screen',
   exitFullScreen: 'Exit full screen',
   editProfile: 'Edit profile',
+  healthRecords: 'Health records',
+  findVet: 'Find a vet nearby',
   sharePdf: 'Share as PDF',
   shareFailed: 'The PDF couldn’t be created. Please try again.',
   columns: {

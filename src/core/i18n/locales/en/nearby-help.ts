@@ -9,6 +9,7 @@ export const nearbyHelp = {
     label: 'Town or postcode',
     near: 'Near {{city}}',
     useLocation: 'Use my location',
+    lastSearch: 'Last search',
     noMatchTitle: 'No place found',
     noMatchMessage: 'Check the spelling, or try the nearest larger town.',
   },
@@ -23,7 +24,12 @@ export const nearbyHelp = {
   },
   offline: {
     title: 'No connection',
-    message: 'The search needs the internet. Saved contacts don’t.',
+    message: 'Searching for vets needs the internet.',
+  },
+  lastFound: {
+    title: 'Vets found earlier',
+    nearPlace: 'Near {{place}}, found on {{date}}. Call to ask if they’re open.',
+    nearPosition: 'Near where you were on {{date}}. Call to ask if they’re open.',
   },
   noData: {
     title: 'No data for this area',
@@ -70,6 +76,7 @@ export const nearbyHelp = {
   contactKinds: { vet: 'Our vet', emergency: 'Emergency clinic', other: 'Other' },
   contacts: {
     title: 'Saved contacts',
+    emergencyContact: 'Emergency contact',
     add: 'Add a contact',
     edit: 'Edit contact',
     saveClinic: 'Save as contact',
