@@ -19,7 +19,7 @@ export function ActionRow({ isLoading, onPress, ...rowProps }: ActionRowProps): 
     <Row
       {...rowProps}
       onPress={() => !isLoading && onPress?.()}
-      trailing={isLoading && <ActivityIndicator aria-label={t('loading')} color={colors.primary} />}
+      trailing={isLoading && <ActivityIndicator accessibilityLabel={t('loading')} color={colors.primary} />}
     />
   );
 }

@@ -32,7 +32,7 @@ export function PickerField<Value extends string | number>({
 
   const picker = (
     <Picker
-      aria-label={fieldProps.label}
+      accessibilityLabel={fieldProps.label}
       prompt={fieldProps.label}
       selectedValue={value}
       onValueChange={(_, index) => onChange(options[index]?.value ?? value)}
