@@ -1,16 +1,20 @@
 /** Checks what can be checked of the phone builds without Xcode or the Android SDK. */
-import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
-type Platform = 'android' | 'ios';
+import packageLicences from '../src/features/settings/licences/package-licences.json';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '..');
-const EXPO_CLI = require.resolve('expo/bin/cli');
-const PLATFORMS: Platform[] = ['android', 'ios'];
+import {
+  exportBundles,
+  findBundledPackages,
+  runExpo,
+  SERVER_HOST,
+  type NativeBundle,
+} from './native-bundles';
+import { ROOT_DIRECTORY } from './processes';
+
 const MAX_ANDROID_BYTECODE_BYTES = 8_000_000;
-const SERVER_HOST = 'rudel.example';
 const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'package.json', 'plugins', 'react-native.config.js'];
 
 const NATIVE_FILE_RULES = [
@@ -18,6 +22,16 @@ const NATIVE_FILE_RULES = [
     file: 'android/app/src/main/AndroidManifest.xml',
     required: ['SCHEDULE_EXACT_ALARM', 'health.READ_EXERCISE', `android:host="${SERVER_HOST}"`],
     forbidden: ['ACCESS_BACKGROUND_LOCATION', 'ACTIVITY_RECOGNITION', 'RECORD_AUDIO"/>'],
+  },
+  {
+    file: 'android/app/src/main/java/app/rudel/MainActivity.kt',
+    required: ['convertHealthPrivacyIntent(intent)\n    super.onCreate(', 'Uri.parse("rudel://privacy")'],
+    forbidden: [],
+  },
+  {
+    file: 'android/app/src/main/res/values/strings.xml',
+    required: ['"ExpoLocalization_supportsRTL" translatable="false">false<'],
+    forbidden: [],
   },
   {
     file: 'android/gradle.properties',
@@ -46,19 +60,7 @@ const NATIVE_FILE_RULES = [
   },
 ];
 
-function runExpo(args: string[], cwd: string): void {
-  execFileSync(process.execPath, [EXPO_CLI, ...args], {
-    cwd,
-    env: { ...process.env, CI: '1', EXPO_PUBLIC_SERVER_URL: `https://${SERVER_HOST}` },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
-}
-
-function checkBundle(outputDirectory: string, platform: Platform): string[] {
-  const metadata = JSON.parse(fs.readFileSync(path.join(outputDirectory, 'metadata.json'), 'utf8'));
-  const bundlePath = path.join(outputDirectory, metadata.fileMetadata[platform].bundle);
-  const sizeBytes = fs.statSync(bundlePath).size;
-  const sources: string[] = JSON.parse(fs.readFileSync(`${bundlePath}.map`, 'utf8')).sources;
+function checkBundle({ platform, sizeBytes, sources }: NativeBundle): string[] {
   console.log(`${platform}: ${(sizeBytes / 1e6).toFixed(2)} MB of bytecode from ${sources.length} modules`);
 
   const failures = sources
@@ -73,10 +75,11 @@ function checkBundle(outputDirectory: string, platform: Platform): string[] {
   return failures;
 }
 
-function checkBundles(outputDirectory: string): string[] {
-  const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  runExpo(['export', ...platformArgs, '--source-maps', '--output-dir', outputDirectory], ROOT_DIRECTORY);
-  return PLATFORMS.flatMap((platform) => checkBundle(outputDirectory, platform));
+function checkLicences(bundles: NativeBundle[]): string[] {
+  const listedNames = packageLicences.flatMap(({ packageNames }) => packageNames);
+  return [...findBundledPackages(bundles).keys()]
+    .filter((name) => !listedNames.includes(name))
+    .map((name) => `The Licences screen lacks ${name}; run npm run generate:licences`);
 }
 
 // Prebuild edits package.json and writes android/ and ios/, so it runs in a copy.
@@ -103,9 +106,11 @@ function checkPrebuild(projectDirectory: string): string[] {
 
 const projectDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'rudel-prebuild-'));
 try {
+  const bundles = exportBundles();
   const failures = [
+    ...bundles.flatMap(checkBundle),
+    ...checkLicences(bundles),
     ...checkPrebuild(projectDirectory),
-    ...checkBundles(path.join(ROOT_DIRECTORY, 'build', 'native')),
   ];
   failures.forEach((failure) => console.error(failure));
   process.exitCode = failures.length > 0 ? 1 : 0;

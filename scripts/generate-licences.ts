@@ -1,16 +1,14 @@
-// Collects the licence files of the app's dependencies for the Licences screen.
+// Collects the licence files of every package in the phone bundles for the Licences screen.
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { dependencies } from '../package.json';
-
+import { exportBundles, findBundledPackages } from './native-bundles';
 import { ROOT_DIRECTORY } from './processes';
 
 const OUTPUT_PATH = path.join(ROOT_DIRECTORY, 'src/features/settings/licences/package-licences.json');
 
-function readLicence(packageName: string): { licence: string; text: string } {
-  const directory = path.join(ROOT_DIRECTORY, 'node_modules', packageName);
+function readLicence(directory: string): { licence: string; text: string } {
   const readText = (fileName: string): string => readFileSync(path.join(directory, fileName), 'utf8');
   const { license, homepage = '' } = JSON.parse(readText('package.json'));
   const fileNames = readdirSync(directory).filter((name) => /^licen[cs]e/i.test(name));
@@ -22,8 +20,8 @@ function readLicence(packageName: string): { licence: string; text: string } {
 
 // Packages with the same text share one entry, which keeps the bundle small.
 const entriesByText = new Map<string, { packageNames: string[]; licence: string; text: string }>();
-for (const packageName of Object.keys(dependencies).sort()) {
-  const { licence, text } = readLicence(packageName);
+for (const [packageName, directory] of [...findBundledPackages(exportBundles())].sort()) {
+  const { licence, text } = readLicence(directory);
   const packageNames = entriesByText.get(text)?.packageNames ?? [];
   entriesByText.set(text, { packageNames: [...packageNames, packageName], licence, text });
 }
