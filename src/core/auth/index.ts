@@ -1,2 +1,2 @@
-export type { SessionState, User } from './session';
+export type { User } from './session';
 export { useCurrentUser, useSession, useSessionActions } from './use-session';

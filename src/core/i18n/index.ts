@@ -3,4 +3,3 @@ export { useTranslation } from 'react-i18next';
 
 export { translateErrorCode } from './error-codes';
 export { getDeviceLanguage, getLanguage, getTranslator, i18n, type Language } from './i18n';
-export type { Namespace } from './locales/translation';

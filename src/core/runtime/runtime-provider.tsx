@@ -21,7 +21,7 @@ interface RuntimeProviderProps {
 export function RuntimeProvider({ runtime, services, children }: RuntimeProviderProps): ReactElement {
   const [queryClient] = useState(createQueryClient);
 
-  useEffect(() => followAppState(runtime), [runtime]);
+  useEffect(() => subscribeToAppState(runtime), [runtime]);
 
   useEffect(
     () =>
@@ -55,7 +55,7 @@ export function RuntimeProvider({ runtime, services, children }: RuntimeProvider
   );
 }
 
-function followAppState(runtime: Runtime): () => void {
+function subscribeToAppState(runtime: Runtime): () => void {
   function handleAppState(status: AppStateStatus): void {
     // iOS is `inactive` under a permission prompt or the app switcher, which needs no reconnect.
     const isForeground = status !== 'background';

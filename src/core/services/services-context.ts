@@ -1,13 +1,5 @@
-import { createContext, use } from 'react';
+import { createRequiredContext } from '@/core/required-context';
 
 import type { Services } from './services';
 
-export const ServicesContext = createContext<Services | null>(null);
-
-export function useServices(): Services {
-  const services = use(ServicesContext);
-  if (!services) {
-    throw new Error('useServices was called outside ServicesContext');
-  }
-  return services;
-}
+export const [ServicesContext, useServices] = createRequiredContext<Services>('ServicesContext');

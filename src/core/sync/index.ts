@@ -1,10 +1,9 @@
-export { getPhotoApiPath, getPhotoFile, type DogFile } from './dog-files';
+export { getPhotoApiPath, type DogFile } from './dog-files';
 export type { Effect } from './effects';
 export { selectPreference, type Preference } from './preferences';
 export { getCollectionPath } from './records';
 export type { CollectionName, Dog, Member, RecordOf, SyncNotification } from './records';
 export * from './selectors';
-export type { SyncClient } from './sync-client';
 export { useSyncClient, useSyncState } from './sync-context';
 export type { SyncState } from './sync-store';
 export * from './use-files';
