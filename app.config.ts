@@ -11,6 +11,7 @@ const mapsKeys = { ios: process.env.GOOGLE_MAPS_IOS_KEY, android: process.env.GO
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
 const linkHosts = serverUrl?.startsWith('https://') ? [new URL(serverUrl).hostname] : [];
 
+const SCHEME = 'rudel';
 const BRAND_COLOR = '#1d5a43';
 
 const PERMISSION_TEXTS = {
@@ -45,6 +46,7 @@ const firebaseBuildProperties = {
 
 const extra: BuildSettings = {
   serverUrl,
+  privacyPolicyUrl: process.env.PRIVACY_POLICY_URL,
   hasFirebase,
   hasMapsKey: { ios: Boolean(mapsKeys.ios), android: Boolean(mapsKeys.android) },
 };
@@ -53,7 +55,7 @@ const config: ExpoConfig = {
   name: 'Rudel',
   slug: 'rudel',
   version,
-  scheme: 'rudel',
+  scheme: SCHEME,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -97,7 +99,7 @@ const config: ExpoConfig = {
   },
 
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-background-task',
     'react-native-health-connect',
     '@react-native-community/datetimepicker',
@@ -109,7 +111,8 @@ const config: ExpoConfig = {
     ],
     ['expo-camera', { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
     ['expo-image-picker', { microphonePermission: false }],
-    ['expo-localization', { supportedLocales: ['en', 'de'] }],
+    // Android would otherwise mirror the English screens on a phone that is set to Arabic or Hebrew.
+    ['expo-localization', { supportedLocales: ['en', 'de'], supportsRTL: false }],
     [
       'expo-location',
       {
@@ -126,6 +129,7 @@ const config: ExpoConfig = {
     ],
     ['react-native-maps', { iosGoogleMapsApiKey: mapsKeys.ios, androidGoogleMapsApiKey: mapsKeys.android }],
     ['./plugins/with-async-storage-size', { sizeMb: 200 }],
+    ['./plugins/with-health-privacy-link', { url: `${SCHEME}://privacy` }],
     ...(hasFirebase ? firebasePlugins : []),
   ],
 };

@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 
 import { mountApp } from '@/mount-app';
-import { createPlatformServices } from '@/platform';
+import { createPlatformServices, reloadOnTimeZoneChange } from '@/platform';
 
+reloadOnTimeZoneChange();
 mountApp(createPlatformServices());

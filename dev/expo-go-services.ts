@@ -3,7 +3,7 @@ import { createConnectivity } from '@/platform/connectivity';
 import { DatePicker } from '@/platform/date-picker';
 import { files } from '@/platform/files';
 import { linking, systemSettings } from '@/platform/linking';
-import { location } from '@/platform/location';
+import { createLocation } from '@/platform/location';
 import { MapView } from '@/platform/map-view';
 import { mediaPicker } from '@/platform/media-picker';
 import { createNotifications } from '@/platform/notifications';
@@ -24,7 +24,7 @@ export function createExpoGoServices(): DeviceServices {
     DatePicker,
     files,
     linking,
-    location,
+    location: createLocation(),
     MapView: Platform.OS === 'android' ? MapView : fakes.MapView,
     mediaPicker,
     notifications: createNotifications(),

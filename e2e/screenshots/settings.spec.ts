@@ -14,6 +14,11 @@ test('Settings', async ({ openSignedInPhone, server, household, capture, localiz
 
   await page.getByRole('tab').last().click();
   await capture(page, 'settings');
+  await page.getByText(/^Rudel \d/).scrollIntoViewIfNeeded();
+  await capture(page, 'settings-end');
+  await pressButton('Sign out', 'Abmelden');
+  await capture(page, 'settings-sign-out');
+  await pressButton('Cancel', 'Abbrechen');
 
   await pressButton('Passkeys', 'Passkeys');
   await page.getByText(localize('No passkey yet', 'Noch kein Passkey')).waitFor();
@@ -30,6 +35,9 @@ test('Settings', async ({ openSignedInPhone, server, household, capture, localiz
 
   await pressButton('Plan', 'Tarif');
   await capture(page, 'settings-plan');
+  await pressButton('Support Rudel', 'Rudel unterstützen');
+  await page.getByRole('heading', { name: localize('Supporter', 'Förderabo') }).waitFor();
+  await capture(page, 'settings-plan-supporter');
   await configureDevice(page, { billingMode: 'unreachable' });
   await pressButton('Restore purchases', 'Käufe wiederherstellen');
   await capture(page, 'settings-plan-unavailable');
@@ -37,6 +45,17 @@ test('Settings', async ({ openSignedInPhone, server, household, capture, localiz
 
   await pressButton('Licences', 'Lizenzen');
   await capture(page, 'settings-licences');
+  await page.getByRole('button', { name: /^@babel\/runtime/ }).click();
+  await capture(page, 'settings-licence-text');
+  await pressButton('Close', 'Schließen');
+  await goBack();
+
+  await pressButton('Privacy', 'Datenschutz');
+  await capture(page, 'settings-privacy');
+  await page
+    .getByRole('heading', { name: localize('Export and deletion', 'Export und Löschung') })
+    .scrollIntoViewIfNeeded();
+  await capture(page, 'settings-privacy-end');
   await goBack();
 
   await pressButton('Delete account', 'Konto löschen');
@@ -51,6 +70,11 @@ test('Settings without a connection', async ({ openSignedInPhone, capture, local
   await page.getByRole('button', { name: /^Maximiliane/ }).click();
   await capture(page, 'settings-name');
 
+  await configureDevice(page, { isPasskeySupported: false });
+  await page.goto('/settings/passkeys');
+  await page.getByText(localize('No passkey yet', 'Noch kein Passkey')).waitFor();
+  await capture(page, 'settings-passkeys-unsupported');
+
   await page.route('**/me/devices', () => undefined);
   await page.goto('/settings/devices');
   await page.getByRole('progressbar').waitFor();
@@ -64,4 +88,8 @@ test('Settings without a connection', async ({ openSignedInPhone, capture, local
   await page.goto('/settings');
   await page.getByText('Offline', { exact: true }).waitFor();
   await capture(page, 'settings-offline');
+
+  await page.goto('/settings/delete-account');
+  await page.getByRole('status').getByText('Offline').waitFor();
+  await capture(page, 'settings-delete-offline');
 });

@@ -26,4 +26,13 @@ test('offline, failed and expired', async ({ openSignedInPhone, capture, localiz
   await reviewButton.click();
   await page.getByRole('button', { name: localize('Discard', 'verwerfen') }).waitFor();
   await capture(page, 'sync-failed-writes');
+
+  await page.getByRole('button', { name: localize('Discard', 'verwerfen') }).click();
+  await capture(page, 'sync-discard');
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', { name: localize('Discard', 'Verwerfen') })
+    .click();
+  await page.getByText(localize('Everything is saved', 'Alles gespeichert')).waitFor();
+  await capture(page, 'sync-failed-writes-empty');
 });

@@ -38,6 +38,14 @@ test('only the platform with a Maps key has a map', () => {
   );
 });
 
+test.each([
+  ['https://rudel.example/privacy', 'https://rudel.example/privacy'],
+  ['', null],
+  [undefined, null],
+])('PRIVACY_POLICY_URL=%s gives the policy %s', (privacyPolicyUrl, expected) => {
+  expect(createServices({ privacyPolicyUrl }).privacyPolicyUrl).toBe(expected);
+});
+
 test('each platform reads its own health store', () => {
   expect(createServices().healthSource).toBe(isIos ? 'HealthKit' : 'Health Connect');
 });

@@ -18,15 +18,25 @@ function toCoordinates({ coords }: LocationObject): Coordinates {
   return { lat: coords.latitude, lng: coords.longitude };
 }
 
-export const location: Location = {
-  ...createPermissionGate(getForegroundPermissionsAsync, requestForegroundPermissionsAsync),
+export function createLocation(): Location {
+  let isFirstRequest = true;
 
-  async getLastKnownPosition() {
-    const position = await getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS });
-    return position ? toCoordinates(position) : null;
-  },
+  return {
+    ...createPermissionGate(getForegroundPermissionsAsync, requestForegroundPermissionsAsync),
 
-  async getCurrentPosition() {
-    return toCoordinates(await getCurrentPositionAsync({ accuracy: Accuracy.Balanced }));
-  },
-};
+    async getLastKnownPosition() {
+      const position = await getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS });
+      return position ? toCoordinates(position) : null;
+    },
+
+    async getCurrentPosition() {
+      // With location services off, Android offers to turn them on. Closing that dialog makes the app `active`,
+      // on which callers request the position again, so a dialog for each request could never be declined.
+      const mayShowUserSettingsDialog = isFirstRequest;
+      isFirstRequest = false;
+      return toCoordinates(
+        await getCurrentPositionAsync({ accuracy: Accuracy.Balanced, mayShowUserSettingsDialog }),
+      );
+    },
+  };
+}

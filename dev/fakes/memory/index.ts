@@ -60,6 +60,7 @@ export function createMemoryServices(device: FakeDevice): DeviceServices {
       createCredential: async () => PASSKEY_CREDENTIAL,
       getCredential: async () => PASSKEY_CREDENTIAL,
     },
+    privacyPolicyUrl: 'https://rudel.example/privacy',
     secureStorage: createMemorySecureStorage(),
     sharing: createFakeSharing(device, files),
     systemSettings: { openAppSettings: async () => device.appendToLog('openedSettings', 'app') },

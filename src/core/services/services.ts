@@ -34,6 +34,8 @@ export interface Services {
   mediaPicker: MediaPicker;
   notifications: Notifications;
   passkeys: Passkeys;
+  /** The operator's own policy. Null when the build names none. */
+  privacyPolicyUrl: string | null;
   secureStorage: SecureStorage;
   sharing: Sharing;
   systemSettings: SystemSettings;

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import type { ReactElement } from 'react';
@@ -12,6 +12,7 @@ import { getTranslator, useTranslation } from '@/core/i18n';
 import {
   Banner,
   brandColors,
+  Button,
   createStyles,
   FormTextField,
   spacing,
@@ -44,6 +45,7 @@ export function EmailStep({ defaultEmail, onSent }: EmailStepProps): ReactElemen
   const { t } = useTranslation('auth');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const { invited } = useLocalSearchParams<{ invited?: string }>();
   const sendCode = useSendCode();
   const form = useZodForm(emailSchema, { email: defaultEmail });
@@ -66,7 +68,7 @@ export function EmailStep({ defaultEmail, onSent }: EmailStepProps): ReactElemen
 
   return (
     <View style={styles.screen}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_OFFSET}
         bounces={false}
@@ -93,6 +95,12 @@ export function EmailStep({ defaultEmail, onSent }: EmailStepProps): ReactElemen
           />
           <SubmitButton submit={submit} label={t('welcome.sendCode')} />
           <PasskeySignInButton />
+          <Button
+            variant="plain"
+            size="small"
+            label={t('welcome.privacy')}
+            onPress={() => router.push('/privacy')}
+          />
         </View>
       </KeyboardAwareScrollView>
       <View style={[styles.statusBarBackground, { height: insets.top }]} />

@@ -4,6 +4,7 @@ import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { DevicesIcon } from 'phosphor-react-native/src/icons/Devices';
 import { FingerprintIcon } from 'phosphor-react-native/src/icons/Fingerprint';
 import { ScrollIcon } from 'phosphor-react-native/src/icons/Scroll';
+import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
@@ -63,11 +64,19 @@ export function SettingsScreen(): ReactElement {
       </Section>
       <RowGroup>
         <Row
+          icon={ShieldCheckIcon}
+          tone="other"
+          title={t('privacy.title')}
+          onPress={() => router.push('/privacy')}
+        />
+        <Row
           icon={ScrollIcon}
           tone="other"
           title={t('licences.title')}
           onPress={() => router.push('/settings/licences')}
         />
+      </RowGroup>
+      <RowGroup>
         <SignOutRow />
         <Row
           icon={TrashIcon}

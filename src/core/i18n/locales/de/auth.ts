@@ -8,6 +8,7 @@ export const auth: Translation<'auth'> = {
     email: 'E-Mail-Adresse',
     emailPlaceholder: 'name@example.com',
     invalidEmail: 'Gib eine Adresse wie name@example.com ein.',
+    privacy: 'So geht Rudel mit deinen Daten um',
     sendCode: 'Code senden',
   },
   code: {

@@ -48,6 +48,38 @@ export const settings: Translation<'settings'> = {
     restored: 'Dein Tarif ist aktuell',
   },
   export: { title: 'Daten exportieren', subtitle: 'Alle Einträge und Dateien als ZIP' },
+  privacy: {
+    title: 'Datenschutz',
+    summary:
+      'Rudel speichert, was ihr braucht, um euch gemeinsam um einen Hund zu kümmern. Die App zeigt keine Werbung und verfolgt dich nicht in anderen Apps.',
+    openPolicy: 'Zur Datenschutz\u00aderklärung',
+    topics: {
+      account: {
+        title: 'Dein Konto',
+        text: 'Der Server speichert deine E-Mail-Adresse, deinen Namen, deine Sprache und den öffentlichen Teil deiner Passkeys. Per E-Mail verschickt er nur Anmeldecodes.\n\nZu jedem Handy speichert er dessen Namen, die Zeit der Anmeldung und der letzten Nutzung sowie eine Kennung von Apple oder Google für Mitteilungen. Damit niemand Codes errät, zählt er Versuche unter einem Hashwert deiner IP-Adresse.',
+      },
+      dogs: {
+        title: 'Deine Hunde',
+        text: 'Alles, was du für einen Hund einträgst, liegt auf dem Server, auch Fotos, Dokumente und Kontakte. Aus Fotos werden die Standortdaten entfernt, bevor sie dein Handy verlassen.\n\nAlle im Rudel des Hundes können das sehen und exportieren, ebenso deinen Namen und was du wann erledigt hast. Deine E-Mail-Adresse sehen sie nicht.',
+      },
+      health: {
+        title: 'Deine Schritte und Workouts',
+        text: 'Wenn du Apple Health oder Health Connect verbindest, liest Rudel deine Schritte, deine Workouts und deren Strecke, um sie neben der Woche deines Hundes zu zeigen. Rudel schreibt dort nichts.\n\nSchritte verlassen dein Handy nie. Ein Workout nur, wenn du es einem Hund zuordnest: Art, Beginn, Dauer, Strecke und Kennung werden dann zu einem Eintrag, den das Rudel sieht.',
+      },
+      location: {
+        title: 'Dein Standort',
+        text: 'Ihn nutzt nur die Suche nach Tierarztpraxen. Dafür geht deine Position, auf etwa 100 m gerundet, oder der eingegebene Ort an den Server, der beides nicht speichert. Rudel zeichnet keine Wege auf.',
+      },
+      google: {
+        title: 'Was an Google geht',
+        text: 'Zeigt die Suche eine Karte, erfährt Google Maps deine IP-Adresse und den Ausschnitt der Karte.\n\nNach einem Fehler kann Rudel einen Bericht an Firebase Crashlytics senden, mit technischen Angaben zum Fehler und zum Handy und einer Kennung der Installation. Angaben zu dir oder deinen Hunden fügt Rudel nicht hinzu.',
+      },
+      control: {
+        title: 'Export und Löschung',
+        text: 'Dein Handy behält eine Kopie der Einträge deiner Hunde, damit du sie offline hast. Beim Abmelden wird sie entfernt.\n\nIn den Einstellungen kannst du deine Daten exportieren oder dein Konto samt deinen eigenen Hunden löschen. Deine Einträge für Hunde anderer bleiben dann ohne deinen Namen erhalten.',
+      },
+    },
+  },
   licences: {
     title: 'Lizenzen',
     data: 'Daten',

@@ -6,6 +6,7 @@ export const auth = {
     email: 'E-mail address',
     emailPlaceholder: 'name@example.com',
     invalidEmail: 'Enter an address such as name@example.com.',
+    privacy: 'How Rudel handles your data',
     sendCode: 'Send me a code',
   },
   code: {

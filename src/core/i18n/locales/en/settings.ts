@@ -46,6 +46,38 @@ export const settings = {
     restored: 'Your plan is up to date',
   },
   export: { title: 'Export my data', subtitle: 'All records and files as a ZIP' },
+  privacy: {
+    title: 'Privacy',
+    summary:
+      'Rudel stores what your pack needs to care for a dog together. It shows no ads and doesn’t follow you into other apps.',
+    openPolicy: 'Full privacy policy',
+    topics: {
+      account: {
+        title: 'Your account',
+        text: 'The server stores your e-mail address, your name, your language and the public part of your passkeys. The only e-mails it sends are sign-in codes.\n\nFor each phone, it stores the phone’s name, when it signed in and was last used, and a notification token from Apple or Google. To limit guessing of codes, it counts attempts under a hash of your IP address.',
+      },
+      dogs: {
+        title: 'Your dogs',
+        text: 'Everything you enter for a dog is stored on the server, photos, documents and contacts included. Photos lose their location data before they leave your phone.\n\nEveryone in the dog’s pack can see and export it, along with your name and what you did when. They don’t see your e-mail address.',
+      },
+      health: {
+        title: 'Your steps and workouts',
+        text: 'If you connect Apple Health or Health Connect, Rudel reads your steps, your workouts and their distance, to show them beside your dog’s week. It writes nothing there.\n\nSteps never leave your phone. A workout does only when you assign it to a dog: its type, start, duration, distance and ID then become an entry that the pack sees.',
+      },
+      location: {
+        title: 'Your location',
+        text: 'Only Nearby Help uses it. Your position, rounded to about 100 m, or the place that you type goes to the server to find vets, and isn’t stored there. Rudel records no routes.',
+      },
+      google: {
+        title: 'What goes to Google',
+        text: 'When Nearby Help shows a map, Google Maps learns your IP address and the area shown.\n\nAfter an error, Rudel may send a report to Firebase Crashlytics, with technical details of the error and the phone and an installation ID. It adds nothing about you or your dogs.',
+      },
+      control: {
+        title: 'Export and deletion',
+        text: 'Your phone keeps a copy of your dogs’ records for use offline. Signing out removes it.\n\nIn Settings, you can export your data or delete your account with the dogs that you own. Your entries for other people’s dogs then stay, without your name.',
+      },
+    },
+  },
   licences: {
     title: 'Licences',
     data: 'Data',
