@@ -31,6 +31,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "rudel.common.middleware.disable_api_caching",
     "rudel.common.middleware.limit_request_size",
 ]
 

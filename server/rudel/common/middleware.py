@@ -1,6 +1,7 @@
 from collections.abc import Callable
 
 from django.http import HttpRequest, HttpResponse
+from django.utils.cache import patch_cache_control
 
 from rudel.common.errors import ApiError
 from rudel.common.exception_handling import render_error
@@ -22,5 +23,17 @@ def limit_request_size(get_response: RequestHandler) -> RequestHandler:
             message = f"Content-Length {content_length} exceeds {max_bytes} bytes."
             return render_error(ApiError(413, code, message))
         return get_response(request)
+
+    return handle_request
+
+
+def disable_api_caching(get_response: RequestHandler) -> RequestHandler:
+    """iOS and Android otherwise store GET responses on disk, where they would outlive a sign-out."""
+
+    def handle_request(request: HttpRequest) -> HttpResponse:
+        response = get_response(request)
+        if request.path.startswith("/api/"):
+            patch_cache_control(response, private=True, no_store=True)
+        return response
 
     return handle_request

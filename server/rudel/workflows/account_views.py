@@ -43,7 +43,6 @@ class ExportView(APIView):
             content_type="application/zip",
             headers={
                 "Content-Disposition": content_disposition_header(as_attachment=True, filename=file_name),
-                "Cache-Control": "no-store",
             },
         )
 

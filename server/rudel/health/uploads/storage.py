@@ -74,6 +74,4 @@ def build_file_response(path: str | None, *, mime: str) -> FileResponse:
     except FileNotFoundError:
         # A concurrent write replaced or deleted the file after its record was read.
         raise NotFoundError("The file no longer exists.") from None
-    return FileResponse(
-        file, as_attachment=True, content_type=mime, headers={"Cache-Control": "private, no-store"}
-    )
+    return FileResponse(file, as_attachment=True, content_type=mime)
