@@ -3,7 +3,7 @@
 from corsheaders.defaults import default_headers
 
 from config.settings.base import *  # noqa: F403
-from config.settings.base import INSTALLED_APPS, MIDDLEWARE
+from config.settings.base import BASE_DIR, INSTALLED_APPS, MIDDLEWARE
 from config.settings.environment import env, get_channel_layers, get_databases
 
 SECRET_KEY = "development-secret-key-of-at-least-thirty-two-bytes"
@@ -21,6 +21,7 @@ CORS_EXPOSE_HEADERS = ["retry-after"]
 
 DATABASE_URL = env.str("DATABASE_URL", default="mysql://root@127.0.0.1:3306/rudel")
 DATABASES = get_databases(DATABASE_URL, conn_max_age=0)
+MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
 
 vars().update(env.email_url("EMAIL_URL", default="consolemail://"))
 

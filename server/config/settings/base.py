@@ -44,8 +44,6 @@ DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 TIME_ZONE = "UTC"
 USE_I18N = False
 
-MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
-
 DEFAULT_FROM_EMAIL = "Rudel <rudel@localhost>"
 EMAIL_TIMEOUT = 10
 

@@ -12,6 +12,7 @@ PUBLIC_HOST = urlsplit(PUBLIC_URL).hostname
 ALLOWED_HOSTS = [PUBLIC_HOST]
 
 DATABASES = get_databases(env.str("DATABASE_URL"), conn_max_age=600)
+MEDIA_ROOT = env.str("MEDIA_ROOT")
 
 vars().update(env.email_url("EMAIL_URL"))
 DEFAULT_FROM_EMAIL = env.str("EMAIL_FROM", default=f"Rudel <rudel@{PUBLIC_HOST}>")
