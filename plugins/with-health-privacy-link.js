@@ -35,7 +35,7 @@ module.exports = function withHealthPrivacyLink(config, { url }) {
     if (!modResults.contents.includes(CONVERSION_CALL)) {
       const source = addImports(modResults.contents, ['android.content.Intent', 'android.net.Uri'], false);
       modResults.contents = appendContentsInsideDeclarationBlock(
-        source.replace('super.onCreate(', `${CONVERSION_CALL}\n    $&`),
+        source.replace(/override fun onCreate\(.*\{/, `$&\n    ${CONVERSION_CALL}`),
         'class MainActivity',
         buildKotlinMethods(url),
       );

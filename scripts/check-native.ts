@@ -25,7 +25,7 @@ const NATIVE_FILE_RULES = [
   },
   {
     file: 'android/app/src/main/java/app/rudel/MainActivity.kt',
-    required: ['convertHealthPrivacyIntent(intent)\n    super.onCreate(', 'Uri.parse("rudel://privacy")'],
+    required: ['Bundle?) {\n    convertHealthPrivacyIntent(intent)', 'Uri.parse("rudel://privacy")'],
     forbidden: [],
   },
   {
