@@ -56,6 +56,9 @@ PUSH_SENDER = env.str("PUSH_SENDER", default="rudel.notifications.senders.Device
 APP_ID = env.str("APP_ID", default="app.rudel")
 APPLE_TEAM_ID = env.str("APPLE_TEAM_ID", default="")
 ANDROID_CERT_FINGERPRINTS: list[str] = env.list("ANDROID_CERT_FINGERPRINTS", default=[])
+# Linked from the invite page when set.
+APP_STORE_URL = env.str("APP_STORE_URL", default="")
+PLAY_STORE_URL = env.str("PLAY_STORE_URL", default="")
 # None means PUBLIC_URL.
 PASSKEY_ORIGIN: str | None = None
 

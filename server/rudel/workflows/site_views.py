@@ -1,3 +1,4 @@
+from django.conf import settings
 from django.http import HttpRequest, HttpResponse, JsonResponse
 from django.shortcuts import render
 from django.views.decorators.cache import never_cache
@@ -42,6 +43,8 @@ def render_invite_page(request: HttpRequest, code: str) -> HttpResponse:
     is_german = request.headers.get("Accept-Language", "").lower().startswith("de")
     locale = Locale.DE if is_german else Locale.EN
     texts = {name: text.render(locale) for name, text in INVITE_PAGE_TEXTS.items()}
-    response = render(request, "workflows/invite.html", {"locale": locale, "code": code.upper(), **texts})
+    store_urls = {"App Store": settings.APP_STORE_URL, "Google Play": settings.PLAY_STORE_URL}
+    context = {"locale": locale, "code": code.upper(), "store_urls": store_urls, **texts}
+    response = render(request, "workflows/invite.html", context)
     response["Content-Security-Policy"] = "default-src 'none'; style-src 'unsafe-inline'"
     return response

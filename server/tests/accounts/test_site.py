@@ -37,5 +37,14 @@ def test_invite_page_follows_the_browser_language(client, language, title):
     assert title in client.get("/invite/K7M4QX", headers={"Accept-Language": language}).text
 
 
+def test_invite_page_links_only_the_configured_store(client, settings):
+    settings.APP_STORE_URL = "https://apps.example/rudel"
+
+    page = client.get("/invite/K7M4QX").text
+
+    assert '<a href="https://apps.example/rudel" rel="noreferrer">App Store</a>' in page
+    assert "Google Play" not in page
+
+
 def test_invite_page_rejects_anything_but_a_code(client):
     assert client.get("/invite/<b>Hi").status_code == 404

@@ -20,6 +20,8 @@
       .code { margin: 0; padding: 10px; border-radius: 16px; background: var(--soft); color: var(--primary); font-size: 32px; font-weight: 800; letter-spacing: 0.25em; text-align: center; -webkit-user-select: all; user-select: all; }
       a { display: block; margin: 12px 0 28px; padding: 15px; border-radius: 16px; background: var(--primary); color: var(--on-primary); font-weight: 700; text-align: center; text-decoration: none; }
       ol { margin: 0; padding-left: 22px; color: var(--muted); }
+      nav { display: flex; gap: 8px; }
+      nav a { flex: 1; margin-bottom: 0; background: var(--soft); color: var(--primary); }
     </style>
   </head>
   <body>
@@ -38,6 +40,9 @@
         <li>{{ install_step }}</li>
         <li>{{ join_step }}</li>
       </ol>
+      <nav>
+        {% for name, url in store_urls.items %}{% if url %}<a href="{{ url }}" rel="noreferrer">{{ name }}</a>{% endif %}{% endfor %}
+      </nav>
     </main>
   </body>
 </html>
