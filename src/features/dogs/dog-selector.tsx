@@ -18,13 +18,18 @@ export function DogSelector({ value, onChange }: SelectorProps<string[]>): React
   if (options.length < 2) {
     return null;
   }
+
+  // In the order of the chips, since a form lists each dog's amount in the order of `value`.
+  const sortDogIds = (dogIds: string[]): string[] =>
+    options.map((option) => option.value).filter((id) => dogIds.includes(id));
+
   return (
     <MultiChoiceField
       isLabelHidden
       label={t('dogs')}
       options={options}
       value={value}
-      onChange={(dogIds) => dogIds.length > 0 && onChange(dogIds)}
+      onChange={(dogIds) => dogIds.length > 0 && onChange(sortDogIds(dogIds))}
     />
   );
 }
