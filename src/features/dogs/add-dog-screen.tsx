@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useCurrentUser } from '@/core/auth';
 import { useTranslation } from '@/core/i18n';
 import { createId } from '@/core/id';
-import { useSubmitWrites } from '@/core/sync';
+import { useDogs, useSubmitWrites } from '@/core/sync';
 import { FormScreen, useZodForm } from '@/ui';
 
 import { buildCreateDogWrites } from './dog-writes';
@@ -16,7 +16,11 @@ export function AddDogScreen(): ReactElement {
   const { t } = useTranslation('dogs');
   const user = useCurrentUser();
   const submitWrites = useSubmitWrites();
-  const form = useZodForm(dogFormSchema, getDogFormDefaults());
+  const previousDog = useDogs().findLast(({ owner_id }) => owner_id === user.id);
+  const form = useZodForm(dogFormSchema, {
+    ...getDogFormDefaults(),
+    emergency_contact: previousDog?.emergency_contact ?? '',
+  });
   // Chosen before saving, so that the form shows the portrait that the dog keeps.
   const [dogId] = useState(createId);
 

@@ -17,6 +17,12 @@ test('a dog that is added offline opens on its Dashboard', async () => {
   expect(screen.getByRole('heading', { name: 'Flöckchen 🐾' })).toBeOnTheScreen();
 });
 
+test('a second dog starts with the emergency contact of the first', async () => {
+  await renderApp('/dogs/new', { records: { dogs: [{ ...BRUNO, emergency_contact: 'Anna 0171 2345678' }] } });
+
+  expect(screen.getByLabelText('Emergency contact')).toHaveDisplayValue('Anna 0171 2345678');
+});
+
 test('an invalid form keeps what was typed', async () => {
   await renderApp('/dogs/new');
 
