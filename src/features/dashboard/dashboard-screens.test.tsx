@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { ANNA, BRUNO, buildFeeding, buildMember, buildTask, LUNA } from '../../../dev/fakes/api';
+import { ANNA, BEN, BRUNO, buildFeeding, buildMember, buildTask, LUNA } from '../../../dev/fakes/api';
 import { pressControl } from '../../../test/interactions';
 import { advanceTime, renderApp } from '../../../test/render';
 
@@ -20,6 +20,14 @@ describe('Dog List', () => {
     await renderApp('/', { records });
 
     expect(screen.getByText('12:30 · 1 more today')).toBeOnTheScreen();
+  });
+
+  test('does not let missed tasks hide the one that is due soon', async () => {
+    jest.setSystemTime(new Date('2027-01-15T17:30:00+01:00'));
+
+    await renderApp('/', { records });
+
+    expect(screen.getByText('Dinner')).toBeOnTheScreen();
   });
 
   test('keeps a task that was just completed in its position', async () => {
@@ -92,6 +100,22 @@ describe('Dashboard', () => {
     await pressControl('No thanks');
 
     expect(screen.queryByText('Choose routines')).toBeNull();
+  });
+
+  test('shows a sitter the allergies and the last day', async () => {
+    const dogs = [{ ...BRUNO, allergies: ['Chicken'] }];
+    const members = [buildMember(BRUNO, ANNA), buildMember(BRUNO, BEN, { ends_on: '2027-01-18' })];
+
+    await renderApp(DASHBOARD_URL, { user: BEN, records: { dogs, members } });
+
+    expect(screen.getByText('Chicken')).toBeOnTheScreen();
+    expect(screen.getByText(/Monday,? 18 January/)).toBeOnTheScreen();
+  });
+
+  test('shows a permanent member no sitter’s section', async () => {
+    await renderApp(DASHBOARD_URL, { user: BEN });
+
+    expect(screen.queryByText('Good to know')).toBeNull();
   });
 
   test('leads an owner without caregivers to the invites', async () => {

@@ -13,6 +13,7 @@ import { ContactsLink } from './contacts-link';
 import { NavigationTiles } from './navigation-tiles';
 import { QuickActions } from './quick-actions';
 import { RoutinePrompt } from './routine-prompt';
+import { SitterSection } from './sitter-section';
 import { TodaySection } from './today-section';
 
 export function DashboardScreen(): ReactElement {
@@ -29,6 +30,7 @@ function Dashboard({ dog }: { dog: Dog }): ReactElement {
       {isActive && <RoutinePrompt dog={dog} />}
       {isActive && <ReminderPromptCard dogId={dog.id} />}
       {isActive && <TodaySection dogId={dog.id} />}
+      <SitterSection dog={dog} />
       <NavigationTiles dogId={dog.id} />
       <WeekCard dogId={dog.id} />
       <WeightCard dogId={dog.id} />

@@ -22,7 +22,7 @@ export function NavigationTiles({ dogId }: { dogId: string }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation('dashboard');
-  const flexBasis = useScaledWidth() < MIN_SINGLE_ROW_WIDTH ? '40%' : '20%';
+  const flexBasis = useScaledWidth() < MIN_SINGLE_ROW_WIDTH ? '40%' : 'auto';
   return (
     <View style={styles.grid}>
       {TILES.map(({ route, icon: TileIcon }) => (
@@ -47,6 +47,8 @@ const useStyles = createStyles(({ colors }) => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
+    minWidth: '20%',
+    paddingHorizontal: spacing.sm,
     paddingVertical: 14,
     borderRadius: radii.card,
     borderWidth: 1,

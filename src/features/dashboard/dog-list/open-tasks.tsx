@@ -2,16 +2,19 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { Fragment, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MINUTE_MS, useNow } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { TaskRow, type Task } from '@/features/tasks';
 import { Divider, spacing, Text, useTheme } from '@/ui';
 
 // A completed row stays this long, so that a double tap cannot complete the task that takes its position.
 const REMOVAL_DELAY_MS = 2500;
+const DUE_SOON_MS = 60 * MINUTE_MS;
 
 interface OpenTasksProps {
   /** Today's tasks in any state, in display order. */
   tasks: Task[];
+  /** Exceeded for tasks that are overdue or due soon, so that a missed one cannot hide the current one. */
   maxRowCount: number;
 }
 
@@ -22,7 +25,10 @@ export function OpenTasks({ tasks, maxRowCount }: OpenTasksProps): ReactElement 
   const listedTasks = tasks.filter(
     (task) => isOpen(task) || recentlyOpenTasks.some(({ id }) => id === task.id),
   );
-  const hiddenCount = listedTasks.slice(maxRowCount).filter(isOpen).length;
+  const dueLimitMs = useNow().getTime() + DUE_SOON_MS;
+  const dueCount = listedTasks.filter(({ due_at }) => Date.parse(due_at) <= dueLimitMs).length;
+  const rowCount = Math.max(maxRowCount, dueCount);
+  const hiddenCount = listedTasks.slice(rowCount).filter(isOpen).length;
 
   if (listedTasks.length === 0) {
     return (
@@ -36,14 +42,14 @@ export function OpenTasks({ tasks, maxRowCount }: OpenTasksProps): ReactElement 
   }
   return (
     <View>
-      {listedTasks.slice(0, maxRowCount).map((task, index) => (
+      {listedTasks.slice(0, rowCount).map((task, index) => (
         <Fragment key={task.id}>
           {index > 0 && <Divider />}
           <TaskRow
             task={task}
             variant="compact"
             detail={
-              index === maxRowCount - 1 && hiddenCount > 0
+              index === rowCount - 1 && hiddenCount > 0
                 ? t('list.moreTasks', { count: hiddenCount })
                 : undefined
             }

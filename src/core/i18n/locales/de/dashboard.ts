@@ -47,6 +47,7 @@ export const dashboard: Translation<'dashboard'> = {
     action: 'Routinen wählen',
     dismiss: 'Nein danke',
   },
+  sitter: { title: 'Gut zu wissen', lastDay: 'Dein letzter Tag' },
   contactsHint: 'Tierarztpraxis, Notdienst und mehr',
   tiles: { health: 'Gesundheit', routines: 'Routinen', feeding: 'Fütterung', pack: 'Rudel' },
 };

@@ -45,6 +45,7 @@ export const dashboard = {
     action: 'Choose routines',
     dismiss: 'No thanks',
   },
+  sitter: { title: 'Good to know', lastDay: 'Your last day' },
   contactsHint: 'Your vet, the emergency clinic and more',
   tiles: { health: 'Health', routines: 'Routines', feeding: 'Feeding', pack: 'Pack' },
 } as const;
