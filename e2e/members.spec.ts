@@ -1,5 +1,13 @@
+import type { Page } from '@playwright/test';
+
 import { readDevice } from './support/fake-device';
 import { expect, test } from './support/fixtures';
+
+async function shareInviteLink(page: Page): Promise<string> {
+  await page.getByRole('button', { name: 'Share invite link' }).click();
+  const [sharedItem] = await readDevice(page, 'sharedItems');
+  return /http\S+/.exec(sharedItem?.kind === 'text' ? sharedItem.text : '')![0];
+}
 
 test('acceptance 4: a second user joins by code and becomes a caregiver', async ({ openSignedInPhone }) => {
   const [anna, ben] = await Promise.all([openSignedInPhone(), openSignedInPhone({ name: 'Ben' })]);
@@ -17,6 +25,23 @@ test('acceptance 4: a second user joins by code and becomes a caregiver', async 
   await expect(ben.page.getByText('Ben (you)').locator('..')).toContainText('Caregiver');
   await expect(anna.page.getByRole('button', { name: 'Ben Caregiver' })).toBeVisible();
   await expect(anna.page.getByRole('button', { name: 'Invite someone' })).toBeVisible();
+});
+
+test('one link brings a sitter to both dogs', async ({ openSignedInPhone }) => {
+  const [anna, mia] = await Promise.all([openSignedInPhone(), openSignedInPhone({ name: 'Mia' })]);
+  const dog = await anna.api.createDog();
+  await anna.api.createDog({ name: 'Luna' });
+  await anna.page.goto(`/dogs/${dog.id}/pack`);
+  await anna.page.getByRole('button', { name: 'Invite a sitter' }).click();
+  await anna.page.getByRole('switch', { name: 'Also for Luna' }).click();
+  await anna.page.getByRole('button', { name: 'Create invite' }).click();
+
+  await mia.page.goto(await shareInviteLink(anna.page));
+  await expect(mia.page.getByText('Bruno and Luna')).toBeVisible();
+  await mia.page.getByRole('button', { name: 'Join the pack' }).click();
+
+  await expect(mia.page.getByRole('group', { name: 'Bruno' })).toBeVisible();
+  await expect(mia.page.getByRole('group', { name: 'Luna' })).toBeVisible();
 });
 
 test('a removed member’s phone loses the dog at once', async ({ openSignedInPhone }) => {
@@ -44,9 +69,7 @@ test('the shared link of a sitter’s invite opens a page with its code', async 
   await page.getByRole('button', { name: 'Invite a sitter' }).click();
   await page.getByRole('button', { name: 'Create invite' }).click();
   await expect(page.getByText('Sitter until 22 January')).toBeVisible();
-  await page.getByRole('button', { name: 'Share invite link' }).click();
-  const [sharedItem] = await readDevice(page, 'sharedItems');
-  const url = /http\S+/.exec(sharedItem?.kind === 'text' ? sharedItem.text : '')![0];
+  const url = await shareInviteLink(page);
 
   // Without the proxy, which opens the app for this path as a phone with Rudel does.
   await page.goto(url.replace(server.url, server.apiUrl));

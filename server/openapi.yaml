@@ -1591,7 +1591,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/InviteRequest'
+              $ref: '#/components/schemas/InviteCreationRequest'
       security:
       - bearerToken: []
       responses:
@@ -3571,7 +3571,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/AcceptInviteRequest'
+              $ref: '#/components/schemas/InviteCodeRequest'
         required: true
       security:
       - bearerToken: []
@@ -3581,6 +3581,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /invites/preview:
+    post:
+      operationId: invites_preview_create
+      tags:
+      - invites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteCodeRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InviteOffer'
           description: ''
         default:
           description: An error.
@@ -3790,14 +3816,6 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
-    AcceptInviteRequest:
-      type: object
-      properties:
-        code:
-          type: string
-          minLength: 1
-      required:
-      - code
     Activity:
       type: object
       properties:
@@ -4725,9 +4743,12 @@ components:
         id:
           type: string
           format: uuid
-        dog_id:
-          type: string
-          format: uuid
+          readOnly: true
+        dog_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
           readOnly: true
         code:
           type: string
@@ -4738,6 +4759,7 @@ components:
         ends_on:
           type: string
           format: date
+          readOnly: true
           nullable: true
         created_at:
           type: string
@@ -4750,12 +4772,20 @@ components:
       required:
       - code
       - created_at
-      - dog_id
+      - dog_ids
       - ends_on
       - expires_at
       - id
       - url
-    InviteRequest:
+    InviteCodeRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+      required:
+      - code
+    InviteCreationRequest:
       type: object
       properties:
         id:
@@ -4765,6 +4795,53 @@ components:
           type: string
           format: date
           nullable: true
+        other_dog_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Further dogs of the same owner that the code joins.
+          maxItems: 50
+    InviteOffer:
+      type: object
+      properties:
+        owner_id:
+          type: string
+          format: uuid
+        owner_name:
+          type: string
+        ends_on:
+          type: string
+          format: date
+          nullable: true
+        dogs:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvitedDog'
+        new_dogs:
+          type: array
+          items:
+            $ref: '#/components/schemas/InvitedDog'
+          description: The dogs that the user is not a member of yet.
+      required:
+      - dogs
+      - ends_on
+      - new_dogs
+      - owner_id
+      - owner_name
+    InvitedDog:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+      required:
+      - id
+      - name
     Medication:
       type: object
       properties:

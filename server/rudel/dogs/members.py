@@ -1,11 +1,11 @@
 from datetime import date, datetime, timedelta
 
 from rudel.accounts.models import User
-from rudel.common.errors import ApiError, FieldError, LimitReachedError
+from rudel.common.errors import ApiError, FieldError
 from rudel.common.limits import MAX_MEMBERS_PER_DOG
 from rudel.common.live_updates import signal_users
 from rudel.dogs.access import select_membership
-from rudel.dogs.models import Dog, Invite, Membership
+from rudel.dogs.models import Dog, Membership
 from rudel.dogs.writes import DogWrite
 
 
@@ -21,7 +21,12 @@ def check_end_date(write: DogWrite, ends_on: date | None) -> None:
 
 def check_member_limit(write: DogWrite) -> None:
     if len(write.memberships) >= MAX_MEMBERS_PER_DOG:
-        raise LimitReachedError("member_limit_reached", limit=MAX_MEMBERS_PER_DOG)
+        raise ApiError(
+            409,
+            "member_limit_reached",
+            f"Dog {write.dog.id} has {MAX_MEMBERS_PER_DOG} members.",
+            params={"limit": MAX_MEMBERS_PER_DOG, "dog_name": write.dog.name},
+        )
 
 
 def check_is_active_caregiver(write: DogWrite, membership: Membership) -> None:
@@ -78,5 +83,5 @@ def transfer_ownership(write: DogWrite, membership: Membership) -> Membership:
     write.update_record(previous_owner, role=Membership.Role.CAREGIVER)
     write.update_record(write.dog, owner=membership.user)
     # The previous owner knows these codes and could use one to return after being removed.
-    Invite.objects.filter_open().filter(dog=write.dog).delete()
+    write.dog.invites.clear()
     return write.update_record(membership, role=Membership.Role.OWNER, ends_on=None, access_ends_at=None)

@@ -105,12 +105,13 @@ class InviteQuerySet(models.QuerySet["Invite"]):
 
 
 class Invite(models.Model):
-    """Never synced or exported: its code grants access to the dog."""
+    """Never synced or exported: its code grants access to each of `dogs`."""
 
     id = models.UUIDField(primary_key=True, default=uuid4)
-    dog = models.ForeignKey(Dog, on_delete=models.CASCADE, related_name="+")
+    # All owned by `created_by`. The set only shrinks: a deleted or transferred dog leaves it.
+    dogs = models.ManyToManyField(Dog, related_name="invites")
     code = models.CharField(max_length=6, unique=True, db_collation="utf8mb4_bin")
-    # The last day of the membership that this invite creates.
+    # The last day of the memberships that this invite creates.
     ends_on = models.DateField(null=True, blank=True)
     created_by = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
     created_at = models.DateTimeField(default=timezone.now)

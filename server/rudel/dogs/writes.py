@@ -1,6 +1,6 @@
 """The one path by which a dog's records change: lock, authorize, write, log the change, signal."""
 
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterable, Iterator
 from contextlib import contextmanager
 from datetime import date
 from typing import Any, TypeVar
@@ -113,9 +113,15 @@ def lock_dog(dog_id: UUID) -> DogRevision | None:
     return DogRevision.objects.select_for_update().filter(dog_id=dog_id).first()
 
 
+def lock_dogs(dog_ids: Iterable[UUID]) -> None:
+    """Locks in id order, so that two transactions with common dogs cannot deadlock."""
+    for dog_id in sorted(dog_ids):
+        lock_dog(dog_id)
+
+
 @contextmanager
 def open_dog_write(dog_id: UUID, *, actor: User | None = None) -> Iterator[DogWrite]:
-    """Opens a write without a membership check, for jobs and workflows. Open several dogs in id order."""
+    """Opens a write without a membership check. To open several, call `lock_dogs` first."""
     with transaction.atomic():
         revision = lock_dog(dog_id)
         if revision is None:

@@ -12,7 +12,7 @@ from rudel.accounts.email_codes import hash_email
 from rudel.accounts.models import EmailCode, User
 from rudel.accounts.sessions import lock_user
 from rudel.common.live_updates import disconnect_devices
-from rudel.dogs.writes import DogWrite, lock_dog, open_dog_write
+from rudel.dogs.writes import DogWrite, lock_dogs, open_dog_write
 from rudel.notifications.services import delete_pushes
 from rudel.schedule.models import Completion
 from rudel.workflows.dogs import delete_dog
@@ -27,8 +27,7 @@ def get_sorted_dog_ids(user: User) -> list[UUID]:
 def open_account_write(user: User) -> Iterator[dict[UUID, DogWrite]]:
     """Locks every dog of `user`, then `user`, and yields a write for each dog id."""
     with transaction.atomic(), ExitStack() as stack:
-        for dog_id in get_sorted_dog_ids(user):
-            lock_dog(dog_id)
+        lock_dogs(get_sorted_dog_ids(user))
         lock_user(user)
         # Read the ids again: a dog may have been joined or deleted while this waited for the locks.
         yield {

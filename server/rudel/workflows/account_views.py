@@ -11,11 +11,11 @@ from rudel.accounts.authentication import get_user
 from rudel.accounts.rate_limits import get_client_address
 from rudel.accounts.serializers import UserSerializer
 from rudel.common.serializers import validate_input
-from rudel.dogs.invite_serializers import AcceptInviteSerializer
+from rudel.dogs.invite_serializers import InviteCodeSerializer, InviteOfferSerializer
 from rudel.dogs.serializers import MemberSerializer
 from rudel.workflows.account_changes import delete_account, update_account
 from rudel.workflows.account_export import stream_export
-from rudel.workflows.account_invites import accept_invite
+from rudel.workflows.account_invites import accept_invite, preview_invite
 
 
 class MeView(APIView):
@@ -47,10 +47,19 @@ class ExportView(APIView):
         )
 
 
-class AcceptInviteView(APIView):
-    @extend_schema(request=AcceptInviteSerializer, responses=MemberSerializer)
+class PreviewInviteView(APIView):
+    # A POST keeps the code out of access logs.
+    @extend_schema(request=InviteCodeSerializer, responses=InviteOfferSerializer)
     def post(self, request: Request) -> Response:
-        fields = validate_input(AcceptInviteSerializer, request.data)
+        fields = validate_input(InviteCodeSerializer, request.data)
+        offer = preview_invite(user=get_user(request), client_address=get_client_address(request), **fields)
+        return Response(InviteOfferSerializer(offer).data)
+
+
+class AcceptInviteView(APIView):
+    @extend_schema(request=InviteCodeSerializer, responses=MemberSerializer)
+    def post(self, request: Request) -> Response:
+        fields = validate_input(InviteCodeSerializer, request.data)
         membership = accept_invite(
             user=get_user(request), client_address=get_client_address(request), **fields
         )

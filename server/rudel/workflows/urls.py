@@ -1,7 +1,7 @@
 from django.urls import path
 from rest_framework.routers import SimpleRouter
 
-from rudel.workflows.account_views import AcceptInviteView, ExportView, MeView
+from rudel.workflows.account_views import AcceptInviteView, ExportView, MeView, PreviewInviteView
 from rudel.workflows.dog_views import DogViewSet
 
 router = SimpleRouter(trailing_slash=False, use_regex_path=False)
@@ -11,5 +11,6 @@ urlpatterns = [
     *router.urls,
     path("me", MeView.as_view()),
     path("me/export", ExportView.as_view()),
+    path("invites/preview", PreviewInviteView.as_view()),
     path("invites/accept", AcceptInviteView.as_view()),
 ]

@@ -6,24 +6,8 @@ from rudel.dogs.jobs import prune_invites
 from rudel.dogs.models import Dog, Invite, Membership
 from tests.support.client import UserClient
 from tests.support.concurrency import run_concurrently
-from tests.support.factories import UserFactory, add_caregiver
-
-
-def create_invite(client, dog, **fields):
-    return client.post(f"/dogs/{dog.id}/invites", fields)
-
-
-def accept_invite(client, code):
-    return client.post("/invites/accept", {"code": code})
-
-
-def list_invites(client, dog):
-    return client.get(f"/dogs/{dog.id}/invites")
-
-
-def add_caregivers(dog, count):
-    for user in UserFactory.create_batch(count):
-        add_caregiver(dog, user)
+from tests.support.factories import UserFactory, add_caregiver, add_caregivers
+from tests.support.invites import accept_invite, create_invite, list_invites, preview_invite
 
 
 @pytest.fixture
@@ -172,6 +156,44 @@ def test_client_address_is_blocked_after_60_failures_an_hour(non_member_client, 
             accept_invite(client, "000000")
 
     assert accept_invite(non_member_client, invite["code"]).status_code == 429
+
+
+def test_preview_names_the_dog_its_owner_and_the_end_date(owner, owner_client, non_member_client, dog):
+    code = create_invite(owner_client, dog, ends_on="2027-02-20").json()["code"]
+
+    assert preview_invite(non_member_client, code).json() == {
+        "owner_id": str(owner.id),
+        "owner_name": "Anna",
+        "ends_on": "2027-02-20",
+        "dogs": [{"id": str(dog.id), "name": "Bruno"}],
+        "new_dogs": [{"id": str(dog.id), "name": "Bruno"}],
+    }
+
+
+def test_preview_does_not_use_up_the_invite(owner_client, non_member_client, dog, invite):
+    preview_invite(non_member_client, invite["code"])
+
+    assert list_invites(owner_client, dog).json()["results"] == [invite]
+
+
+def test_preview_of_a_used_invite_names_no_dog(non_member_client, invite):
+    accept_invite(UserClient(UserFactory()), invite["code"])
+
+    assert preview_invite(non_member_client, invite["code"]).json()["code"] == "invite_used"
+
+
+def test_preview_after_joining_has_no_new_dog(non_member_client, invite):
+    accept_invite(non_member_client, invite["code"])
+
+    assert preview_invite(non_member_client, invite["code"]).json()["new_dogs"] == []
+
+
+def test_previews_and_accepts_share_the_failure_limit(non_member_client, invite):
+    for _ in range(5):
+        preview_invite(non_member_client, "000000")
+        accept_invite(non_member_client, "000000")
+
+    assert preview_invite(non_member_client, invite["code"]).status_code == 429
 
 
 def test_pruning_removes_invites_30_days_after_they_expire(owner_client, dog, invite, set_clock):

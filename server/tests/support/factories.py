@@ -21,3 +21,8 @@ def create_test_dog(owner, **fields):
 
 def add_caregiver(dog, user, **fields):
     return Membership.objects.create(dog=dog, user=user, role=Membership.Role.CAREGIVER, **fields)
+
+
+def add_caregivers(dog, count):
+    for user in UserFactory.create_batch(count):
+        add_caregiver(dog, user)

@@ -1,56 +1,45 @@
 import type { ReactElement } from 'react';
-import { z } from 'zod';
 
-import { getFieldErrorMessages } from '@/core/api';
-import { useToday, type PlainDate } from '@/core/format';
-import { useTranslation } from '@/core/i18n';
-import { FormDateField, FormSheet, useZodForm } from '@/ui';
+import { useApi } from '@/core/api';
+import { useAllDogs, usePull, type Dog, type Member } from '@/core/sync';
 
-const endDateSchema = z.object({ endsOn: z.string().nullable() });
+import { AccessSheet, type AccessValues } from './access-sheet';
+import { useOwnerMemberships } from './use-owner-memberships';
 
 interface EndDateSheetProps {
-  title: string;
-  defaultDate: PlainDate | null;
-  isOptional?: boolean;
-  submitLabel?: string;
-  onSubmit: (endsOn: PlainDate | null) => Promise<unknown>;
+  dog: Dog;
+  member: Member;
   onClose: () => void;
 }
 
-/** Asks for a sitter's last day. */
-export function EndDateSheet({
-  defaultDate,
-  isOptional,
-  onSubmit,
-  ...sheetProps
-}: EndDateSheetProps): ReactElement {
-  const { t } = useTranslation('members');
-  const today = useToday();
-  const form = useZodForm(endDateSchema, { endsOn: defaultDate });
+/** Changes a caregiver's last day. The dogs for which it is the same day start switched on. */
+export function EndDateSheet({ dog, member, onClose }: EndDateSheetProps): ReactElement {
+  const api = useApi();
+  const pull = usePull();
+  const otherMemberships = useOwnerMemberships(dog, member.user_id).filter(({ id }) => id !== member.id);
+  const otherDogs = useAllDogs().filter(({ id }) => otherMemberships.some(({ dog_id }) => dog_id === id));
+  const defaultDogIds = otherMemberships
+    .filter(({ ends_on }) => ends_on === member.ends_on)
+    .map(({ dog_id }) => dog_id);
 
-  async function submitDate({ endsOn }: z.output<typeof endDateSchema>): Promise<void> {
-    try {
-      await onSubmit(endsOn);
-    } catch (error) {
-      const message = getFieldErrorMessages(error).ends_on;
-      if (!message) {
-        throw error;
-      }
-      form.setError('endsOn', { message });
-    }
+  async function saveEndDate({ endsOn, otherDogIds }: AccessValues): Promise<void> {
+    const members = [member, ...otherMemberships.filter(({ dog_id }) => otherDogIds.includes(dog_id))];
+    await Promise.all(
+      members.map(({ dog_id, id }) =>
+        api.patch('/dogs/{dog_id}/members/{id}', { path: { dog_id, id }, body: { ends_on: endsOn } }),
+      ),
+    );
+    await pull();
   }
 
   return (
-    <FormSheet {...sheetProps} form={form} onSubmit={submitDate}>
-      <FormDateField
-        control={form.control}
-        name="endsOn"
-        label={t('endDate.label')}
-        hint={t('endDate.hint')}
-        placeholder={t('endDate.none')}
-        minimumDate={today}
-        isOptional={isOptional}
-      />
-    </FormSheet>
+    <AccessSheet
+      title={member.display_name}
+      endDateMode="optional"
+      otherDogs={otherDogs}
+      defaultValues={{ endsOn: member.ends_on, otherDogIds: defaultDogIds }}
+      onSubmit={saveEndDate}
+      onClose={onClose}
+    />
   );
 }

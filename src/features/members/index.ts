@@ -1,4 +1,5 @@
+export { EndedAccessCard } from './ended-access-card';
 export { InviteLinkScreen, JoinScreen } from './join-screen';
 export { selectActiveMembers } from './member-list';
 export { PackScreen } from './pack-screen';
-export { useMemberActions } from './use-member-actions';
+export { useMemberAction } from './use-member-action';

@@ -1,14 +1,13 @@
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
-import { TicketIcon } from 'phosphor-react-native/src/icons/Ticket';
 import { UserPlusIcon } from 'phosphor-react-native/src/icons/UserPlus';
 import { useState, type ReactElement } from 'react';
 
 import { getErrorMessage } from '@/core/api';
-import { addDays, useToday, type PlainDate } from '@/core/format';
+import { addDays, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
-import type { Dog } from '@/core/sync';
+import { useDogs, type Dog } from '@/core/sync';
 import { showErrorToast } from '@/features/auth';
 import {
   ActionRow,
@@ -24,10 +23,9 @@ import {
   Text,
 } from '@/ui';
 
-import { EndDateSheet } from './end-date-sheet';
-import { describeInvite, InviteCard } from './invite-card';
+import { AccessSheet, type AccessValues } from './access-sheet';
+import { InviteCard, InviteRow } from './invite-card';
 import { MAX_MEMBER_COUNT } from './member-list';
-import { OtherPackLinks } from './other-pack-links';
 import { useInvites, type Invite } from './use-invites';
 
 const DEFAULT_SITTER_DAYS = 7;
@@ -37,7 +35,8 @@ export function InviteSection({ dog, memberCount }: { dog: Dog; memberCount: num
   const today = useToday();
   const { query, creation, revocation } = useInvites(dog.id, memberCount);
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const [isInvitingSitter, setIsInvitingSitter] = useState(false);
+  const [sheetKind, setSheetKind] = useState<'person' | 'sitter' | null>(null);
+  const otherDogs = useDogs().filter(({ id, owner_id }) => owner_id === dog.owner_id && id !== dog.id);
 
   if (query.isPending) {
     return <SkeletonRows rowCount={2} />;
@@ -57,8 +56,8 @@ export function InviteSection({ dog, memberCount }: { dog: Dog; memberCount: num
   const otherInvites = query.data.filter((item) => item !== invite);
   const isFull = memberCount >= MAX_MEMBER_COUNT;
 
-  async function createInvite(endsOn: PlainDate | null): Promise<void> {
-    await creation.mutateAsync(endsOn);
+  async function createInvite(values: AccessValues): Promise<void> {
+    await creation.mutateAsync(values);
     setSelectedId(null);
   }
 
@@ -75,14 +74,21 @@ export function InviteSection({ dog, memberCount }: { dog: Dog; memberCount: num
     }
   }
 
-  const invitePerson = (): void => void createInvite(null).catch(showErrorToast);
-  const isInvitingPerson = creation.isPending && !isInvitingSitter;
+  function invitePerson(): void {
+    if (otherDogs.length > 0) {
+      setSheetKind('person');
+    } else {
+      createInvite({ endsOn: null, otherDogIds: [] }).catch(showErrorToast);
+    }
+  }
+
+  const isInvitingPerson = creation.isPending && sheetKind === null;
+  const isSitter = sheetKind === 'sitter';
 
   return (
     <>
       {isFull && <Banner icon={InfoIcon} message={t('invite.packIsFull', { limit: MAX_MEMBER_COUNT })} />}
-      {invite && <InviteCard invite={invite} dogName={dog.name} />}
-      {invite && <OtherPackLinks dog={dog} />}
+      {invite && <InviteCard invite={invite} />}
       {!invite && !isFull && (
         <Card>
           <Text color="muted">{t('invite.explanation', { dog: dog.name })}</Text>
@@ -96,7 +102,7 @@ export function InviteSection({ dog, memberCount }: { dog: Dog; memberCount: num
             variant="secondary"
             icon={CalendarCheckIcon}
             label={t('invite.createForSitter')}
-            onPress={() => setIsInvitingSitter(true)}
+            onPress={() => setSheetKind('sitter')}
           />
         </Card>
       )}
@@ -115,7 +121,7 @@ export function InviteSection({ dog, memberCount }: { dog: Dog; memberCount: num
               icon={CalendarCheckIcon}
               tone="appointment"
               title={t('invite.createForSitter')}
-              onPress={() => setIsInvitingSitter(true)}
+              onPress={() => setSheetKind('sitter')}
             />
           )}
           <ActionRow
@@ -130,24 +136,20 @@ export function InviteSection({ dog, memberCount }: { dog: Dog; memberCount: num
       {otherInvites.length > 0 && (
         <RowGroup>
           {otherInvites.map((item) => (
-            <Row
-              key={item.id}
-              icon={TicketIcon}
-              tone="other"
-              title={item.code}
-              subtitle={describeInvite(item)}
-              onPress={() => setSelectedId(item.id)}
-            />
+            <InviteRow key={item.id} invite={item} onPress={() => setSelectedId(item.id)} />
           ))}
         </RowGroup>
       )}
-      {isInvitingSitter && (
-        <EndDateSheet
-          title={t('invite.createForSitter')}
-          defaultDate={addDays(today, DEFAULT_SITTER_DAYS)}
+      {sheetKind && (
+        <AccessSheet
+          title={t(isSitter ? 'invite.createForSitter' : 'invite.create')}
+          message={otherDogs.length > 0 ? t('invite.chooseDogs', { dog: dog.name }) : undefined}
           submitLabel={t('invite.submit')}
+          endDateMode={isSitter ? 'required' : 'hidden'}
+          otherDogs={otherDogs}
+          defaultValues={{ endsOn: isSitter ? addDays(today, DEFAULT_SITTER_DAYS) : null, otherDogIds: [] }}
           onSubmit={createInvite}
-          onClose={() => setIsInvitingSitter(false)}
+          onClose={() => setSheetKind(null)}
         />
       )}
     </>

@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { useEffect, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { getErrorMessage, useApi } from '@/core/api';
 import { useTranslation } from '@/core/i18n';
@@ -10,6 +11,8 @@ import { CodeField, savePendingInvite, StepScreen, useIsSignedIn } from '@/featu
 import { Button, navigateBack, playHaptic, showToast } from '@/ui';
 
 import { INVITE_CODE_LENGTH, parseInviteCode } from './invite-code';
+import { InviteOfferCard } from './invite-offer-card';
+import { useInviteOffer, type InviteOffer } from './use-invite-offer';
 
 export function JoinScreen(): ReactElement {
   return <JoinForm linkCode="" />;
@@ -35,30 +38,44 @@ function JoinForm({ linkCode }: { linkCode: string }): ReactElement {
   const pull = usePull();
   const [code, setCode] = useState(linkCode);
   const [isIncomplete, setIsIncomplete] = useState(false);
+  const offerQuery = useInviteOffer(code);
+  const offer = offerQuery.data;
+  const isMember = offer?.new_dogs.length === 0;
+
+  useEffect(() => {
+    // The keyboard would cover the offer and the button.
+    if (offer) {
+      Keyboard.dismiss();
+    }
+  }, [offer]);
 
   const join = useMutation({
     async mutationFn() {
-      const member = await api.post('/invites/accept', { body: { code } });
-      return { member, isSynced: await pull() };
+      await api.post('/invites/accept', { body: { code } });
+      return pull();
     },
     onError: () => playHaptic('error'),
   });
+  const isLoading = offerQuery.isFetching || join.isPending;
 
   function submitCode(): void {
-    setIsIncomplete(code.length < INVITE_CODE_LENGTH);
-    if (code.length < INVITE_CODE_LENGTH || join.isPending) {
+    if (isLoading) {
       return;
     }
-    join.mutate(undefined, {
-      onSuccess({ member, isSynced }) {
-        showToast({ message: t(member.role === 'owner' ? 'join.ownInvite' : 'join.done') });
-        if (isSynced) {
-          router.replace(`/dogs/${member.dog_id}`);
-        } else {
-          router.dismissTo('/');
-        }
-      },
-    });
+    if (code.length < INVITE_CODE_LENGTH) {
+      setIsIncomplete(true);
+    } else if (!offer) {
+      void offerQuery.refetch();
+    } else if (isMember) {
+      openDogs(offer.dogs);
+    } else {
+      join.mutate(undefined, {
+        onSuccess(isSynced) {
+          showToast({ message: t('join.done') });
+          openDogs(isSynced ? offer.new_dogs : []);
+        },
+      });
+    }
   }
 
   function changeCode(text: string): void {
@@ -69,7 +86,8 @@ function JoinForm({ linkCode }: { linkCode: string }): ReactElement {
     }
   }
 
-  const requestError = join.error ? getErrorMessage(join.error) : undefined;
+  const error = join.error ?? offerQuery.error;
+  const errorMessage = error ? getErrorMessage(error) : undefined;
   return (
     <StepScreen
       icon={UsersThreeIcon}
@@ -77,18 +95,31 @@ function JoinForm({ linkCode }: { linkCode: string }): ReactElement {
       message={t(linkCode ? 'join.invitedMessage' : 'join.message')}
       onBack={() => navigateBack()}
     >
-      <CodeField
-        label={t('invite.code')}
-        error={isIncomplete ? t('join.incomplete') : requestError}
-        value={code}
-        onChangeText={changeCode}
-        onSubmitEditing={submitCode}
-        autoFocus={!linkCode}
-        autoCapitalize="characters"
-        autoComplete="off"
-        returnKeyType="join"
-      />
-      <Button label={t('join.submit')} isLoading={join.isPending} onPress={submitCode} />
+      {/* An offer from a link replaces the field, unless the field has an error to show. */}
+      {(!linkCode || !offer || error) && (
+        <CodeField
+          label={t('invite.code')}
+          error={isIncomplete ? t('join.incomplete') : errorMessage}
+          value={code}
+          onChangeText={changeCode}
+          onSubmitEditing={submitCode}
+          autoFocus={!linkCode}
+          autoCapitalize="characters"
+          autoComplete="off"
+          returnKeyType="join"
+        />
+      )}
+      {offer && <InviteOfferCard offer={offer} />}
+      <Button label={t(isMember ? 'join.open' : 'join.submit')} isLoading={isLoading} onPress={submitCode} />
     </StepScreen>
   );
+}
+
+/** Opens the Dashboard of a single dog, and otherwise the Dog List. */
+function openDogs([dog, ...otherDogs]: InviteOffer['dogs']): void {
+  if (dog && otherDogs.length === 0) {
+    router.replace(`/dogs/${dog.id}`);
+  } else {
+    router.dismissTo('/');
+  }
 }

@@ -8,7 +8,7 @@ import { Row, type RowProps } from '@/ui';
 
 import { describeRole } from './member-list';
 
-interface MemberRowProps extends Pick<RowProps, 'onPress' | 'children'> {
+interface MemberRowProps extends Pick<RowProps, 'onPress'> {
   member: Member;
 }
 

@@ -1,6 +1,5 @@
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
 import { CrownIcon } from 'phosphor-react-native/src/icons/Crown';
-import { UserMinusIcon } from 'phosphor-react-native/src/icons/UserMinus';
 import { useState, type ReactElement } from 'react';
 
 import { formatDate } from '@/core/format';
@@ -9,9 +8,10 @@ import type { Dog, Member } from '@/core/sync';
 import { MemberAvatar } from '@/features/dogs';
 import { ActionRow, Row, RowGroup, Sheet } from '@/ui';
 
+import { EndAccessRows } from './end-access-rows';
 import { EndDateSheet } from './end-date-sheet';
 import { describeRole } from './member-list';
-import { useMemberActions } from './use-member-actions';
+import { useMemberAction } from './use-member-action';
 
 interface MemberSheetProps {
   dog: Dog;
@@ -23,22 +23,10 @@ interface MemberSheetProps {
 export function MemberSheet({ dog, member, onClose }: MemberSheetProps): ReactElement {
   const { t } = useTranslation('members');
   const [isEditingEndDate, setIsEditingEndDate] = useState(false);
-  const { pendingAction, runAction, saveEndDate } = useMemberActions(dog, member);
-
-  function runAndClose(action: 'remove' | 'transfer'): void {
-    void runAction(action).then((isDone) => isDone && onClose());
-  }
+  const transfer = useMemberAction('transfer', member);
 
   if (isEditingEndDate) {
-    return (
-      <EndDateSheet
-        title={member.display_name}
-        defaultDate={member.ends_on}
-        isOptional
-        onSubmit={saveEndDate}
-        onClose={onClose}
-      />
-    );
+    return <EndDateSheet dog={dog} member={member} onClose={onClose} />;
   }
   return (
     <Sheet title={member.display_name} onClose={onClose}>
@@ -48,8 +36,6 @@ export function MemberSheet({ dog, member, onClose }: MemberSheetProps): ReactEl
           title={describeRole({ role: member.role, ends_on: null })}
           subtitle={t('joinedOn', { date: formatDate(member.joined_at) })}
         />
-      </RowGroup>
-      <RowGroup>
         <Row
           icon={CalendarCheckIcon}
           tone="appointment"
@@ -61,17 +47,11 @@ export function MemberSheet({ dog, member, onClose }: MemberSheetProps): ReactEl
           icon={CrownIcon}
           tone="feeding"
           title={t('transfer.action')}
-          isLoading={pendingAction === 'transfer'}
-          onPress={() => runAndClose('transfer')}
-        />
-        <ActionRow
-          icon={UserMinusIcon}
-          title={t('remove.action')}
-          isDestructive
-          isLoading={pendingAction === 'remove'}
-          onPress={() => runAndClose('remove')}
+          isLoading={transfer.isPending}
+          onPress={() => void transfer.runAction().then((isDone) => isDone && onClose())}
         />
       </RowGroup>
+      <EndAccessRows action="remove" dog={dog} member={member} onDone={onClose} />
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { ANNA, BEN, BRUNO, buildMember, createErrorResponse, LUNA } from '../../../dev/fakes/api';
+import { ANNA, BEN, BRUNO, buildMember, LUNA } from '../../../dev/fakes/api';
 import { pressControl } from '../../../test/interactions';
 import { renderApp } from '../../../test/render';
 
@@ -84,16 +84,6 @@ test('the care sheet is shared without a connection', async () => {
   expect(device.state.sharedItems).toMatchObject([{ kind: 'pdf', fileName: 'Care sheet Bruno.pdf' }]);
 });
 
-test('an expired invite shows its reason and keeps the code', async () => {
-  const { api } = await renderApp('/invite/k7m4qx');
-  api.addRoute('post', '/invites/accept', () => createErrorResponse(409, 'invite_expired'));
-
-  await pressControl('Join the pack');
-
-  expect(screen.getByText('This invite has expired. Ask the owner for a new one.')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('K7M4QX');
-});
-
 test('the Pack of a dog that has not synced yet lists its owner', async () => {
   await renderApp(PACK_URL, { records: { members: [] } });
 
@@ -101,11 +91,67 @@ test('the Pack of a dog that has not synced yet lists its owner', async () => {
   expect(screen.getByText('1 of 10')).toBeOnTheScreen();
 });
 
-test('an invite leads on to the Pack of the owner’s other dog', async () => {
-  await renderApp(PACK_URL, { records: { dogs: [BRUNO, LUNA] } });
-  await pressControl('Invite someone');
+describe('with two dogs', () => {
+  const records = {
+    dogs: [BRUNO, LUNA],
+    members: [BRUNO, LUNA].flatMap((dog) => [
+      buildMember(dog, ANNA),
+      buildMember(dog, BEN, { ends_on: '2027-01-24' }),
+    ]),
+  };
+  const listBensMemberships = (api) =>
+    api.records.list('members').filter(({ user_id }) => user_id === BEN.id);
 
-  await pressControl(/Invite for Luna too/);
+  test('an invite is for this dog only unless the owner adds the other', async () => {
+    const { device } = await renderApp(PACK_URL, { records });
+    await pressControl('Invite someone');
 
-  expect(screen).toHavePathname(`/dogs/${LUNA.id}/pack`);
+    await pressControl('Create invite');
+    await pressControl('Share invite link');
+
+    expect(device.state.sharedItems).toMatchObject([{ text: expect.stringContaining('after Bruno in') }]);
+  });
+
+  test('an invite includes the dog that the owner switches on', async () => {
+    await renderApp(PACK_URL, { records });
+    await pressControl('Invite someone');
+
+    await pressControl('Also for Luna', 'switch');
+    await pressControl('Create invite');
+
+    expect(screen.getByText('Bruno and Luna')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [/Remove from the pack/, [true, false]],
+    [/Remove from all packs/, [true, true]],
+  ])('%s removes the member from the named dogs', async (rowName, expectedFlags) => {
+    const { api } = await renderApp(PACK_URL, { records });
+    await pressControl(/Ben/);
+
+    await pressControl(rowName);
+    await pressControl('Remove');
+
+    expect(listBensMemberships(api).map(({ is_former }) => is_former)).toEqual(expectedFlags);
+  });
+
+  test('a changed last day applies to the other dog with the same last day', async () => {
+    const { api } = await renderApp(PACK_URL, { records });
+    await pressControl(/Ben/);
+    await pressControl(/Last day/);
+
+    await pressControl(/^Clear/);
+    await pressControl('Save');
+
+    expect(listBensMemberships(api).map(({ ends_on }) => ends_on)).toEqual([null, null]);
+  });
+
+  test('a caregiver leaves both packs at once', async () => {
+    await renderApp(PACK_URL, { records, user: BEN });
+
+    await pressControl(/Leave these packs/);
+    await pressControl('Leave');
+
+    expect(screen.getByText('Add your first dog')).toBeOnTheScreen();
+  });
 });

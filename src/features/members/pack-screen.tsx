@@ -1,18 +1,17 @@
-import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import { useState, type ReactElement } from 'react';
 
 import { useCurrentUser } from '@/core/auth';
 import { useTranslation } from '@/core/i18n';
-import { useIsOwner, useMemberNames, useRecords, type Dog, type Member } from '@/core/sync';
+import { useIsOwner, useMemberNames, useRecords, type Dog } from '@/core/sync';
 import { DogGuard, DogScreen } from '@/features/dogs';
-import { ActionRow, Avatar, Row, RowGroup, Section, Text } from '@/ui';
+import { Avatar, Row, RowGroup, Section, Text } from '@/ui';
 
 import { CareSheetSection } from './care-sheet-section';
+import { EndAccessRows } from './end-access-rows';
 import { InviteSection } from './invite-section';
 import { MAX_MEMBER_COUNT, selectActiveMembers } from './member-list';
 import { MemberRow } from './member-row';
 import { MemberSheet } from './member-sheet';
-import { useMemberActions } from './use-member-actions';
 
 export function PackScreen(): ReactElement {
   return <DogGuard>{(dog) => <Pack dog={dog} />}</DogGuard>;
@@ -63,26 +62,10 @@ function Pack({ dog }: { dog: Dog }): ReactElement {
         </Section>
       )}
       <CareSheetSection dog={dog} />
-      {!isOwner && ownMember && <LeaveRow dog={dog} member={ownMember} />}
+      {!isOwner && ownMember && <EndAccessRows action="leave" dog={dog} member={ownMember} />}
       {isOwner && selectedMember && (
         <MemberSheet dog={dog} member={selectedMember} onClose={() => setSelectedId(null)} />
       )}
     </DogScreen>
-  );
-}
-
-function LeaveRow({ dog, member }: { dog: Dog; member: Member }): ReactElement {
-  const { t } = useTranslation('members');
-  const { pendingAction, runAction } = useMemberActions(dog, member);
-  return (
-    <RowGroup>
-      <ActionRow
-        icon={SignOutIcon}
-        title={t('leave.action')}
-        isDestructive
-        isLoading={pendingAction === 'leave'}
-        onPress={() => void runAction('leave')}
-      />
-    </RowGroup>
   );
 }

@@ -7,14 +7,15 @@ import {
 } from '@tanstack/react-query';
 
 import { useApi, type Schemas } from '@/core/api';
-import type { PlainDate } from '@/core/format';
+
+import type { AccessValues } from './access-sheet';
 
 export type Invite = Schemas['Invite'];
 
 export interface Invites {
   /** The open invites, newest first. */
   query: UseQueryResult<Invite[]>;
-  creation: UseMutationResult<unknown, Error, PlainDate | null>;
+  creation: UseMutationResult<unknown, Error, AccessValues>;
   revocation: UseMutationResult<unknown, Error, Invite>;
 }
 
@@ -33,8 +34,8 @@ export function useInvites(dogId: string, memberCount: number): Invites {
       queryFn: async ({ signal }) => (await api.get('/dogs/{dog_id}/invites', { path, signal })).results,
     }),
     creation: useMutation({
-      mutationFn: (endsOn: PlainDate | null) =>
-        api.post('/dogs/{dog_id}/invites', { path, body: { ends_on: endsOn } }),
+      mutationFn: ({ endsOn, otherDogIds }: AccessValues) =>
+        api.post('/dogs/{dog_id}/invites', { path, body: { ends_on: endsOn, other_dog_ids: otherDogIds } }),
       onSuccess: refetchInvites,
     }),
     revocation: useMutation({

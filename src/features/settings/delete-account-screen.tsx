@@ -7,7 +7,7 @@ import { formatList } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useAllDogs, usePull, useRecords, type Dog, type Member } from '@/core/sync';
 import { DogAvatar, MemberAvatar } from '@/features/dogs';
-import { selectActiveMembers, useMemberActions } from '@/features/members';
+import { selectActiveMembers, useMemberAction } from '@/features/members';
 import { SyncBanner } from '@/features/sync-status';
 import { ActionRow, Banner, Button, Row, RowGroup, Section, sizes, StackScreen, Text } from '@/ui';
 
@@ -97,13 +97,13 @@ function OwnedDogCard({ dog }: { dog: Dog }): ReactElement {
 
 function TransferRow({ dog, member }: { dog: Dog; member: Member }): ReactElement {
   const { t } = useTranslation('settings');
-  const { pendingAction, runAction } = useMemberActions(dog, member);
+  const { isPending, runAction } = useMemberAction('transfer', member);
   return (
     <ActionRow
       leading={<MemberAvatar dogId={member.dog_id} userId={member.user_id} />}
       title={t('deletion.transferTo', { name: member.display_name, dog: dog.name })}
-      isLoading={pendingAction === 'transfer'}
-      onPress={() => void runAction('transfer')}
+      isLoading={isPending}
+      onPress={() => void runAction()}
     />
   );
 }

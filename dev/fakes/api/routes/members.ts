@@ -12,19 +12,20 @@ function getInvites({ api }: RouteRequest): Invite[] {
 }
 
 function listInvites(request: RouteRequest): FakeResponse {
-  const results = getInvites(request).filter((invite) => invite.dog_id === request.getParam('dog_id'));
+  const results = getInvites(request).filter((invite) => invite.dog_ids.includes(request.getParam('dog_id')));
   return { status: 200, data: { next: null, results } };
 }
 
 function createInvite(request: RouteRequest): FakeResponse {
   const invites = getInvites(request);
   const code = `K7M4Q${'XYZABCDEFGH'[invites.length % 11]}`;
+  const { ends_on = null, other_dog_ids = [] } = request.body as Schemas['InviteCreationRequest'];
   const invite: Invite = {
     id: `invite-${request.api.requests.length}`,
-    dog_id: request.getParam('dog_id'),
+    dog_ids: [request.getParam('dog_id'), ...other_dog_ids],
     code,
     url: `https://rudel.example/invite/${code}`,
-    ends_on: (request.body as Schemas['InviteRequest']).ends_on ?? null,
+    ends_on,
     created_at: new Date().toISOString(),
     expires_at: new Date(Date.now() + 7 * DAY_MS).toISOString(),
   };
@@ -38,13 +39,29 @@ function revokeInvite(request: RouteRequest): FakeResponse {
   return { status: 204 };
 }
 
-/** The fake has one user, so the only valid codes are that user's own. */
+/** The fake has one user, so the only valid codes are that user's own, and there is never a dog to join. */
+function previewInvite(request: RouteRequest): FakeResponse {
+  const { api, body } = request;
+  const invite = getInvites(request).find(({ code }) => code === body.code);
+  if (!invite) {
+    return createErrorResponse(404, 'invite_not_found');
+  }
+  const offer: Schemas['InviteOffer'] = {
+    owner_id: api.user.id,
+    owner_name: api.user.display_name,
+    ends_on: invite.ends_on,
+    dogs: api.records.list('dogs').filter(({ id }) => invite.dog_ids.includes(id)),
+    new_dogs: [],
+  };
+  return { status: 200, data: offer };
+}
+
 function acceptInvite(request: RouteRequest): FakeResponse {
   const { api, body } = request;
   const invite = getInvites(request).find(({ code }) => code === body.code);
   const member = api.records
     .list('members')
-    .find(({ dog_id, user_id }) => dog_id === invite?.dog_id && user_id === api.user.id);
+    .find(({ dog_id, user_id }) => dog_id === invite?.dog_ids[0] && user_id === api.user.id);
   return member ? { status: 200, data: member } : createErrorResponse(404, 'invite_not_found');
 }
 
@@ -74,6 +91,7 @@ export const memberRoutes: FakeRoute[] = [
   { method: 'get', pattern: '/dogs/{dog_id}/invites', handle: listInvites },
   { method: 'post', pattern: '/dogs/{dog_id}/invites', handle: createInvite },
   { method: 'delete', pattern: '/dogs/{dog_id}/invites/{id}', handle: revokeInvite },
+  { method: 'post', pattern: '/invites/preview', handle: previewInvite },
   { method: 'post', pattern: '/invites/accept', handle: acceptInvite },
   { method: 'delete', pattern: '/dogs/{dog_id}/members/{id}', handle: removeMember },
   { method: 'post', pattern: '/dogs/{dog_id}/members/{id}/transfer-ownership', handle: transferOwnership },

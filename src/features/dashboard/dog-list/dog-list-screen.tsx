@@ -8,6 +8,7 @@ import { useTranslation } from '@/core/i18n';
 import { useAllDogs, useHasSynced, useIsOffline, usePull, type Dog } from '@/core/sync';
 import { WalkTimerBanner } from '@/features/activity';
 import { DogAvatar } from '@/features/dogs';
+import { EndedAccessCard } from '@/features/members';
 import { ReminderPromptCard } from '@/features/reminders';
 import { SyncBanner } from '@/features/sync-status';
 import {
@@ -46,6 +47,7 @@ export function DogListScreen(): ReactElement {
       banner={<SyncBanner />}
     >
       <WalkTimerBanner />
+      <EndedAccessCard />
       {!hasDogs && <NoDogsState />}
       <ReminderPromptCard />
       {activeDogs.map((dog) => (

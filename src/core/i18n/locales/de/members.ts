@@ -5,6 +5,8 @@ export const members: Translation<'members'> = {
   members: 'Mitglieder',
   memberCount: '{{memberCount}} von {{limit}}',
   you: '{{name}} (du)',
+  alsoForDog: 'Auch für {{dog}}',
+  onlyDog: 'Nur {{dog}}',
   joinedOn: 'Dabei seit {{date}}',
   roles: { owner: 'Halter:in', caregiver: 'Betreuung', sitter: 'Betreuung bis {{date}}' },
   endDate: {
@@ -19,8 +21,7 @@ export const members: Translation<'members'> = {
     create: 'Jemanden einladen',
     createAnother: 'Weitere Person einladen',
     createForSitter: 'Hundesitter einladen',
-    forOtherDog: 'Auch für {{dog}} einladen',
-    forOtherDogHint: 'Jeder Hund hat einen eigenen Code',
+    chooseDogs: 'Die Einladung gilt für {{dog}}. Derselbe Code kann auch für deine anderen Hunde gelten.',
     submit: 'Einladung erstellen',
     code: 'Einladungscode',
     forOnePerson: 'Für eine Person',
@@ -44,6 +45,7 @@ export const members: Translation<'members'> = {
   },
   remove: {
     action: 'Aus dem Rudel entfernen',
+    allDogsAction: 'Aus allen Rudeln entfernen',
     title: '{{name}} entfernen?',
     message: '{{name}} verliert sofort den Zugriff auf {{dog}}. Die Einträge bleiben.',
     confirm: 'Entfernen',
@@ -51,10 +53,11 @@ export const members: Translation<'members'> = {
   },
   leave: {
     action: 'Rudel verlassen',
-    title: 'Rudel von {{dog}} verlassen?',
+    allDogsAction: 'Diese Rudel verlassen',
+    title: '{{dog}} nicht mehr betreuen?',
     message: 'Deine Einträge bleiben. Um zurückzukommen, brauchst du eine neue Einladung.',
     confirm: 'Verlassen',
-    done: 'Du hast das Rudel von {{dog}} verlassen',
+    done: 'Du betreust {{dog}} nicht mehr',
   },
   transfer: {
     action: 'Hund übertragen',
@@ -68,11 +71,22 @@ export const members: Translation<'members'> = {
     title: 'Einem Rudel beitreten',
     message: 'Gib den Code aus deiner Einladung ein.',
     invitedTitle: 'Du bist eingeladen',
-    invitedMessage: 'Tritt bei und kümmer dich mit. Die anderen Mitglieder sehen dann deinen Namen.',
+    invitedMessage:
+      'Tritt bei, dann siehst du, was erledigt und was noch offen ist. Die anderen sehen deinen Namen.',
     incomplete: 'Ein Einladungscode hat 6 Buchstaben und Ziffern.',
     submit: 'Dem Rudel beitreten',
+    invitedBy: 'Einladung von {{name}}',
+    alreadyMember: 'Du bist schon im Rudel.',
+    open: 'Öffnen',
     done: 'Willkommen im Rudel',
     ownInvite: 'Das ist deine eigene Einladung. Sie gilt weiter für jemand anderen.',
+  },
+  endedAccess: {
+    title_one: 'Dein Zugriff auf einen Hund ist beendet',
+    title_other: 'Dein Zugriff auf {{count}} Hunde ist beendet',
+    message:
+      'Dein letzter Tag ist vorbei, du wurdest entfernt oder das Profil wurde gelöscht. Danke für deine Hilfe!',
+    dismiss: 'Alles klar',
   },
   careSheet: {
     title: 'Betreuungsplan',
@@ -105,7 +119,7 @@ export const members: Translation<'members'> = {
     invite_used: 'Diese Einladung wurde schon verwendet. Jede gilt für eine Person.',
     invite_expired: 'Diese Einladung ist abgelaufen. Bitte um eine neue.',
     invite_limit_reached: 'Es sind schon {{limit}} Einladungen offen. Zieh zuerst eine zurück.',
-    member_limit_reached: 'Dieses Rudel ist voll: Es hat {{limit}} Mitglieder.',
+    member_limit_reached: 'Das Rudel von {{dog_name}} ist voll: Es hat {{limit}} Mitglieder.',
     member_is_owner: 'Übertrag den Hund zuerst an jemand anderen.',
     member_is_former: 'Diese Person ist nicht mehr im Rudel.',
     in_past: 'Wähle heute oder einen späteren Tag.',
