@@ -26,8 +26,8 @@ def complete_task(
         completion.save(force_insert=True)
         apply_completions(write, task, [*task.ordered_completions, completion])
         notify_completion(write, task, completion)
-    winner = select_winner(task)
-    return winner is not None and winner.id == completion_id
+    effective = select_effective_completion(task)
+    return effective is not None and effective.id == completion_id
 
 
 def skip_task(write: DogWrite, task: Task, *, completion_id: UUID, done_at: datetime) -> bool:
@@ -82,20 +82,20 @@ def build_completion(write: DogWrite, task: Task, *, completion_id: UUID, done_a
     )
 
 
-def select_winner(task: Task) -> Completion | None:
+def select_effective_completion(task: Task) -> Completion | None:
     """Returns the earliest done completion, or else the earliest skip."""
     return min(task.ordered_completions, key=lambda item: item.state != Completion.State.DONE, default=None)
 
 
 def apply_completions(write: DogWrite, task: Task, completions: Iterable[Completion]) -> None:
     task.ordered_completions = sorted(completions, key=lambda item: (item.done_at, item.sequence_number))
-    if winner := select_winner(task):
+    if effective := select_effective_completion(task):
         write.update_record(
             task,
-            state=winner.state,
-            done_by_id=winner.user_id,
-            done_at=winner.done_at,
-            dose=winner.dose or task.dose,
+            state=effective.state,
+            done_by_id=effective.user_id,
+            done_at=effective.done_at,
+            dose=effective.dose or task.dose,
         )
     else:
         write.update_record(task, state=Task.State.OPEN, done_by_id=None, done_at=None)
@@ -121,7 +121,7 @@ def notify_completion(write: DogWrite, task: Task, completion: Completion) -> No
         users = User.objects.filter(id__in=involved_user_ids).order_by("display_name")
         values |= {"count": len(done_completions), "members": ", ".join(user.display_name for user in users)}
         queue_push(write, pushes.DOUBLE_DOSE, values=values, record_id=task.id, user_ids=member_ids)
-    elif select_winner(task) is completion:
+    elif select_effective_completion(task) is completion:
         user_ids = (member_ids & involved_user_ids) - {write.user.id}
         queue_push(write, pushes.TASK_ALREADY_DONE, values=values, record_id=task.id, user_ids=user_ids)
 

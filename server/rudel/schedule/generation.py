@@ -53,7 +53,9 @@ def generate_tasks(write: DogWrite, routines: Sequence[Routine], *, since: date)
         tasks = tasks_by_routine_id[routine.id]
         due_times = get_due_times_in_horizon(write, routine, since=since)
         changed_tasks += [
-            task for task in tasks.values() if revise_task(write, routine, task, due_times.get(task.due_on))
+            task
+            for task in tasks.values()
+            if apply_routine_to_task(write, routine, task, due_times.get(task.due_on))
         ]
         new_tasks += [
             build_task(routine, due_time)
@@ -105,7 +107,7 @@ def build_task(routine: Routine, due_time: DueTime) -> Task:
     )
 
 
-def revise_task(write: DogWrite, routine: Routine, task: Task, due_time: DueTime | None) -> bool:
+def apply_routine_to_task(write: DogWrite, routine: Routine, task: Task, due_time: DueTime | None) -> bool:
     """Applies `routine` to `task` in memory and returns whether it changed.
 
     `due_time` is None when the routine is no longer due on the task's date.

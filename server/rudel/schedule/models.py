@@ -102,7 +102,7 @@ class Task(DogRecord):
     due_on = models.DateField()
     due_time = models.TimeField(null=True)
     due_at = models.DateTimeField()
-    # These three are copied from the winning completion.
+    # These three are copied from the effective completion.
     state = models.CharField(max_length=7, choices=State, default=State.OPEN)
     done_by = models.ForeignKey(User, on_delete=models.SET_NULL, null=True, related_name="+")
     done_at = models.DateTimeField(null=True)

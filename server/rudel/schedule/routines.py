@@ -8,7 +8,7 @@ from rudel.dogs.writes import DogWrite
 from rudel.schedule.generation import save_routines
 from rudel.schedule.models import CARRIED_OVER_CATEGORIES, Routine
 from rudel.schedule.recurrence import parse_rule
-from rudel.schedule.tasks import delete_open_tasks, realign_one_off_tasks
+from rudel.schedule.tasks import delete_open_tasks, recompute_one_off_due_times
 
 
 def create_routine(write: DogWrite, *, fields: dict[str, Any]) -> Routine:
@@ -40,7 +40,7 @@ def refresh_schedule(write: DogWrite) -> None:
     """Call it after the dog's `time_zone` or `archived_at` has changed."""
     routines = Routine.objects.filter(dog=write.dog, is_deleted=False).select_related("medication")
     save_routines(write, list(routines))
-    realign_one_off_tasks(write)
+    recompute_one_off_due_times(write)
 
 
 def check_not_managed(routine: Routine) -> None:

@@ -53,7 +53,7 @@ def delete_open_tasks(write: DogWrite, tasks: QuerySet[Task]) -> None:
     open_tasks.update(is_deleted=True)
 
 
-def realign_one_off_tasks(write: DogWrite) -> None:
+def recompute_one_off_due_times(write: DogWrite) -> None:
     """Applies the dog's time zone: an all-day task keeps its date, and a timed one its instant."""
     tasks = list(Task.objects.filter(dog=write.dog, routine=None, state=Task.State.OPEN, is_deleted=False))
     for task in tasks:

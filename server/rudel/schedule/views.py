@@ -1,3 +1,4 @@
+from collections.abc import Callable
 from typing import Any
 from uuid import UUID
 
@@ -48,8 +49,8 @@ class MedicationViewSet(RecordViewSet[Medication]):
         medications.delete_medication(write, record)
 
     @extend_schema(request=CompleteSerializer, responses={201: TaskSerializer})
-    @action(detail=True, methods=["post"])
-    def doses(self, request: Request, dog_id: UUID, id: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="doses")
+    def create_dose(self, request: Request, dog_id: UUID, id: UUID) -> Response:
         """Completes the scheduled task within 4 hours of `done_at`, or else records an extra dose."""
 
         def handle_write(write: DogWrite) -> Response:
@@ -85,27 +86,13 @@ class TaskViewSet(RecordViewSet[Task]):
     @action(detail=True, methods=["post"])
     def complete(self, request: Request, dog_id: UUID, id: UUID) -> Response:
         """Responds with 409 `task_already_done` if another completion is earlier, but keeps this one."""
-
-        def handle_write(write: DogWrite) -> Response:
-            task = get_completable_task(write, id)
-            fields = validate_input(CompleteSerializer, request.data)
-            is_earliest = completions.complete_task(write, task, completion_id=fields.pop("id"), **fields)
-            return self.render_record(task) if is_earliest else render_already_done(task)
-
-        return self.run_write(handle_write)
+        return self.run_completion(id, CompleteSerializer, completions.complete_task)
 
     @extend_schema(request=SkipSerializer)
     @action(detail=True, methods=["post"])
     def skip(self, request: Request, dog_id: UUID, id: UUID) -> Response:
         """Responds with 409 `task_already_done`, and changes nothing, if the task is done."""
-
-        def handle_write(write: DogWrite) -> Response:
-            task = get_completable_task(write, id)
-            fields = validate_input(SkipSerializer, request.data)
-            is_skipped = completions.skip_task(write, task, completion_id=fields.pop("id"), **fields)
-            return self.render_record(task) if is_skipped else render_already_done(task)
-
-        return self.run_write(handle_write)
+        return self.run_completion(id, SkipSerializer, completions.skip_task)
 
     @extend_schema(request=ReopenSerializer)
     @action(detail=True, methods=["post"])
@@ -116,6 +103,19 @@ class TaskViewSet(RecordViewSet[Task]):
             task = get_completable_task(write, id)
             completions.reopen_task(write, task, **validate_input(ReopenSerializer, request.data))
             return self.render_record(task)
+
+        return self.run_write(handle_write)
+
+    def run_completion(
+        self, task_id: UUID, serializer_class: type[SkipSerializer], add_completion: Callable[..., bool]
+    ) -> Response:
+        """`add_completion` returns False if the task was already done."""
+
+        def handle_write(write: DogWrite) -> Response:
+            task = get_completable_task(write, task_id)
+            fields = validate_input(serializer_class, self.request.data)
+            is_effective = add_completion(write, task, completion_id=fields.pop("id"), **fields)
+            return self.render_record(task) if is_effective else render_already_done(task)
 
         return self.run_write(handle_write)
 

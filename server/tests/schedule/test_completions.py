@@ -39,7 +39,7 @@ def test_completing_pushes_to_the_other_members_in_their_language(ben, owner, ta
     ]
 
 
-def test_later_completion_returns_409_with_the_winner(anna, ben, caregiver, task):
+def test_later_completion_returns_409_with_the_earlier_member(anna, ben, caregiver, task):
     ben.complete(task, "2027-02-01T07:02+01:00")
 
     response = anna.complete(task, "2027-02-01T07:10+01:00")

@@ -1,4 +1,3 @@
-export { FEEDING_ICONS } from './feeding-icons';
 export { FeedingLogScreen } from './feeding-log-screen';
 export { FeedingRow } from './feeding-row';
 export { FeedingSheet } from './feeding-sheet';

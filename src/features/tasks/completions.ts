@@ -16,11 +16,11 @@ export function summarizeCompletions(
   completions: Completion[],
 ): Pick<Task, 'state' | 'done_by_id' | 'done_at'> {
   const sorted = [...completions].sort((first, second) => compareInstants(first.done_at, second.done_at));
-  const winner = sorted.find(({ state }) => state === 'done') ?? sorted[0];
+  const effectiveCompletion = sorted.find(({ state }) => state === 'done') ?? sorted[0];
   return {
-    state: winner?.state ?? 'open',
-    done_by_id: winner?.user_id ?? null,
-    done_at: winner?.done_at ?? null,
+    state: effectiveCompletion?.state ?? 'open',
+    done_by_id: effectiveCompletion?.user_id ?? null,
+    done_at: effectiveCompletion?.done_at ?? null,
   };
 }
 

@@ -14,7 +14,7 @@ export function getTaskDate(task: Task): PlainDate {
 }
 
 /** An open task of these categories is still to be done after its day; any other is missed. */
-function carriesOver(task: Task): boolean {
+function hasCarriedOverCategory(task: Task): boolean {
   return task.category === 'prevention' || task.category === 'appointment';
 }
 
@@ -23,7 +23,7 @@ export function getTaskStatus(task: Task, now: Date): TaskStatus {
     return task.state;
   }
   if (getTaskDate(task) < toPlainDate(now)) {
-    return carriesOver(task) ? 'overdue' : 'missed';
+    return hasCarriedOverCategory(task) ? 'overdue' : 'missed';
   }
   return !isAllDay(task) && Date.parse(task.due_at) < now.getTime() ? 'overdue' : 'open';
 }
@@ -44,7 +44,9 @@ export function selectTodayTasks(tasks: readonly Task[], today: PlainDate): Task
     .filter((task) => {
       const date = getTaskDate(task);
       const isCarriedOver =
-        date < today && carriesOver(task) && (!task.done_at || toPlainDate(task.done_at) === today);
+        date < today &&
+        hasCarriedOverCategory(task) &&
+        (!task.done_at || toPlainDate(task.done_at) === today);
       return date === today || isCarriedOver;
     })
     .sort(compareTasks);

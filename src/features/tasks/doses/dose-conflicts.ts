@@ -25,7 +25,7 @@ export function findConflictingDose(
   const conflictingTasks = courseTasks.filter((other) =>
     listGivenDoses([other]).some(({ done_at }) => {
       const ageMs = time.getTime() - Date.parse(done_at);
-      return Math.abs(ageMs) <= getConflictWindowMs(other, task) || (ageMs > 0 && mayReplace(other, task));
+      return Math.abs(ageMs) <= getConflictWindowMs(other, task) || (ageMs > 0 && canReplace(other, task));
     }),
   );
   return listGivenDoses(task ? [task] : []).at(-1) ?? listGivenDoses(conflictingTasks).at(-1);
@@ -40,7 +40,7 @@ function getConflictWindowMs(other: Task, task: Task | undefined): number {
 }
 
 /** A dose that is given after `DOSE_WINDOW_MS` is recorded as an extra dose and leaves its task open. */
-function mayReplace(other: Task, task: Task | undefined): boolean {
+function canReplace(other: Task, task: Task | undefined): boolean {
   return (
     other.origin === 'extra_dose' && task !== undefined && compareInstants(other.due_at, task.due_at) > 0
   );
