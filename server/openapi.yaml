@@ -1869,7 +1869,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/CompleteRequest'
+              $ref: '#/components/schemas/DoseRequest'
         required: true
       security:
       - bearerToken: []
@@ -4217,8 +4217,13 @@ components:
         dose:
           type: string
           nullable: true
-          description: The dose that the member saw. The default is the current one.
+          description: The dose that the member saw or entered. The default is the
+            current one.
           maxLength: 60
+        is_repeat:
+          type: boolean
+          description: True if the member saw that the task is done. The response
+            is then 200.
       required:
       - done_at
       - id
@@ -4603,6 +4608,26 @@ components:
       - id
       - name
       - sex
+    DoseRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of the new completion.
+        done_at:
+          type: string
+          format: date-time
+          description: A future instant is clamped to now.
+        dose:
+          type: string
+          nullable: true
+          description: The dose that the member saw or entered. The default is the
+            current one.
+          maxLength: 60
+      required:
+      - done_at
+      - id
     Error:
       type: object
       properties:
@@ -4659,7 +4684,7 @@ components:
           type: number
           format: double
           maximum: 100000
-          minimum: 0.01
+          minimum: 0
           exclusiveMaximum: true
           nullable: true
         unit:
@@ -4709,7 +4734,7 @@ components:
           type: number
           format: double
           maximum: 100000
-          minimum: 0.01
+          minimum: 0
           exclusiveMaximum: true
           nullable: true
         unit:
@@ -5614,7 +5639,7 @@ components:
           type: number
           format: double
           maximum: 100000
-          minimum: 0.01
+          minimum: 0
           exclusiveMaximum: true
           nullable: true
         unit:

@@ -25,8 +25,9 @@ class FeedingEntry(DogRecord):
     user = models.ForeignKey(User, on_delete=models.SET_NULL, null=True, related_name="+")
     kind = models.CharField(max_length=5, choices=Kind)
     label = models.CharField(max_length=80, null=True, blank=True)
+    # 0 means that the dog refused it.
     amount = models.DecimalField(
-        max_digits=7, decimal_places=2, null=True, blank=True, validators=[MinValueValidator(Decimal("0.01"))]
+        max_digits=7, decimal_places=2, null=True, blank=True, validators=[MinValueValidator(Decimal(0))]
     )
     unit = models.CharField(max_length=5, choices=Unit, default=Unit.GRAM)
     at = models.DateTimeField()
@@ -35,3 +36,7 @@ class FeedingEntry(DogRecord):
 
     class Meta:
         indexes = [models.Index(fields=["dog", "at"])]
+
+    @property
+    def is_refused(self) -> bool:
+        return self.amount == 0

@@ -1,11 +1,11 @@
-"""A meal that names a task completes it, with a completion that has the meal's id."""
+"""A meal that names a task completes it, or skips it if refused. The completion has the meal's id."""
 
 from typing import Any
 
 from rudel.dogs.writes import DogWrite
 from rudel.feeding.models import FeedingEntry
-from rudel.schedule.completions import complete_task, move_completion, reopen_task
-from rudel.schedule.models import Category, Task
+from rudel.schedule.completions import complete_task, reopen_task, skip_task, update_completion
+from rudel.schedule.models import Category, Completion, Task
 
 
 def create_feeding(write: DogWrite, *, fields: dict[str, Any]) -> FeedingEntry:
@@ -15,12 +15,13 @@ def create_feeding(write: DogWrite, *, fields: dict[str, Any]) -> FeedingEntry:
         task = Task.objects.filter(dog=write.dog, id=task_id, category=Category.FEEDING).first()
     feeding = write.create_record(FeedingEntry, user=write.user, task=task, **fields)
     if task:
-        complete_task(write, task, completion_id=feeding.id, done_at=feeding.at)
+        close_task = skip_task if feeding.is_refused else complete_task
+        close_task(write, task, completion_id=feeding.id, done_at=feeding.at)
     return feeding
 
 
 def update_feeding(write: DogWrite, feeding: FeedingEntry, *, fields: dict[str, Any]) -> FeedingEntry:
-    """Moves the meal's completion with it, or withdraws it if the entry is no longer that task's meal."""
+    """Updates the meal's completion, or withdraws it if the entry is no longer that task's meal."""
     fields.pop("task_id", None)
     previous_date = write.dog.get_local_date(feeding.at)
     write.update_record(feeding, **fields)
@@ -30,8 +31,9 @@ def update_feeding(write: DogWrite, feeding: FeedingEntry, *, fields: dict[str, 
         if feeding.kind != FeedingEntry.Kind.MEAL or not is_on_task_date:
             reopen_task(write, task, completion_ids=[feeding.id])
             write.update_record(feeding, task=None)
-        elif "at" in fields:
-            move_completion(write, task, completion_id=feeding.id, done_at=feeding.at)
+        elif "at" in fields or "amount" in fields:
+            state = Completion.State.SKIPPED if feeding.is_refused else Completion.State.DONE
+            update_completion(write, task, completion_id=feeding.id, state=state, done_at=feeding.at)
     return feeding
 
 

@@ -39,6 +39,8 @@ def skip_task(write: DogWrite, task: Task, *, completion_id: UUID, done_at: date
         completion.state = Completion.State.SKIPPED
         completion.save(force_insert=True)
         apply_completions(write, task, [*task.ordered_completions, completion])
+        if len(task.ordered_completions) == 1:
+            queue_push(write, pushes.TASK_SKIPPED, values=build_push_values(write, task), record_id=task.id)
     return True
 
 
@@ -53,8 +55,11 @@ def reopen_task(write: DogWrite, task: Task, *, completion_ids: Collection[UUID]
         change_supply(write, task.medication, dose_count=dose_count)
     was_done = task.state == Task.State.DONE
     apply_completions(write, task, [item for item in completions if item.id not in completion_ids])
-    if was_done:
-        notify_undo(write, task)
+    if was_done or task.state == Task.State.OPEN:
+        withdraw_pushes(write, record_id=task.id)
+    if was_done and task.state != Task.State.DONE and task.category == Category.MEDICATION:
+        # A member who has read that the dose was given would otherwise leave it out.
+        queue_push(write, pushes.DOSE_UNDONE, values=build_push_values(write, task), record_id=task.id)
 
     if task.state == Task.State.OPEN and task.routine and task.due_at >= write.now:
         # Edits of the routine passed over this task while it was closed.
@@ -62,9 +67,18 @@ def reopen_task(write: DogWrite, task: Task, *, completion_ids: Collection[UUID]
         task.refresh_from_db()
 
 
-def move_completion(write: DogWrite, task: Task, *, completion_id: UUID, done_at: datetime) -> None:
-    if task.completions.filter(id=completion_id).update(done_at=min(done_at, write.now)):
-        apply_completions(write, task, task.completions.all())
+def update_completion(
+    write: DogWrite, task: Task, *, completion_id: UUID, state: Completion.State, done_at: datetime
+) -> None:
+    """Tells the other members if the task changes between done and skipped."""
+    if not task.completions.filter(id=completion_id).update(state=state, done_at=min(done_at, write.now)):
+        return
+    previous_state = task.state
+    apply_completions(write, task, task.completions.all())
+    if task.state != previous_state:
+        withdraw_pushes(write, record_id=task.id)
+        template = pushes.TASK_DONE if task.state == Task.State.DONE else pushes.TASK_SKIPPED
+        queue_push(write, template, values=build_push_values(write, task), record_id=task.id)
 
 
 def has_completion(task: Task, completion_id: UUID) -> bool:
@@ -98,18 +112,19 @@ def apply_completions(write: DogWrite, task: Task, completions: Iterable[Complet
             dose=effective.dose or task.dose,
         )
     else:
-        write.update_record(task, state=Task.State.OPEN, done_by_id=None, done_at=None)
+        # The removed completion may have had a one-off dose.
+        dose = task.medication.dose if task.medication else task.dose
+        write.update_record(task, state=Task.State.OPEN, done_by_id=None, done_at=None, dose=dose)
     if task.medication:
         refresh_supply_warning(write, task.medication)
 
 
+def build_push_values(write: DogWrite, task: Task) -> dict[str, object]:
+    return {"dog": write.dog.name, "title": task.title, "member": write.user.display_name}
+
+
 def notify_completion(write: DogWrite, task: Task, completion: Completion) -> None:
-    values: dict[str, object] = {
-        "dog": write.dog.name,
-        "title": task.title,
-        "member": write.user.display_name,
-        "dose": completion.dose,
-    }
+    values = build_push_values(write, task) | {"dose": completion.dose}
     done_completions = [item for item in task.ordered_completions if item.state == Completion.State.DONE]
     involved_user_ids = {item.user_id for item in done_completions if item.user_id}
     member_ids = {membership.user_id for membership in write.memberships}
@@ -124,11 +139,3 @@ def notify_completion(write: DogWrite, task: Task, completion: Completion) -> No
     elif select_effective_completion(task) is completion:
         user_ids = (member_ids & involved_user_ids) - {write.user.id}
         queue_push(write, pushes.TASK_ALREADY_DONE, values=values, record_id=task.id, user_ids=user_ids)
-
-
-def notify_undo(write: DogWrite, task: Task) -> None:
-    """A member who has read that a dose was given would otherwise leave it out."""
-    withdraw_pushes(write, record_id=task.id)
-    if task.category == Category.MEDICATION and task.state != Task.State.DONE:
-        values: dict[str, object] = {"dog": write.dog.name, "title": task.title}
-        queue_push(write, pushes.DOSE_UNDONE, values=values, record_id=task.id)

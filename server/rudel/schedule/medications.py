@@ -7,6 +7,8 @@ from django.db.models import Q
 
 from rudel.common.errors import FieldError
 from rudel.dogs.writes import DogWrite
+from rudel.notifications.services import queue_push
+from rudel.schedule import pushes
 from rudel.schedule.completions import complete_task
 from rudel.schedule.due_times import DueTime
 from rudel.schedule.generation import save_routines
@@ -26,6 +28,7 @@ def create_medication(write: DogWrite, *, fields: dict[str, Any]) -> Medication:
 
 
 def update_medication(write: DogWrite, medication: Medication, *, fields: dict[str, Any]) -> Medication:
+    previous_dose, was_stopped = medication.dose, medication.stopped_at is not None
     write.update_record(medication, **fields)
     if "supply_count" in fields:
         # The new count replaces the old one, so undoing an earlier dose must not raise it.
@@ -34,7 +37,43 @@ def update_medication(write: DogWrite, medication: Medication, *, fields: dict[s
         # A stop that arrives late from an offline phone also covers the doses that became due meanwhile.
         delete_open_tasks(write, medication.tasks.filter(due_at__gte=medication.stopped_at))
     apply_schedule(write, medication)
+    notify_change(write, medication, previous_dose=previous_dose, was_stopped=was_stopped)
     return medication
+
+
+def notify_change(write: DogWrite, medication: Medication, *, previous_dose: str, was_stopped: bool) -> None:
+    """Members give a familiar dose from memory, so the others are told of a new dose, a stop and a resume."""
+    is_stopped = medication.stopped_at is not None
+    # Stopping a taper stops its later steps too, and would send one push for each.
+    if is_stopped != was_stopped and not has_earlier_unfinished_step(write, medication):
+        template = pushes.MEDICATION_STOPPED if is_stopped else pushes.MEDICATION_RESUMED
+    elif medication.dose != previous_dose and is_in_effect(write, medication):
+        template = pushes.DOSE_CHANGED
+    else:
+        return
+    values: dict[str, object] = {
+        "dog": write.dog.name,
+        "title": medication.name,
+        "member": write.user.display_name,
+        "dose": medication.dose,
+        "previous_dose": previous_dose,
+    }
+    queue_push(write, template, values=values, record_id=medication.id)
+
+
+def is_in_effect(write: DogWrite, medication: Medication) -> bool:
+    is_in_period = medication.start_date <= write.today <= (medication.end_date or date.max)
+    return is_in_period and medication.stopped_at is None
+
+
+def has_earlier_unfinished_step(write: DogWrite, medication: Medication) -> bool:
+    return Medication.objects.filter(
+        end_date__gte=write.today,
+        start_date__lt=medication.start_date,
+        dog=write.dog,
+        course_id=medication.course_id,
+        is_deleted=False,
+    ).exists()
 
 
 def delete_medication(write: DogWrite, medication: Medication) -> None:

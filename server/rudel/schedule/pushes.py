@@ -13,6 +13,11 @@ DOSE_GIVEN = PushTemplate(
     title=TASK_TITLE,
     body=LocalizedText(en="{member} gave {dose}.", de="{member} hat {dose} gegeben."),
 )
+TASK_SKIPPED = PushTemplate(
+    kind="task_skipped",
+    title=TASK_TITLE,
+    body=LocalizedText(en="Skipped by {member}.", de="Ausgelassen von {member}."),
+)
 DOSE_UNDONE = PushTemplate(
     kind="task_dose_undone",
     title=TASK_TITLE,
@@ -33,8 +38,29 @@ DOUBLE_DOSE = PushTemplate(
     kind="task_double_dose",
     title=LocalizedText(en="{dog}: possible double dose", de="{dog}: Dosis eventuell doppelt gegeben"),
     body=LocalizedText(
-        en="{title} was marked as given {count} times: {members}. Please check what was given.",
-        de="{title} wurde {count}-mal als gegeben eingetragen: {members}. Bitte prüfe, was gegeben wurde.",
+        en="{title} was marked as given {count} times, by {members}. Please check what was given.",
+        de="{title} wurde {count}-mal eingetragen, von {members}. Bitte prüfe, was gegeben wurde.",
+    ),
+)
+DOSE_CHANGED = PushTemplate(
+    kind="medication_changed",
+    title=TASK_TITLE,
+    body=LocalizedText(
+        en="{member} changed the dose from {previous_dose} to {dose}.",
+        de="{member} hat die Dosis von {previous_dose} auf {dose} geändert.",
+    ),
+)
+MEDICATION_STOPPED = PushTemplate(
+    kind="medication_changed",
+    title=TASK_TITLE,
+    body=LocalizedText(en="{member} stopped this medication.", de="{member} hat das Medikament abgesetzt."),
+)
+MEDICATION_RESUMED = PushTemplate(
+    kind="medication_changed",
+    title=TASK_TITLE,
+    body=LocalizedText(
+        en="{member} resumed this medication with {dose}.",
+        de="{member} hat das Medikament mit {dose} fortgesetzt.",
     ),
 )
 SUPPLY_LOW = PushTemplate(

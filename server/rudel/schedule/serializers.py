@@ -135,13 +135,19 @@ class SkipSerializer(Serializer):
     done_at = InstantField(help_text="A future instant is clamped to now.")
 
 
-class CompleteSerializer(SkipSerializer):
+class DoseSerializer(SkipSerializer):
     dose = TextField(
         max_length=MAX_DOSE_LENGTH,
         required=False,
         allow_null=True,
         allow_blank=True,
-        help_text="The dose that the member saw. The default is the current one.",
+        help_text="The dose that the member saw or entered. The default is the current one.",
+    )
+
+
+class CompleteSerializer(DoseSerializer):
+    is_repeat = serializers.BooleanField(
+        required=False, help_text="True if the member saw that the task is done. The response is then 200."
     )
 
 

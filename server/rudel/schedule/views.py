@@ -15,6 +15,7 @@ from rudel.schedule import completions, medications, routines, tasks
 from rudel.schedule.models import Medication, Routine, Task
 from rudel.schedule.serializers import (
     CompleteSerializer,
+    DoseSerializer,
     ReopenSerializer,
     SkipSerializer,
     TaskFilterSerializer,
@@ -48,7 +49,7 @@ class MedicationViewSet(RecordViewSet[Medication]):
     def delete_record(self, write: DogWrite, record: Medication) -> None:
         medications.delete_medication(write, record)
 
-    @extend_schema(request=CompleteSerializer, responses={201: TaskSerializer})
+    @extend_schema(request=DoseSerializer, responses={201: TaskSerializer})
     @action(detail=True, methods=["post"], url_path="doses")
     def create_dose(self, request: Request, dog_id: UUID, id: UUID) -> Response:
         """Completes the scheduled task within 4 hours of `done_at`, or else records an extra dose."""
@@ -58,7 +59,7 @@ class MedicationViewSet(RecordViewSet[Medication]):
             medication = Medication.objects.filter(dog=write.dog, id=id).first()
             if medication is None:
                 raise NotFoundError(f"Record {id} was not found in medications.")
-            fields = validate_input(CompleteSerializer, request.data)
+            fields = validate_input(DoseSerializer, request.data)
             task = medications.record_dose(write, medication, dose_id=fields.pop("id"), **fields)
             return Response(TASKS.serialize_record(task), status=201)
 
@@ -114,8 +115,9 @@ class TaskViewSet(RecordViewSet[Task]):
         def handle_write(write: DogWrite) -> Response:
             task = get_completable_task(write, task_id)
             fields = validate_input(serializer_class, self.request.data)
+            is_repeat = fields.pop("is_repeat", False)
             is_effective = add_completion(write, task, completion_id=fields.pop("id"), **fields)
-            return self.render_record(task) if is_effective else render_already_done(task)
+            return self.render_record(task) if is_effective or is_repeat else render_already_done(task)
 
         return self.run_write(handle_write)
 

@@ -101,3 +101,28 @@ def test_undoing_the_task_keeps_the_meal(anna, task):
     anna.reopen(anna.get("tasks", task))
 
     assert anna.list_records("feedings") == [meal]
+
+
+def test_refused_meal_skips_its_task(anna, task):
+    log_meal(anna, task, amount=0)
+
+    assert anna.get("tasks", task)["state"] == "skipped"
+
+
+@pytest.mark.parametrize(("amount", "new_amount", "expected_state"), [(180, 0, "skipped"), (0, 90, "done")])
+def test_editing_the_amount_sets_the_state_of_the_task(anna, task, amount, new_amount, expected_state):
+    anna.patch("feedings", log_meal(anna, task, amount=amount), amount=new_amount)
+
+    assert anna.get("tasks", task)["state"] == expected_state
+
+
+def test_meal_that_is_later_refused_sends_a_second_push(anna, caregiver, task, sent_pushes):
+    anna.patch("feedings", log_meal(anna, task, amount=180), amount=0)
+
+    assert [push.body for push in sent_pushes] == ["Done by Anna.", "Skipped by Anna."]
+
+
+def test_negative_amount_is_a_field_error(anna):
+    response = anna.post("feedings", kind="meal", at="2027-02-01T05:00+01:00", amount=-1)
+
+    assert response.json()["field_errors"] == {"amount": ["min_value"]}

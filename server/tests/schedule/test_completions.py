@@ -48,6 +48,14 @@ def test_later_completion_returns_409_with_the_earlier_member(anna, ben, caregiv
     assert response.json()["params"]["done_by_id"] == str(caregiver.id)
 
 
+def test_later_completion_with_is_repeat_returns_200(anna, task):
+    anna.complete(task, "2027-02-01T07:02+01:00")
+
+    response = anna.complete(task, "2027-02-01T07:10+01:00", is_repeat=True)
+
+    assert (response.status_code, len(response.json()["completions"])) == (200, 2)
+
+
 def test_later_completion_is_kept_without_a_second_push(anna, ben, task, sent_pushes):
     ben.complete(task, "2027-02-01T07:02+01:00")
 
@@ -131,6 +139,20 @@ def test_skipping_records_who_and_when(ben, caregiver, task):
 
     assert (task["state"], task["done_at"]) == ("skipped", "2027-02-01T06:02:00Z")
     assert task["done_by_id"] == str(caregiver.id)
+
+
+def test_skipping_pushes_to_the_other_members(ben, owner, task, sent_pushes):
+    ben.skip(task)
+
+    assert [(push.user_id, push.body) for push in sent_pushes] == [(owner.id, "Skipped by Ben.")]
+
+
+def test_undoing_a_skip_withdraws_its_push(anna, ben, task, settings):
+    settings.PUSH_SENDER = "rudel.notifications.senders.DeviceQueueSender"
+
+    ben.reopen(ben.skip(task).json())
+
+    assert anna.client.post("/sync", {}).json()["notifications"] == []
 
 
 def test_skipping_a_done_task_changes_nothing(anna, ben, task):
