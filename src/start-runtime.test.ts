@@ -2,7 +2,8 @@ import { AppState } from 'react-native';
 
 import { buildUpdateWrite } from '@/core/sync';
 
-import { BRUNO, buildTask } from '../dev/fakes/api';
+import { ANNA, BRUNO, buildMember, buildTask } from '../dev/fakes/api';
+import { buildMedication, getDoseFields } from '../dev/fakes/api/schedule-builders';
 import { advanceTime, createAppEnvironment, type EnvironmentOptions } from '../test/app-environment';
 
 import { startRuntime } from './start-runtime';
@@ -67,6 +68,44 @@ describe('reminders', () => {
     await device.runBackgroundTask();
 
     expect(device.state.presentedNotifications.map(({ title }) => title)).toEqual(expected);
+  });
+
+  test('a delivered reminder is dismissed when its task moves', async () => {
+    const { api, device } = await startApp();
+    device.store.setState({ presentedNotifications: device.state.scheduledNotifications });
+    api.records.put({ tasks: [{ ...DINNER, due_at: '2027-01-15T21:00:00+01:00' }] });
+
+    await device.runBackgroundTask();
+
+    expect(device.state.presentedNotifications).toEqual([]);
+  });
+
+  test('the open dose of a stopped medication has no follow-up', async () => {
+    const medication = buildMedication({ stopped_at: '2027-01-15T09:40:00+01:00' });
+    const tasks = [buildTask(getDoseFields(medication, '2027-01-15T09:30:00+01:00'))];
+
+    const { getReminderTitles } = await startApp({ records: { medications: [medication], tasks } });
+
+    expect(getReminderTitles()).toEqual([]);
+  });
+
+  test("a sitter's reminders end with the membership", async () => {
+    const members = [{ ...buildMember(BRUNO, ANNA), ends_on: '2027-01-15' }];
+    const tasks = [DINNER, buildTask({ title: 'Breakfast', due_at: '2027-01-16T08:00:00+01:00' })];
+
+    const { getReminderTitles } = await startApp({ records: { members, tasks } });
+
+    expect(getReminderTitles()).toEqual(['Bruno: Dinner']);
+  });
+
+  test('signing out dismisses the delivered pushes', async () => {
+    const { runtime, device } = await startApp();
+    device.store.setState({ presentedNotifications: [{ ...PUSH, channel: 'pack', path: '/' }] });
+
+    await runtime.session.clear();
+    await advanceTime();
+
+    expect(device.state.presentedNotifications).toEqual([]);
   });
 
   test('an archived dog has no reminders', async () => {
@@ -140,7 +179,9 @@ describe('pushes', () => {
     await device.runBackgroundTask();
     await device.runBackgroundTask();
 
-    expect(device.state.presentedNotifications).toMatchObject([{ id: 'push-1', body: 'Done' }]);
+    expect(device.state.presentedNotifications).toMatchObject([
+      { id: 'push-1', body: 'Today, 19:00 · Done' },
+    ]);
   });
 
   test('a push is acknowledged without the permission', async () => {

@@ -1,8 +1,11 @@
 import { expect, test } from './fixtures';
 
 test('notification settings', async ({ openSignedInPhone, capture, localize }) => {
-  const { page } = await openSignedInPhone({ device: { hasExactAlarmSwitch: true } });
+  const { api, page } = await openSignedInPhone({ device: { hasExactAlarmSwitch: true } });
+  await api.createDog();
+  const mutedDog = await api.createDog({ name: 'Baroness Wilhelmine von Hohenlohe' });
   await page.goto('/settings/notifications');
+  await page.getByRole('switch', { name: mutedDog.name }).click();
   const quietHoursSwitch = page.getByRole('switch', {
     name: localize('Pause reminders', 'Erinnerungen pausieren'),
   });
@@ -12,6 +15,10 @@ test('notification settings', async ({ openSignedInPhone, capture, localize }) =
   await quietHoursSwitch.click();
   await page.getByRole('switch').last().scrollIntoViewIfNeeded();
   await capture(page, 'reminders-quiet-hours');
+
+  await page.goto(`/dogs/${mutedDog.id}`);
+  await page.getByRole('button', { name: localize('Turn on', 'Einschalten') }).scrollIntoViewIfNeeded();
+  await capture(page, 'reminders-muted-dog');
 });
 
 test('denied permission', async ({ openSignedInPhone, capture, localize }) => {

@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { joinDetails, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { DoseReminderBanner } from '@/features/reminders';
+import { FORM_ICONS } from '@/features/tasks';
 import { EmptyState, GroupedList, Row, ScreenScrollView, Section, spacing } from '@/ui';
 
 import { CourseCard } from './course-card';
 import { getLastDate, type Course } from './courses';
-import { FORM_ICONS } from './medication-icons';
 import { formatPeriod } from './medication-text';
 import { useCourses } from './use-courses';
 
@@ -39,7 +39,7 @@ export function MedicationsTab({ dogId }: { dogId: string }): ReactElement {
       ListHeaderComponent={
         runningStatuses.length > 0 ? (
           <View style={styles.sections}>
-            {hasScheduledDoses && <DoseReminderBanner />}
+            {hasScheduledDoses && <DoseReminderBanner dogId={dogId} />}
             {runningStatuses.map((status) => (
               <Section key={status} title={t(`statuses.${status}`)}>
                 {selectCourses(status).map((course) => (

@@ -9,13 +9,14 @@ import { Banner } from '@/ui';
 import { REMINDER_SETTINGS } from './reminder-settings';
 import { useNotificationPermission } from './use-notification-permission';
 
-/** Renders only while this phone gives no reminders for medication. */
-export function DoseReminderBanner(): ReactElement | null {
+/** Renders only while this phone gives no reminders for the dog's medication. */
+export function DoseReminderBanner({ dogId }: { dogId: string }): ReactElement | null {
   const { t } = useTranslation('reminders');
   const { status } = useNotificationPermission();
-  const [{ mutedCategories }] = usePreference(REMINDER_SETTINGS);
+  const [{ mutedCategories, mutedDogIds }] = usePreference(REMINDER_SETTINGS);
+  const isMuted = mutedCategories.includes('medication') || mutedDogIds.includes(dogId);
 
-  if (status === null || (status === 'granted' && !mutedCategories.includes('medication'))) {
+  if (status === null || (status === 'granted' && !isMuted)) {
     return null;
   }
   return (

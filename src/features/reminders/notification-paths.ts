@@ -3,6 +3,7 @@ import { getTaskPath } from '@/features/tasks';
 
 const SUBPATHS_BY_SUBJECT: Record<string, string> = {
   medication: '/health?tab=meds',
+  symptom: '/health?tab=symptoms',
   vaccination: '/health?tab=vaccines',
 };
 

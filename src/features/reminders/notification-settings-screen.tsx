@@ -6,31 +6,25 @@ import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/core/i18n';
 import { useServices } from '@/core/services';
-import { usePreference } from '@/core/sync';
+import { useDogs } from '@/core/sync';
+import { DogAvatar } from '@/features/dogs';
 import { CATEGORY_ICONS, getCategoryLabel, TASK_CATEGORIES } from '@/features/tasks';
-import { PermissionNotice, Row, RowGroup, Section, StackScreen, SwitchRow } from '@/ui';
+import { PermissionNotice, Row, RowGroup, Section, sizes, StackScreen, SwitchRow } from '@/ui';
 
 import { QuietHoursSection } from './quiet-hours-section';
-import { REMINDER_SETTINGS } from './reminder-settings';
 import { useNotificationPermission } from './use-notification-permission';
+import { useReminderSettings } from './use-reminder-settings';
 
 export function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation('reminders');
   const { openExactAlarmSettings } = useServices().notifications;
   const { status, requestPermission } = useNotificationPermission();
-  const [settings, setSettings] = usePreference(REMINDER_SETTINGS);
+  const { settings, updateSettings, setMuted } = useReminderSettings();
+  const dogs = useDogs();
   const categoryHints: Record<string, string> = {
     appointment: t('settings.appointmentHint'),
     medication: t('settings.medicationHint'),
   };
-
-  function setCategoryEnabled(category: string, isEnabled: boolean): void {
-    const otherCategories = settings.mutedCategories.filter((muted) => muted !== category);
-    void setSettings({
-      ...settings,
-      mutedCategories: isEnabled ? otherCategories : [...otherCategories, category],
-    });
-  }
 
   return (
     <StackScreen title={t('settings.title')} fallbackHref="/settings">
@@ -57,6 +51,26 @@ export function NotificationSettingsScreen(): ReactElement {
         </RowGroup>
       )}
 
+      {dogs.length > 0 && (
+        <Section title={t('settings.dogs')}>
+          <RowGroup>
+            {dogs.map((dog) => {
+              const isMuted = settings.mutedDogIds.includes(dog.id);
+              return (
+                <SwitchRow
+                  key={dog.id}
+                  leading={<DogAvatar dog={dog} size={sizes.tile} />}
+                  label={dog.name}
+                  hint={isMuted ? t('settings.mutedDogHint') : undefined}
+                  value={!isMuted}
+                  onChange={(isEnabled) => setMuted('mutedDogIds', dog.id, !isEnabled)}
+                />
+              );
+            })}
+          </RowGroup>
+        </Section>
+      )}
+
       <Section title={t('settings.reminders')}>
         <RowGroup>
           {TASK_CATEGORIES.map((category) => (
@@ -67,7 +81,7 @@ export function NotificationSettingsScreen(): ReactElement {
               label={getCategoryLabel(category)}
               hint={categoryHints[category]}
               value={!settings.mutedCategories.includes(category)}
-              onChange={(isEnabled) => setCategoryEnabled(category, isEnabled)}
+              onChange={(isEnabled) => setMuted('mutedCategories', category, !isEnabled)}
             />
           ))}
         </RowGroup>
@@ -81,16 +95,14 @@ export function NotificationSettingsScreen(): ReactElement {
             label={t('settings.taskDone')}
             hint={t('settings.taskDoneHint')}
             value={settings.isTaskDoneEnabled}
-            onChange={(isTaskDoneEnabled) => void setSettings({ ...settings, isTaskDoneEnabled })}
+            onChange={(isTaskDoneEnabled) => updateSettings({ isTaskDoneEnabled })}
           />
         </RowGroup>
       </Section>
 
       <QuietHoursSection
         quietHours={settings.quietHours}
-        onChange={(changes) =>
-          void setSettings({ ...settings, quietHours: { ...settings.quietHours, ...changes } })
-        }
+        onChange={(changes) => updateSettings({ quietHours: { ...settings.quietHours, ...changes } })}
       />
     </StackScreen>
   );

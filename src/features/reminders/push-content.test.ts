@@ -1,3 +1,5 @@
+import { buildTask } from '../../../dev/fakes/api';
+
 import { getPushContent } from './push-content';
 import { REMINDER_SETTINGS } from './reminder-settings';
 
@@ -29,8 +31,22 @@ test.each([
   expect(getPushContent(createPush(kind), DEFAULTS, NIGHT)?.path).toBe(expected);
 });
 
-test("another member's completion can be turned off", () => {
-  expect(getPushContent(createPush('task_done'), MUTED, NIGHT)).toBeNull();
+test.each(['task_done', 'task_skipped'])('kind=%s can be turned off', (kind) => {
+  expect(getPushContent(createPush(kind), MUTED, NIGHT)).toBeNull();
+});
+
+test('a push about a task says when that task was due', () => {
+  const task = buildTask({ due_at: '2027-01-15T19:00:00+01:00' });
+
+  expect(getPushContent(createPush('task_done'), DEFAULTS, NIGHT, task)?.body).toBe(
+    'Yesterday, 19:00 · Ben did Dinner',
+  );
+});
+
+test('a muted dog presents no push', () => {
+  expect(
+    getPushContent(createPush('vaccination_due'), { ...DEFAULTS, mutedDogIds: ['bruno'] }, NIGHT),
+  ).toBeNull();
 });
 
 test('a push is silent during the quiet hours', () => {
@@ -38,18 +54,23 @@ test('a push is silent during the quiet hours', () => {
 });
 
 test('no setting silences a double dose', () => {
-  expect(getPushContent(createPush('task_double_dose'), MUTED, NIGHT)).toEqual({
-    id: 'push-1',
-    channel: 'medication',
-    title: 'Bruno',
-    body: 'Ben did Dinner',
-    path: '/dogs/bruno/tasks/record-1',
-  });
+  expect(getPushContent(createPush('task_double_dose'), { ...MUTED, mutedDogIds: ['bruno'] }, NIGHT)).toEqual(
+    {
+      id: 'push-1',
+      channel: 'medication',
+      title: 'Bruno',
+      body: 'Ben did Dinner',
+      path: '/dogs/bruno/tasks/record-1',
+    },
+  );
 });
 
-test('an undone dose passes the quiet hours like a dose reminder', () => {
-  expect(getPushContent(createPush('task_dose_undone'), MUTED, NIGHT)).toMatchObject({
-    channel: 'medication',
-    isSilent: false,
-  });
-});
+test.each(['task_dose_undone', 'medication_changed'])(
+  'kind=%s passes the quiet hours like a dose reminder',
+  (kind) => {
+    expect(getPushContent(createPush(kind), MUTED, NIGHT)).toMatchObject({
+      channel: 'medication',
+      isSilent: false,
+    });
+  },
+);

@@ -5,7 +5,7 @@ import { BRUNO, buildTask } from '../../../dev/fakes/api';
 import { buildVetVisit } from '../../../dev/fakes/api/health-builders';
 import { setLocale } from '../../../test/locale';
 
-import { planReminders } from './reminder-plan';
+import { isObsoleteReminder, planReminders } from './reminder-plan';
 import { REMINDER_SETTINGS, type ReminderSettings } from './reminder-settings';
 
 type Task = RecordOf<'tasks'>;
@@ -173,4 +173,12 @@ describe('the limit of 64', () => {
 
     expect(getTitles(tasks).filter((title) => title === 'Bruno: Dinner')).toHaveLength(7);
   });
+});
+
+test('a delivered overflow notice is not obsolete, since it stands for a reminder', () => {
+  const overflow = createPlan(createDailyTasks(30, ['10:00', '14:00', '19:00'])).find(
+    ({ path }) => path === '/',
+  );
+
+  expect(isObsoleteReminder(overflow.id, [], DEFAULTS)).toBe(false);
 });

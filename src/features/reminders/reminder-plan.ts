@@ -7,13 +7,14 @@ import type { ReminderSettings } from './reminder-settings';
 import { getTaskReminders, getVetVisitReminders, type Reminder } from './reminder-times';
 
 export interface DogRecords {
-  dog: Pick<Dog, 'name'>;
+  dog: Pick<Dog, 'id' | 'name'>;
   tasks: readonly RecordOf<'tasks'>[];
   vetVisits: readonly RecordOf<'vet_visits'>[];
 }
 
 type DogReminder = Reminder & { dogName: string };
 
+const REMINDER_ID_PREFIX = 'reminder:';
 // iOS keeps at most 64 pending notifications.
 const MAX_PENDING_COUNT = 64;
 // Android delivers an inexact alarm up to an hour late; a plan without it would cancel it.
@@ -42,11 +43,16 @@ function sortByPriority(reminders: DogReminder[], now: Date): DogReminder[] {
   );
 }
 
-function toNotification({ kind, channel, fireAt, subject, dogName }: DogReminder): ScheduledNotification {
+/** With `fireAt` in the id, a task that moves loses its pending and its delivered notification. */
+function getNotificationId({ subject, fireAt }: Reminder): string {
+  return `${REMINDER_ID_PREFIX}${subject.id}:${fireAt.getTime()}`;
+}
+
+function toNotification(reminder: DogReminder): ScheduledNotification {
+  const { kind, channel, fireAt, subject, dogName } = reminder;
   const t = getTranslator('reminders');
   return {
-    // With `fireAt` in the id, a task that moves into the past loses its pending notification.
-    id: `${subject.id}:${fireAt.getTime()}`,
+    id: getNotificationId(reminder),
     channel,
     title: `${dogName}: ${subject.title}`,
     body: t(`bodies.${kind}`, { time: formatTime(subject.dueAt) }),
@@ -68,15 +74,28 @@ function toOverflowNotification({ channel, fireAt }: Reminder): ScheduledNotific
   };
 }
 
-/** True for a reminder whose task is closed or whose record is gone. A push's id has no colon. */
-export function isObsoleteReminder(notificationId: string, dogs: DogRecords[]): boolean {
-  const [subjectId, fireTime] = notificationId.split(':');
-  const isStillDue = dogs.some(
-    ({ tasks, vetVisits }) =>
-      tasks.some(({ id, state }) => id === subjectId && state === 'open') ||
-      vetVisits.some(({ id }) => id === subjectId),
+/** Past ones included. */
+function listReminders(dogs: DogRecords[], settings: ReminderSettings): DogReminder[] {
+  return dogs
+    .filter(({ dog }) => !settings.mutedDogIds.includes(dog.id))
+    .flatMap(({ dog, tasks, vetVisits }) =>
+      [
+        ...tasks.flatMap((task) => getTaskReminders(task, settings)),
+        ...vetVisits.flatMap((visit) => getVetVisitReminders(visit, settings)),
+      ].map((reminder) => ({ ...reminder, dogName: dog.name })),
+    );
+}
+
+/** True for a reminder whose task was closed, moved or removed. False for a push and for the overflow notice. */
+export function isObsoleteReminder(
+  notificationId: string,
+  dogs: DogRecords[],
+  settings: ReminderSettings,
+): boolean {
+  return (
+    notificationId.startsWith(REMINDER_ID_PREFIX) &&
+    !listReminders(dogs, settings).some((reminder) => getNotificationId(reminder) === notificationId)
   );
-  return fireTime !== undefined && !isStillDue;
 }
 
 /** The notifications that should be pending at `now`, earliest first. */
@@ -85,13 +104,8 @@ export function planReminders(
   settings: ReminderSettings,
   now: Date,
 ): ScheduledNotification[] {
-  const reminders = dogs.flatMap(({ dog, tasks, vetVisits }) =>
-    [
-      ...tasks.flatMap((task) => getTaskReminders(task, settings)),
-      ...vetVisits.flatMap((visit) => getVetVisitReminders(visit, settings)),
-    ]
-      .filter(({ fireAt }) => now.getTime() - fireAt.getTime() < MAX_DELIVERY_DELAY_MS)
-      .map((reminder) => ({ ...reminder, dogName: dog.name })),
+  const reminders = listReminders(dogs, settings).filter(
+    ({ fireAt }) => now.getTime() - fireAt.getTime() < MAX_DELIVERY_DELAY_MS,
   );
   const prioritized = sortByPriority(reminders, now);
   const keptCount = reminders.length > MAX_PENDING_COUNT ? MAX_PENDING_COUNT - 1 : reminders.length;

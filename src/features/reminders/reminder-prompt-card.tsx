@@ -7,6 +7,7 @@ import { useServices } from '@/core/services';
 import { selectDogs, selectRecords, usePreference, useSyncState, type SyncState } from '@/core/sync';
 import { PermissionNotice } from '@/ui';
 
+import { MutedDogBanner } from './muted-dog-banner';
 import { IS_EXACT_ALARM_PROMPT_ANSWERED } from './reminder-settings';
 import { useNotificationPermission } from './use-notification-permission';
 
@@ -19,7 +20,10 @@ function selectNeedsNotifications(state: SyncState, dogId?: string): boolean {
   );
 }
 
-/** Once there is an open task or a second member, asks for notifications and then for exact alarms, once each. */
+/**
+ * Once there is an open task or a second member, asks for notifications and then for exact alarms, once each. With
+ * `dogId`, it also says when that dog is muted.
+ */
 export function ReminderPromptCard({ dogId }: { dogId?: string }): ReactElement | null {
   const { t } = useTranslation('reminders');
   const { openExactAlarmSettings } = useServices().notifications;
@@ -52,5 +56,5 @@ export function ReminderPromptCard({ dogId }: { dogId?: string }): ReactElement 
       />
     );
   }
-  return null;
+  return dogId ? <MutedDogBanner dogId={dogId} /> : null;
 }

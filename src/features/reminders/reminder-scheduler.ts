@@ -2,9 +2,10 @@ import { AppState } from 'react-native';
 
 import type { Runtime } from '@/core/runtime';
 import type { Services } from '@/core/services';
-import { selectDogs, selectPreference, selectRecords, type SyncState } from '@/core/sync';
+import { selectPreference } from '@/core/sync';
 
-import { isObsoleteReminder, planReminders, type DogRecords } from './reminder-plan';
+import { selectDogRecords } from './dog-records';
+import { isObsoleteReminder, planReminders } from './reminder-plan';
 import { REMINDER_SETTINGS } from './reminder-settings';
 
 export interface ReminderScheduler {
@@ -12,17 +13,9 @@ export interface ReminderScheduler {
   updateReminders: () => Promise<void>;
 }
 
-function selectDogRecords(state: SyncState): DogRecords[] {
-  return selectDogs(state).map((dog) => ({
-    dog,
-    tasks: selectRecords(state, 'tasks', dog.id),
-    vetVisits: selectRecords(state, 'vet_visits', dog.id),
-  }));
-}
-
 /** Keeps the system's pending notifications equal to the plan for the record store, pending writes included. */
 export function startReminderScheduler(
-  { ready, sync }: Runtime,
+  { ready, session, sync }: Runtime,
   { crashReporter, notifications }: Pick<Services, 'crashReporter' | 'notifications'>,
 ): ReminderScheduler {
   let appliedPlanJson: string | null = null;
@@ -35,16 +28,19 @@ export function startReminderScheduler(
     try {
       const isGranted = (await notifications.getPermission()) === 'granted';
       const state = sync.store.getState();
-      const dogs = selectDogRecords(state);
-      const plan = isGranted
-        ? planReminders(dogs, selectPreference(state, REMINDER_SETTINGS), new Date())
-        : [];
+      const { status, user } = session.store.getState();
+      const dogs = selectDogRecords(state, user?.id);
+      const settings = selectPreference(state, REMINDER_SETTINGS);
+      const plan = isGranted ? planReminders(dogs, settings, new Date()) : [];
       const planJson = JSON.stringify(plan);
       if (planJson !== appliedPlanJson) {
         appliedPlanJson = planJson;
         await notifications.replaceScheduledNotifications(plan);
       }
-      await notifications.dismissNotifications((id) => isObsoleteReminder(id, dogs));
+      // After sign-out the pushes go too, since they name dogs and doses.
+      await notifications.dismissNotifications(
+        (id) => status === 'signedOut' || isObsoleteReminder(id, dogs, settings),
+      );
     } catch {
       appliedPlanJson = null;
       crashReporter.recordError(new Error('Scheduling the reminders failed'));
@@ -62,6 +58,11 @@ export function startReminderScheduler(
 
   sync.store.subscribe((state, previous) => {
     if (state.dogs !== previous.dogs || state.preferences !== previous.preferences) {
+      void updateReminders();
+    }
+  });
+  session.store.subscribe(({ status }, previous) => {
+    if (status !== previous.status) {
       void updateReminders();
     }
   });

@@ -6,7 +6,8 @@ const plainTimeSchema = z.string().regex(/^\d\d:\d\d$/);
 
 const reminderSettingsSchema = z.object({
   mutedCategories: z.array(z.string()),
-  /** Whether another member's completion of a task is presented. */
+  mutedDogIds: z.array(z.string()),
+  /** Whether another member's completion or skip of a task is presented. */
   isTaskDoneEnabled: z.boolean(),
   quietHours: z.object({
     isEnabled: z.boolean(),
@@ -23,6 +24,7 @@ export const REMINDER_SETTINGS: Preference<ReminderSettings> = {
   schema: reminderSettingsSchema,
   defaultValue: {
     mutedCategories: [],
+    mutedDogIds: [],
     isTaskDoneEnabled: true,
     quietHours: { isEnabled: false, start: '22:00', end: '07:00', isMedicationExempt: true },
   },

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { screen as routerScreen } from 'expo-router/testing-library';
 
-import { ANNA, BRUNO, buildMember, buildTask } from '../../../dev/fakes/api';
+import { ANNA, BRUNO, buildMember, buildTask, LUNA } from '../../../dev/fakes/api';
 import { pressControl } from '../../../test/interactions';
 import { advanceTime, renderElement } from '../../../test/render';
 
@@ -57,6 +57,32 @@ describe('NotificationSettingsScreen', () => {
     await pressControl(/Feeding/, 'switch');
 
     expect(device.state.scheduledNotifications).toEqual([]);
+  });
+
+  test("turning a dog off withdraws its reminders and keeps the other dogs'", async () => {
+    const tasks = [...records.tasks, buildTask({ dog_id: LUNA.id, due_at: '2027-01-15T22:30:00+01:00' })];
+    const { device } = await renderElement(<NotificationSettingsScreen />, {
+      records: { dogs: [BRUNO, LUNA], tasks },
+    });
+
+    await pressControl('Bruno', 'switch');
+
+    expect(device.state.scheduledNotifications).toMatchObject([{ title: 'Luna: Dinner' }]);
+  });
+
+  test("a muted dog is turned on again from its Dashboard's card", async () => {
+    const { device } = await renderElement(
+      <>
+        <ReminderPromptCard dogId={BRUNO.id} />
+        <NotificationSettingsScreen />
+      </>,
+      { records },
+    );
+    await pressControl('Bruno', 'switch');
+
+    await pressControl('Turn on');
+
+    expect(device.state.scheduledNotifications).toMatchObject([{ title: 'Bruno: Dinner' }]);
   });
 
   test('the chosen start of the quiet hours applies', async () => {

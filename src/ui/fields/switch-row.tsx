@@ -8,7 +8,7 @@ import { createStyles } from '../theme';
 
 const THUMB_TRAVEL = 20;
 
-export interface SwitchRowProps extends Pick<RowProps, 'icon' | 'tone'> {
+export interface SwitchRowProps extends Pick<RowProps, 'icon' | 'leading' | 'tone'> {
   label: string;
   hint?: string;
   value: boolean;
@@ -16,7 +16,15 @@ export interface SwitchRowProps extends Pick<RowProps, 'icon' | 'tone'> {
 }
 
 /** A row for a `RowGroup`. The whole row is the touch target. */
-export function SwitchRow({ label, hint, icon, tone, value, onChange }: SwitchRowProps): ReactElement {
+export function SwitchRow({
+  label,
+  hint,
+  icon,
+  leading,
+  tone,
+  value,
+  onChange,
+}: SwitchRowProps): ReactElement {
   const styles = useStyles();
   const progress = useSpringProgress(value ? 1 : 0);
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: progress.get() * THUMB_TRAVEL }] }));
@@ -36,6 +44,7 @@ export function SwitchRow({ label, hint, icon, tone, value, onChange }: SwitchRo
         title={label}
         subtitle={hint}
         icon={icon}
+        leading={leading}
         tone={tone}
         trailing={
           <View style={[styles.track, value && styles.activeTrack]}>

@@ -12,6 +12,7 @@ export const reminders: Translation<'reminders'> = {
   },
   vetVisit: 'Tierarztbesuch',
   dosesOff: { message: 'Dieses Handy erinnert dich nicht an Medikamente.', turnOn: 'Einschalten' },
+  dogMuted: 'Mitteilungen für {{name}} sind aus.',
   overflow: {
     title: 'Eine Aufgabe ist fällig',
     body: 'Öffne Rudel, um sie zu sehen und weiter erinnert zu werden.',
@@ -34,6 +35,8 @@ export const reminders: Translation<'reminders'> = {
   },
   settings: {
     title: 'Mitteilungen',
+    dogs: 'Hunde',
+    mutedDogHint: 'Nur eine mögliche doppelte Dosis wird gemeldet',
     reminders: 'Erinnerungen',
     appointmentHint: 'Eine Stunde vorher, Tierarztbesuche auch am Vorabend',
     medicationHint: 'Erneut nach 30 Minuten',

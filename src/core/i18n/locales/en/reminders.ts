@@ -10,6 +10,7 @@ export const reminders = {
   },
   vetVisit: 'Vet visit',
   dosesOff: { message: 'This phone won’t remind you of doses.', turnOn: 'Turn on' },
+  dogMuted: 'Notifications for {{name}} are off.',
   overflow: { title: 'A task is due', body: 'Open Rudel to see it and to keep your reminders coming.' },
   prompt: {
     title: 'Never miss a meal or a dose',
@@ -28,6 +29,8 @@ export const reminders = {
   },
   settings: {
     title: 'Notifications',
+    dogs: 'Dogs',
+    mutedDogHint: 'Only a possible double dose is reported',
     reminders: 'Reminders',
     appointmentHint: 'One hour ahead, vet visits also the evening before',
     medicationHint: 'Again after 30 minutes',
