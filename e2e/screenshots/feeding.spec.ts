@@ -1,7 +1,7 @@
 import { test } from './fixtures';
 
 test('feeding sheet and log', async ({ openSignedInPhone, household, capture, localize }) => {
-  const { api, page } = await openSignedInPhone({ email: household.ownerEmail });
+  const { api, context, page } = await openSignedInPhone({ email: household.ownerEmail });
   const dog = (await api.list<{ id: string; name: string }>('/dogs')).find(({ name }) => name === 'Bruno')!;
   await page.goto(`/dogs/${dog.id}`);
   await page.getByRole('button', { name: localize('Meal', 'Mahlzeit'), exact: true }).click();
@@ -12,7 +12,7 @@ test('feeding sheet and log', async ({ openSignedInPhone, household, capture, lo
     title: localize('Lunch', 'Mittagessen'),
     due_at: '2027-01-15T11:00:00+01:00',
   });
-  await page.getByRole('checkbox', { name: 'Luna' }).click();
+  await page.getByRole('checkbox', { name: 'Luna' }).check();
   await page.getByRole('switch').waitFor();
   await capture(page, 'feeding-sheet-two-dogs');
 
@@ -26,6 +26,12 @@ test('feeding sheet and log', async ({ openSignedInPhone, household, capture, lo
   await page.getByRole('button', { name: localize('Save', 'Speichern'), exact: true }).click();
   await page.getByRole('alert').waitFor();
   await capture(page, 'feeding-edit-error');
+
+  await context.setOffline(true);
+  await page.getByRole('textbox', { name: localize('Amount', 'Menge') }).fill('0');
+  await page.getByRole('button', { name: localize('Save', 'Speichern'), exact: true }).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await capture(page, 'feeding-log-refused-offline');
 });
 
 test('empty log', async ({ openSignedInPhone, capture, localize }) => {

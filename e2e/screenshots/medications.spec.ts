@@ -67,4 +67,21 @@ test('medication offline and without reminders', async ({ openSignedInPhone, cap
   await page.getByRole('button', { name }).click();
   await page.getByText(localize('Older entries', 'Ältere Einträge')).waitFor();
   await capture(page, 'medications-offline');
+
+  await page.getByRole('button', { name: localize('Supply', 'Vorrat') }).click();
+  await capture(page, 'medications-supply');
+});
+
+test('low supply and deleted medication', async ({ openSignedInPhone, capture, localize }) => {
+  const { api, page } = await openSignedInPhone();
+  const dog = await api.createDog();
+  const fields = { name: 'Insulin', dose: localize('8 IU', '8 IE'), form: 'injection', supply_count: 5 };
+  const { id } = await api.create(`/dogs/${dog.id}/medications`, { ...fields, times: ['11:30', '23:30'] });
+  await page.goto(`/dogs/${dog.id}/medications/${id}`);
+  await page.getByRole('alert').waitFor();
+  await capture(page, 'medications-low-supply');
+
+  await api.request('DELETE', `/dogs/${dog.id}/medications/${id}`);
+  await page.getByRole('heading', { name: localize('was deleted', 'gelöscht') }).waitFor();
+  await capture(page, 'medications-unavailable');
 });

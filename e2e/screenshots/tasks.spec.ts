@@ -41,6 +41,7 @@ test('dose that may have been given', async ({ openSignedInPhone, server, captur
   await ben.create(`/dogs/${dog.id}/medications/${medication.id}/doses`, {
     done_at: '2027-01-15T07:20:00+01:00',
   });
+  await ben.create(`/dogs/${dog.id}/feedings`, { kind: 'meal', amount: 0, at: '2027-01-15T09:30:00+01:00' });
   await page.goto(`/dogs/${dog.id}`);
   const row = page.getByRole('button', { name: /11:30.*Ben-Alexander/ });
   await row.scrollIntoViewIfNeeded();
@@ -48,8 +49,11 @@ test('dose that may have been given', async ({ openSignedInPhone, server, captur
 
   await row.click();
   await context.setOffline(true);
-  await page.getByText(localize('last synced', 'synchronisiert')).waitFor();
+  await page.getByRole('alert').getByText(localize('last synced', 'synchronisiert')).waitFor();
   await capture(page, 'task-recent-dose-offline');
+
+  await page.getByRole('button', { name: localize('Other time', 'Andere Zeit') }).click();
+  await capture(page, 'task-different-dose');
 });
 
 test('time of a missed dose', async ({ openSignedInPhone, capture, localize }) => {
@@ -64,4 +68,26 @@ test('time of a missed dose', async ({ openSignedInPhone, capture, localize }) =
   await page.getByRole('button', { name: localize('Mark as done', 'Als erledigt markieren') }).click();
   await page.getByRole('dialog').waitFor();
   await capture(page, 'task-done-time');
+});
+
+test('meal that is due', async ({ openSignedInPhone, capture, localize }) => {
+  const { api, page } = await openSignedInPhone();
+  const dog = await api.createDog();
+  const label = localize('Diabetic kibble', 'Diät-Trockenfutter');
+  await api.create(`/dogs/${dog.id}/feedings`, {
+    kind: 'meal',
+    label,
+    amount: 180,
+    at: '2027-01-14T09:40:00+01:00',
+  });
+  const task = await api.createTask(dog.id, {
+    title: localize('Breakfast', 'Frühstück'),
+    due_at: '2027-01-15T09:40:00+01:00',
+  });
+  await page.goto(`/dogs/${dog.id}/tasks/${task.id}`);
+  await page.getByText(label).waitFor();
+  await capture(page, 'task-meal-due');
+
+  await page.getByRole('button', { name: localize('Edit task', 'Aufgabe bearbeiten') }).click();
+  await capture(page, 'task-edit');
 });

@@ -20,8 +20,14 @@ export function usePull(): SyncEngine['pull'] {
 
 /** True while a write to the record cannot be sent. A write that goes through at once never shows as pending. */
 export function useIsPending(recordId: string): boolean {
+  const isSyncBlocked = useIsSyncBlocked();
+  return useSyncState((state) => isSyncBlocked && selectIsQueued(state, recordId));
+}
+
+/** True while the phone is offline or its token has expired. */
+export function useIsSyncBlocked(): boolean {
   const { isTokenExpired } = useSession();
-  return useSyncState((state) => (state.isOffline || isTokenExpired) && selectIsQueued(state, recordId));
+  return useIsOffline() || isTokenExpired;
 }
 
 export function useIsOffline(): boolean {

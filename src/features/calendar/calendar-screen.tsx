@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { formatDate, useToday, type PlainDate } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useDogs, useHasSynced } from '@/core/sync';
+import { PendingScheduleBanner } from '@/features/routines';
 import { SyncBanner } from '@/features/sync-status';
 import { AddTaskSheet, getTaskDate, type Task } from '@/features/tasks';
 import { Button, EmptyState, IconButton, SkeletonRows, TabScreen } from '@/ui';
@@ -96,6 +97,7 @@ function DogCalendar(): ReactElement {
         onResetFilter={isFiltered ? filter.reset : undefined}
         header={
           <>
+            <PendingScheduleBanner />
             <FilterChips filter={filter} />
             <DateGrid view={view} selectedDate={date} getEntries={getEntries} onSelect={selectDate} />
           </>

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { useCurrentUser } from '@/core/auth';
 import { formatTime, formatTimeAgo, MINUTE_MS, useNow } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useDog, useMemberNames } from '@/core/sync';
+import { useMeals } from '@/features/meals';
 import { RepeatWarning } from '@/features/tasks';
 
 import { findCloseMeal } from './feedings';
-import { useMeals } from './use-meals';
 
 interface AlreadyFedWarningProps {
   dogId: string;
@@ -23,6 +24,7 @@ export function AlreadyFedWarning({
 }: AlreadyFedWarningProps): ReactElement | null {
   const { t } = useTranslation('feeding');
   const now = useNow();
+  const user = useCurrentUser();
   const dog = useDog(dogId);
   const getMemberName = useMemberNames(dogId);
   const meal = findCloseMeal(useMeals(dogId), time);
@@ -32,8 +34,9 @@ export function AlreadyFedWarning({
 
   const values = { member: getMemberName(meal.userId), dog: dog.name, time: formatTime(meal.at) };
   const isPast = Date.parse(meal.at) < now.getTime() + MINUTE_MS;
+  const actor = meal.userId === user.id ? 'self' : 'other';
   const warning = isPast
-    ? t('alreadyFed', { ...values, timeAgo: formatTimeAgo(meal.at, now) })
-    : t('alreadyFedAt', values);
+    ? t(`alreadyFed.${actor}`, { ...values, timeAgo: formatTimeAgo(meal.at, now) })
+    : t(`alreadyFedAt.${actor}`, values);
   return <RepeatWarning message={warning} />;
 }

@@ -10,6 +10,7 @@ import {
   FormDateTimeField,
   FormTextField,
   spacing,
+  Text,
   useScaledWidth,
   type Form,
 } from '@/ui';
@@ -77,6 +78,11 @@ export function FeedingFields({ form: { control } }: { form: FeedingForm }): Rea
           options={FEEDING_UNITS.map((unit) => ({ value: unit, label: t(`units.${unit}`) }))}
           style={styles.units}
         />
+        {kind === 'meal' && (
+          <Text variant="caption" color="muted" style={styles.hint}>
+            {t('refusedHint')}
+          </Text>
+        )}
       </View>
       <FormDateTimeField control={control} name="at" label={t('fields.time')} />
     </>
@@ -87,5 +93,6 @@ const styles = StyleSheet.create({
   amounts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   amount: { flexGrow: 1, flexBasis: 80 },
   wideAmount: { flexGrow: 1, flexBasis: '48%' },
+  hint: { width: '100%' },
   units: { alignSelf: 'flex-end', maxWidth: '100%', paddingVertical: spacing.sm },
 });

@@ -7,6 +7,7 @@ import {
   logTimeSchema,
   roundTo,
 } from '@/core/format';
+import { isRefused } from '@/features/meals';
 
 import { findLastFeeding, type Feeding, type FeedingKind } from './feedings';
 
@@ -15,12 +16,12 @@ export const FEEDING_UNITS = ['g', 'ml', 'cup', 'piece'] as const satisfies Feed
 
 const DEFAULT_UNITS: Record<FeedingKind, Feeding['unit']> = { meal: 'g', snack: 'piece', water: 'ml' };
 
+const amountSchema = createOptionalNumberSchema({ min: 0, max: 99_999 });
+
 export const feedingFormSchema = z.object({
   kind: z.enum(FEEDING_KINDS),
   label: createTextSchema(80),
-  portions: z.array(
-    z.object({ dogId: z.string(), amount: createOptionalNumberSchema({ min: 0.01, max: 99_999 }) }),
-  ),
+  portions: z.array(z.object({ dogId: z.string(), amount: amountSchema })),
   unit: z.enum(FEEDING_UNITS),
   at: logTimeSchema,
   completesTasks: z.boolean(),
@@ -51,6 +52,10 @@ export function getRepeatedAmount(
 ): string {
   const lastFeeding = findLastFeeding(feedings, kind);
   return formatNumberInput(lastFeeding?.unit === unit ? lastFeeding.amount : null);
+}
+
+export function areAllRefused(portions: FeedingFormInput['portions']): boolean {
+  return portions.every(({ amount }) => isRefused({ amount: amountSchema.safeParse(amount).data ?? null }));
 }
 
 export function toFormInput({ dog_id, kind, label, amount, unit, at }: Feeding): FeedingFormInput {

@@ -3,11 +3,12 @@ import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { joinDetails } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useIsPending, useMemberNames } from '@/core/sync';
+import { isRefused, formatPortion } from '@/features/meals';
 import { CheckCircle, Row } from '@/ui';
 
 import { EditFeedingSheet } from './edit-feeding-sheet';
 import { FEEDING_ICONS } from './feeding-icons';
-import { formatFeedingTitle, formatPortion } from './feeding-text';
+import { formatFeedingTitle } from './feeding-text';
 import type { Feeding } from './feedings';
 
 interface FeedingRowProps {
@@ -43,14 +44,15 @@ export function FeedingLogRow({
 }
 
 /** A timeline's row, which opens its own edit sheet. */
-export const FeedingRow = memo(function FeedingRow({
-  trailing = <CheckCircle state="done" />,
-  ...props
-}: FeedingRowProps): ReactElement {
+export const FeedingRow = memo(function FeedingRow({ trailing, ...props }: FeedingRowProps): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
-      <FeedingLogRow {...props} trailing={trailing} onPress={() => setIsEditing(true)} />
+      <FeedingLogRow
+        {...props}
+        trailing={trailing ?? <CheckCircle state={isRefused(props.feeding) ? 'skipped' : 'done'} />}
+        onPress={() => setIsEditing(true)}
+      />
       {isEditing && <EditFeedingSheet feeding={props.feeding} onClose={() => setIsEditing(false)} />}
     </>
   );

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { selectRecords } from '@/core/sync';
 
 import { BEN, BRUNO, buildFeeding, buildTask, LUNA } from '../../../dev/fakes/api';
-import { pressControl } from '../../../test/interactions';
+import { pressControl, typeText } from '../../../test/interactions';
 import { setLocale } from '../../../test/locale';
 import { advanceTime, renderElement } from '../../../test/render';
 
@@ -20,7 +20,7 @@ function renderSheet(records = {}) {
 test("a meal repeats each dog's last amount", async () => {
   const feedings = [
     buildFeeding({ at: YESTERDAY }),
-    buildFeeding({ at: YESTERDAY, dog_id: LUNA.id, amount: 90 }),
+    buildFeeding({ at: '2027-01-14T17:00:00+01:00', dog_id: LUNA.id, amount: 90 }),
   ];
   const { api } = await renderSheet({ dogs: [BRUNO, LUNA], feedings });
 
@@ -31,6 +31,14 @@ test("a meal repeats each dog's last amount", async () => {
     { dog_id: BRUNO.id, label: 'Kibble', amount: 180, unit: 'g' },
     { dog_id: LUNA.id, label: 'Kibble', amount: 90, unit: 'g' },
   ]);
+});
+
+test('dogs whose last meal was logged together are preselected', async () => {
+  const feedings = [buildFeeding({ at: YESTERDAY }), buildFeeding({ at: YESTERDAY, dog_id: LUNA.id })];
+
+  await renderSheet({ dogs: [BRUNO, LUNA], feedings });
+
+  expect(screen.getByRole('checkbox', { name: 'Luna' })).toBeChecked();
 });
 
 test('an amount of 1.000 with a German region is saved as 1000', async () => {
@@ -69,6 +77,18 @@ test('a recent meal gives a warning with who and when', async () => {
   expect(screen.getByText('Ben fed Bruno at 08:00, 1 h 41 min ago.')).toBeOnTheScreen();
 });
 
+test('a refused meal gives no warning', async () => {
+  await renderSheet({ feedings: [{ ...MEAL_BY_BEN, amount: 0 }] });
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('the amount of a refused meal is not repeated', async () => {
+  await renderSheet({ feedings: [buildFeeding({ at: YESTERDAY }), { ...MEAL_BY_BEN, amount: 0 }] });
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('180');
+});
+
 test('the warning does not block the meal', async () => {
   const { api } = await renderSheet({ feedings: [MEAL_BY_BEN] });
 
@@ -99,6 +119,13 @@ describe('with an open feeding task nearby', () => {
     await pressControl('Save meal');
 
     expect(getTaskState()).toBe('done');
+  });
+
+  test('a refused meal skips it', async () => {
+    await typeText('Amount', '0');
+    await pressControl('Save meal');
+
+    expect(getTaskState()).toBe('skipped');
   });
 
   test('the offer can be declined', async () => {

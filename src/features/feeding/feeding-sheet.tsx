@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { formatList } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
-import { selectRecords, useRecordsOfDogs, useSyncClient } from '@/core/sync';
+import { selectDogs, selectRecords, useRecordsOfDogs, useSyncClient } from '@/core/sync';
 import { DogSelector } from '@/features/dogs';
 import { formatTaskTitle, type Task } from '@/features/tasks';
 import { FormSheet, FormSwitchField, useZodForm } from '@/ui';
@@ -11,13 +11,14 @@ import { FormSheet, FormSwitchField, useZodForm } from '@/ui';
 import { AlreadyFedWarning } from './already-fed-warning';
 import { FeedingFields, KindField } from './feeding-fields';
 import {
+  areAllRefused,
   feedingFormSchema,
   getRepeatedAmount,
   getRepeatedValues,
   toFeedingFields,
   type FeedingFormValues,
 } from './feeding-form';
-import { findTaskForMeal, type Feeding, type FeedingKind } from './feedings';
+import { findTaskForMeal, selectCompanionDogIds, type Feeding, type FeedingKind } from './feedings';
 import { useLogFeedings } from './use-log-feedings';
 
 export interface FeedingSheetProps {
@@ -34,7 +35,14 @@ export function FeedingSheet({ dogId, kind: fixedKind, onClose }: FeedingSheetPr
   const getFeedings = (id: string): readonly Feeding[] => selectRecords(store.getState(), 'feedings', id);
   const [defaultValues] = useState(() => {
     const kind = fixedKind ?? 'meal';
-    return { kind, at: new Date(), completesTasks: true, ...getRepeatedValues(kind, [dogId], getFeedings) };
+    const allDogIds = selectDogs(store.getState()).map(({ id }) => id);
+    const initialDogIds = selectCompanionDogIds(dogId, allDogIds, kind, getFeedings);
+    return {
+      kind,
+      at: new Date(),
+      completesTasks: true,
+      ...getRepeatedValues(kind, initialDogIds, getFeedings),
+    };
   });
   const form = useZodForm(feedingFormSchema, defaultValues);
   const [kind, portions, unit, at] = useWatch({
@@ -45,11 +53,11 @@ export function FeedingSheet({ dogId, kind: fixedKind, onClose }: FeedingSheetPr
   const tasks = useRecordsOfDogs('tasks', dogIds);
   const offeredTasks = kind === 'meal' ? dogIds.flatMap((id) => findOfferedTask(tasks, id, at) ?? []) : [];
 
-  function selectKind(newKind: FeedingKind): void {
+  function changeKind(newKind: FeedingKind): void {
     form.reset({ ...form.getValues(), kind: newKind, ...getRepeatedValues(newKind, dogIds, getFeedings) });
   }
 
-  function selectDogs(newDogIds: string[]): void {
+  function changeDogs(newDogIds: string[]): void {
     const newPortions = newDogIds.map(
       (id) =>
         portions.find((portion) => portion.dogId === id) ?? {
@@ -80,18 +88,20 @@ export function FeedingSheet({ dogId, kind: fixedKind, onClose }: FeedingSheetPr
       onSubmit={saveFeedings}
       onClose={onClose}
     >
-      {!fixedKind && <KindField value={kind} onChange={selectKind} />}
+      {!fixedKind && <KindField value={kind} onChange={changeKind} />}
       {kind === 'meal' &&
         dogIds.map((id, index) => (
           <AlreadyFedWarning key={id} dogId={id} time={at} showsOfflineNote={index === 0} />
         ))}
-      <DogSelector value={dogIds} onChange={selectDogs} />
+      <DogSelector value={dogIds} onChange={changeDogs} />
       <FeedingFields form={form} />
       {offeredTasks.length > 0 && (
         <FormSwitchField
           control={form.control}
           name="completesTasks"
-          label={t('completeTasks', { tasks: formatList([...new Set(offeredTasks.map(formatTaskTitle))]) })}
+          label={t(areAllRefused(portions) ? 'skipTasks' : 'completeTasks', {
+            tasks: formatList([...new Set(offeredTasks.map(formatTaskTitle))]),
+          })}
         />
       )}
     </FormSheet>

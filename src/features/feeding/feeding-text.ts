@@ -1,5 +1,6 @@
-import { formatNumber, formatTime, joinDetails } from '@/core/format';
-import { getLanguage, getTranslator, type Language } from '@/core/i18n';
+import { formatTime, joinDetails } from '@/core/format';
+import { getTranslator } from '@/core/i18n';
+import { formatPortion, isRefused } from '@/features/meals';
 
 import type { Feeding } from './feedings';
 
@@ -8,27 +9,19 @@ export function formatFeedingTitle({ kind, at }: Feeding): string {
   return `${getTranslator('feeding')(`kinds.${kind}`)} ${formatTime(at)}`;
 }
 
-/** "180 g Kibble"; empty without an amount and a food. */
-export function formatPortion(
-  { amount, unit, label }: Pick<Feeding, 'amount' | 'unit' | 'label'>,
-  language: Language = getLanguage(),
-): string {
-  const t = getTranslator('feeding', language);
-  const amountText = amount !== null && t(`amounts.${unit}`, { amount: formatNumber(amount), count: amount });
-  return [amountText, label].filter(Boolean).join(' ');
-}
-
-/** "2 meals · 360 g". The total is left out unless every meal has an amount in one unit. */
+/** "2 meals · 360 g · 1 refused". The total is left out unless every eaten meal has an amount in one unit. */
 export function summarizeMeals(feedings: Feeding[]): string | undefined {
+  const t = getTranslator('feeding');
   const meals = feedings.filter(({ kind }) => kind === 'meal');
-  const unit = meals[0]?.unit;
-  if (!unit) {
-    return undefined;
-  }
-  const hasTotal = meals.every((meal) => meal.unit === unit && meal.amount !== null);
-  const amount = meals.reduce((total, meal) => total + (meal.amount ?? 0), 0);
-  return joinDetails([
-    getTranslator('feeding')('mealCount', { count: meals.length }),
-    hasTotal && formatPortion({ amount, unit, label: null }),
+  const eatenMeals = meals.filter((meal) => !isRefused(meal));
+  const refusedCount = meals.length - eatenMeals.length;
+  const unit = eatenMeals[0]?.unit;
+  const hasTotal = eatenMeals.every((meal) => meal.unit === unit && meal.amount !== null);
+  const amount = eatenMeals.reduce((total, meal) => total + (meal.amount ?? 0), 0);
+  const summary = joinDetails([
+    unit && t('mealCount', { count: eatenMeals.length }),
+    unit && hasTotal && formatPortion({ amount, unit, label: null }),
+    refusedCount > 0 && t('refusedCount', { count: refusedCount }),
   ]);
+  return summary || undefined;
 }

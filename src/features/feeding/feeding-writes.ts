@@ -7,6 +7,7 @@ import {
   type SyncState,
   type WriteInput,
 } from '@/core/sync';
+import { buildMealCompletion } from '@/features/meals';
 import { buildCompletionEffects, buildReopenEffects, type Task } from '@/features/tasks';
 
 import { formatFeedingTitle } from './feeding-text';
@@ -54,8 +55,8 @@ export function buildDeleteFeedingWrite(state: SyncState, feeding: Feeding): Wri
   });
 }
 
-function buildTaskEffects(task: Task, { id, kind, user_id, at }: Feeding): Effect[] {
-  return kind === 'meal'
-    ? buildCompletionEffects(task, { id, user_id, state: 'done', done_at: at, dose: null })
-    : buildReopenEffects(task, [id]);
+function buildTaskEffects(task: Task, feeding: Feeding): Effect[] {
+  return feeding.kind === 'meal'
+    ? buildCompletionEffects(task, buildMealCompletion(feeding))
+    : buildReopenEffects(task, [feeding.id]);
 }

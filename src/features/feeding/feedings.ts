@@ -1,21 +1,33 @@
 import { compareInstants, HOUR_MS, toPlainDate, type PlainDate } from '@/core/format';
 import type { RecordOf } from '@/core/sync';
+import { isRefused, type Meal } from '@/features/meals';
 import { findNearestTask, type Task } from '@/features/tasks';
 
 export type Feeding = RecordOf<'feedings'>;
 export type FeedingKind = Feeding['kind'];
 
-/** A logged meal, or a feeding task that was marked as done without one. */
-export interface Meal {
-  userId: string | null;
-  at: string;
-}
-
 const TASK_MATCH_DISTANCE_MS = 2 * HOUR_MS;
 const WARNING_DISTANCE_MS = 3 * HOUR_MS;
 
+/** Ignores refused entries, whose amount must not be repeated. */
 export function findLastFeeding(feedings: readonly Feeding[], kind: FeedingKind): Feeding | undefined {
-  return findLatest(feedings.filter((feeding) => feeding.kind === kind));
+  return findLatest(feedings.filter((feeding) => feeding.kind === kind && !isRefused(feeding)));
+}
+
+/** `dogId`, and those of `dogIds` for which its last entry of `kind` was logged too, in the order of `dogIds`. */
+export function selectCompanionDogIds(
+  dogId: string,
+  dogIds: string[],
+  kind: FeedingKind,
+  getFeedings: (dogId: string) => readonly Feeding[],
+): string[] {
+  const getLastTime = (id: string): string | undefined =>
+    findLatest(getFeedings(id).filter((feeding) => feeding.kind === kind))?.at;
+  const lastTime = getLastTime(dogId);
+  if (lastTime === undefined || !dogIds.includes(dogId)) {
+    return [dogId];
+  }
+  return dogIds.filter((id) => Date.parse(getLastTime(id) ?? '') === Date.parse(lastTime));
 }
 
 /** The open feeding task that a meal at `time` completes. */
@@ -24,27 +36,13 @@ export function findTaskForMeal(tasks: readonly Task[], time: Date): Task | unde
   return findNearestTask(openTasks, time, TASK_MATCH_DISTANCE_MS);
 }
 
-export function listMeals(feedings: readonly Feeding[], tasks: readonly Task[]): Meal[] {
-  const loggedMeals = feedings
-    .filter(({ kind }) => kind === 'meal')
-    .map(({ user_id, at }) => ({ userId: user_id, at }));
-  const taskMeals = tasks
-    .filter(({ category }) => category === 'feeding')
-    .flatMap(({ completions }) => completions)
-    .filter(({ state }) => state === 'done')
-    .map(({ user_id, done_at }) => ({ userId: user_id, at: done_at }));
-  return [...loggedMeals, ...taskMeals];
-}
-
 /** The meal that makes another one at `time` look like a second feeding. */
 export function findCloseMeal(meals: Meal[], time: Date): Meal | undefined {
   return findLatest(
-    meals.filter(({ at }) => Math.abs(Date.parse(at) - time.getTime()) <= WARNING_DISTANCE_MS),
+    meals.filter(
+      (meal) => !meal.isRefused && Math.abs(Date.parse(meal.at) - time.getTime()) <= WARNING_DISTANCE_MS,
+    ),
   );
-}
-
-export function findLastMealBefore(meals: Meal[], timeMs: number): Meal | undefined {
-  return findLatest(meals.filter(({ at }) => Date.parse(at) < timeMs));
 }
 
 /** Keeps the order of `feedings`. */

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/core/i18n';
+import { FORM_ICONS } from '@/features/tasks';
 import { Row, RowGroup, spacing, Tag } from '@/ui';
 
 import { CourseProgress } from './course-progress';
 import type { Course } from './courses';
 import { DoseStatus } from './dose-status';
-import { FORM_ICONS } from './medication-icons';
 import { describeDoseAndSchedule } from './medication-text';
 
 /** A current or planned course in the list. */

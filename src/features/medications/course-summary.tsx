@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { joinDetails, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
+import { FORM_ICONS } from '@/features/tasks';
 import { Banner, Card, IconTile, radii, Row, RowGroup, Section, sizes, spacing, Text, useTheme } from '@/ui';
 
 import { CourseProgress } from './course-progress';
@@ -19,7 +20,6 @@ import {
   type Medication,
 } from './courses';
 import { DoseStatus } from './dose-status';
-import { FORM_ICONS } from './medication-icons';
 import { describeMedicationSchedule, formatPeriod } from './medication-text';
 import { useCourseActions } from './use-course-actions';
 

@@ -3,26 +3,28 @@ import type { ReactElement } from 'react';
 import { joinDetails, useNow } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useMemberNames } from '@/core/sync';
-import { formatHomeTime, formatInstantInSentence } from '@/features/tasks';
+import { useIsSchedulePending } from '@/features/routines';
+import { FORM_ICONS, formatHomeTime, formatInstantInSentence } from '@/features/tasks';
 import { Row, RowGroup, Text } from '@/ui';
 
 import type { DosePlan } from './doses';
-import { FORM_ICONS } from './medication-icons';
 
 /** Names the task that saving completes, or says that the dose is an extra one and shows the last dose. */
 export function DosePreview({ plan }: { plan: DosePlan }): ReactElement {
   const { t } = useTranslation('medications');
   const now = useNow();
-  const { step, task, lastDose, conflictingDose } = plan;
+  const { step, task, dose, lastDose, conflictingDose } = plan;
   const getMemberName = useMemberNames(step.dog_id);
-  const extraDoseText = t(step.times.length > 0 ? 'given.extraDose' : 'given.asNeededDose');
+  const isSchedulePending = useIsSchedulePending(step.id);
+  const noTaskKey = isSchedulePending ? 'given.pendingDose' : 'given.extraDose';
+  const extraDoseText = t(step.times.length > 0 ? noTaskKey : 'given.asNeededDose');
 
   return (
     <RowGroup>
       <Row
         icon={FORM_ICONS[step.form]}
         tone="medication"
-        title={joinDetails([step.name, task?.dose ?? step.dose])}
+        title={joinDetails([step.name, dose])}
         subtitle={
           task
             ? joinDetails([

@@ -21,6 +21,7 @@ export function DoseRow({ task }: { task: Task }): ReactElement {
   const now = useNow();
   const getMemberName = useMemberNames(task.dog_id);
   const doneCount = countDoneCompletions(task);
+  const status = getTaskStatus(task, now);
   const isExtra = task.origin === 'extra_dose';
 
   return (
@@ -30,8 +31,8 @@ export function DoseRow({ task }: { task: Task }): ReactElement {
       onPress={() => router.push(getTaskPath(task))}
     >
       {task.state === 'open' && (
-        <Text variant="captionStrong" color="danger">
-          {t(`statuses.${getTaskStatus(task, now)}`)}
+        <Text variant="captionStrong" color={status === 'due' ? 'primary' : 'danger'}>
+          {t(`statuses.${status}`)}
         </Text>
       )}
       {doneCount > 1 && (

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useNow } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
-import { useIsPending, useMemberNames, useRecords } from '@/core/sync';
+import { useMemberNames, useRecords } from '@/core/sync';
+import { useIsSchedulePending } from '@/features/routines';
 import {
   findNextTask,
   formatDayInSentence,
@@ -23,7 +24,7 @@ export function DoseStatus({ course }: { course: Course }): ReactElement {
   const now = useNow();
   const { step } = course;
   const getMemberName = useMemberNames(step.dog_id);
-  const isPending = useIsPending(step.id);
+  const isPending = useIsSchedulePending(step.id);
   const routines = useRecords('routines', step.dog_id);
   const tasks = useCourseTasks(course);
 

@@ -16,6 +16,7 @@ export interface DosePlan {
   step: Medication;
   /** The scheduled task to complete, whatever its state. Without one, the dose is an extra dose. */
   task: Task | undefined;
+  dose: string;
   /** A recorded dose that this one may repeat. */
   conflictingDose: Completion | undefined;
   lastDose: Completion | undefined;
@@ -25,10 +26,13 @@ export function planDose(course: Course, dogTasks: readonly Task[], time: Date):
   const tasks = selectCourseTasks(course, dogTasks);
   const scheduledTasks = tasks.filter(({ origin }) => origin === 'routine');
   const task = findNearestTask(scheduledTasks, time, DOSE_WINDOW_MS);
+  const step =
+    course.steps.find(({ id }) => id === task?.medication_id) ?? findStepOn(course, time) ?? course.step;
   return {
-    step:
-      course.steps.find(({ id }) => id === task?.medication_id) ?? findStepOn(course, time) ?? course.step,
+    step,
     task,
+    // A done task has the dose that was given, which may be a one-off.
+    dose: (task?.state !== 'done' && task?.dose) || step.dose,
     conflictingDose: findConflictingDose(tasks, task, time),
     lastDose: listGivenDoses(tasks).at(-1),
   };

@@ -3,12 +3,17 @@ import { PillIcon } from 'phosphor-react-native/src/icons/Pill';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
 
-import { formatTime, logTimeSchema, MINUTE_MS, useNow, useToday } from '@/core/format';
+import { formatTime, MINUTE_MS, useNow, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useRecordHistory, useRecords } from '@/core/sync';
-import { DoseWarning } from '@/features/tasks';
+import {
+  completionFormSchema,
+  DifferentDoseField,
+  DoseNoticeBanner,
+  DoseWarning,
+  FORM_ICONS,
+} from '@/features/tasks';
 import {
   Banner,
   Button,
@@ -23,14 +28,11 @@ import {
 import type { Course } from './courses';
 import { DosePreview } from './dose-preview';
 import { planDose, selectGivableCourses, suggestCourse } from './doses';
-import { FORM_ICONS } from './medication-icons';
 import { AddMedicationSheet } from './medication-sheets';
 import { useCourses } from './use-courses';
 import { useRecordDose } from './use-record-dose';
 
 const FUTURE_TOLERANCE_MS = 15 * MINUTE_MS;
-
-const doseFormSchema = z.object({ at: logTimeSchema });
 
 export interface MedGivenSheetProps {
   dogId: string;
@@ -66,7 +68,7 @@ function DoseSheet({ courses, course, onSelectCourse, onClose }: DoseSheetProps)
   const { t } = useTranslation('medications');
   const recordDose = useRecordDose();
   const [openedAt] = useState(() => new Date());
-  const form = useZodForm(doseFormSchema, { at: openedAt });
+  const form = useZodForm(completionFormSchema, { at: openedAt, dose: '' });
   const at = useWatch({ control: form.control, name: 'at' });
   // The last dose of a quarterly medication is older than the synced window.
   const { records: tasks } = useRecordHistory('tasks', course.step.dog_id, { course_id: course.id });
@@ -79,7 +81,7 @@ function DoseSheet({ courses, course, onSelectCourse, onClose }: DoseSheetProps)
       title={t('given.title')}
       submitLabel={t(plan.conflictingDose ? 'given.saveAnyway' : 'given.save')}
       form={form}
-      onSubmit={(values) => recordDose(plan, values.at)}
+      onSubmit={(values) => recordDose(plan, values.at, values.dose)}
       onClose={onClose}
     >
       <DoseWarning
@@ -87,6 +89,7 @@ function DoseSheet({ courses, course, onSelectCourse, onClose }: DoseSheetProps)
         medicationName={plan.step.name}
         conflictingDose={plan.conflictingDose}
       />
+      {plan.task?.state === 'open' && <DoseNoticeBanner task={plan.task} />}
       {courses.length > 1 && (
         <ChoiceField
           label={t('title')}
@@ -106,6 +109,7 @@ function DoseSheet({ courses, course, onSelectCourse, onClose }: DoseSheetProps)
         <Banner icon={ClockIcon} tone="warning" message={t('given.futureTime', { time: formatTime(at) })} />
       )}
       <FormDateTimeField control={form.control} name="at" label={t('given.time')} />
+      <DifferentDoseField control={form.control} plannedDose={plan.dose} />
     </FormSheet>
   );
 }

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useTranslation } from '@/core/i18n';
-import { RecurrenceFields } from '@/features/routines';
+import { OfflineScheduleBanner, RecurrenceFields } from '@/features/routines';
+import { FORM_ICONS, MEDICATION_FORMS } from '@/features/tasks';
 import { FormChoiceField, FormDateField, FormSheet, FormSwitchField, FormTextField, useZodForm } from '@/ui';
 
 import type { Medication } from './courses';
@@ -11,7 +12,6 @@ import {
   getMedicationFormValues,
   type MedicationFields,
 } from './medication-form';
-import { FORM_ICONS, MEDICATION_FORMS } from './medication-icons';
 import { TimesField } from './times-field';
 
 interface MedicationFormSheetProps {
@@ -42,6 +42,7 @@ export function MedicationFormSheet({
 
   return (
     <FormSheet form={form} {...sheetProps}>
+      {!isAsNeeded && <OfflineScheduleBanner />}
       <FormTextField control={control} name="name" label={t('form.name')} autoCorrect={false} />
       <FormTextField
         control={control}

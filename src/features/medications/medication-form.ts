@@ -17,13 +17,12 @@ import {
   recurrenceInputSchema,
   toApiTime,
 } from '@/features/routines';
+import { MAX_DOSE_LENGTH, MEDICATION_FORMS } from '@/features/tasks';
 
 import { getLastDate, type Medication } from './courses';
-import { MEDICATION_FORMS } from './medication-icons';
 
 export const MAX_TIME_COUNT = 12;
 const MAX_NAME_LENGTH = 80;
-const MAX_DOSE_LENGTH = 60;
 const MINUTES_PER_DAY = 24 * 60;
 const DEFAULT_RULE = 'FREQ=DAILY';
 const DEFAULT_TIME = '08:00';

@@ -107,6 +107,29 @@ describe('Med given', () => {
     expect(api.records.find('tasks', GIVEN_BY_BEN.id).completions).toHaveLength(2);
   });
 
+  test('saving another dose after the warning gives no "Already done" notice', async () => {
+    const { runtime } = await renderSheet({ tasks: [GIVEN_BY_BEN] });
+
+    await pressControl('Save as another dose');
+
+    expect(runtime.sync.store.getState().notices).toEqual([]);
+  });
+
+  test("the warning addresses the user's own dose", async () => {
+    await renderSheet({ tasks: [buildDoneTask(ANNA, '2027-01-15T07:02:00+01:00', MORNING_FIELDS)] });
+
+    expect(screen.getByText(/^You already gave Insulin/)).toBeOnTheScreen();
+  });
+
+  test('a different dose is sent as entered', async () => {
+    const { api } = await renderSheet({ tasks: [buildTask(MORNING_FIELDS)] });
+
+    await typeText('Different dose', '4 IU');
+    await pressControl('Save dose');
+
+    expect(listWrites(api)).toMatchObject([{ body: { dose: '4 IU' } }]);
+  });
+
   test('offline, the warning says when the phone last synced', async () => {
     const { setOnline } = await renderSheet({ tasks: [GIVEN_BY_BEN] });
 

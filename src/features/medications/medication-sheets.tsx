@@ -4,10 +4,15 @@ import { z } from 'zod';
 import { useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useRecords, useSubmitWrites } from '@/core/sync';
-import { FormSheet, FormTextField, useZodForm } from '@/ui';
+import { FormSheet, FormTextField, showToast, useZodForm } from '@/ui';
 
 import type { Course, Medication } from './courses';
-import { getNewMedicationFields, getNextStepFields, supplyCountSchema } from './medication-form';
+import {
+  getNewMedicationFields,
+  getNextStepFields,
+  supplyCountSchema,
+  type MedicationFields,
+} from './medication-form';
 import { MedicationFormSheet } from './medication-form-sheet';
 import {
   buildCreateMedicationWrite,
@@ -29,13 +34,19 @@ export function AddMedicationSheet({ dogId, onClose }: SheetProps & { dogId: str
   const { t } = useTranslation('medications');
   const today = useToday();
   const submitWrites = useSubmitWrites();
+
+  async function addMedication(fields: MedicationFields): Promise<void> {
+    await submitWrites(buildCreateMedicationWrite(dogId, fields));
+    showToast({ message: t('toasts.added', { name: fields.name }) });
+  }
+
   return (
     <MedicationFormSheet
       dogId={dogId}
       title={t('add')}
       initialFields={getNewMedicationFields(today)}
       startHint={t('form.startHint')}
-      onSubmit={(fields) => submitWrites(buildCreateMedicationWrite(dogId, fields))}
+      onSubmit={addMedication}
       onClose={onClose}
     />
   );

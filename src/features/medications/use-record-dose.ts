@@ -9,15 +9,15 @@ import type { DosePlan } from './doses';
 import { buildExtraDoseTask, buildExtraDoseWrite } from './extra-dose';
 
 /** Returns the function that saves a dose and offers Undo. It rejects when the phone's storage fails. */
-export function useRecordDose(): (plan: DosePlan, givenAt: Date) => Promise<void> {
+export function useRecordDose(): (plan: DosePlan, givenAt: Date, differentDose: string) => Promise<void> {
   const { t } = useTranslation(['medications', 'tasks']);
   const user = useCurrentUser();
   const { store } = useSyncClient();
   const submitWrites = useSubmitWrites();
   const runWrites = useUndoableWrites();
 
-  return async ({ step, task: scheduledTask }, givenAt) => {
-    const dose = scheduledTask?.dose ?? step.dose;
+  return async ({ step, task: scheduledTask, dose: plannedDose }, givenAt, differentDose) => {
+    const dose = differentDose || plannedDose;
     const completion = buildCompletion({ user_id: user.id, state: 'done', dose }, givenAt);
     const task = scheduledTask ?? buildExtraDoseTask(step, completion);
     await submitWrites(scheduledTask ? buildCompletionWrite(task, completion) : buildExtraDoseWrite(task));

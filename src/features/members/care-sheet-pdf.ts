@@ -10,7 +10,8 @@ import {
 import { getLanguage, getTranslator } from '@/core/i18n';
 import type { Dog, RecordOf } from '@/core/sync';
 import { buildDogProfile, renderDogPdf } from '@/features/clinic-pass';
-import { formatPortion, type Feeding } from '@/features/feeding';
+import { type Feeding } from '@/features/feeding';
+import { formatPortion, isRefused } from '@/features/meals';
 import { describeMedicationSchedule, type Medication } from '@/features/medications';
 import { sortContacts, type Contact } from '@/features/nearby-help';
 import { describeRoutineSchedule } from '@/features/routines';
@@ -112,6 +113,7 @@ function listFoods({ feedings, today }: CareSheet): string[][] {
   const firstDate = addDays(today, 1 - FOOD_HISTORY_DAYS);
   const recentFeedings = feedings
     .filter(({ kind, at }) => kind !== 'water' && toPlainDate(at) >= firstDate)
+    .filter((feeding) => !isRefused(feeding))
     .sort((first, second) => compareInstants(first.at, second.at));
   const newestByFood = new Map(
     recentFeedings.map((item) => [`${item.kind}/${item.label?.toLowerCase()}`, item]),

@@ -1,3 +1,5 @@
+export { OfflineScheduleBanner, PendingScheduleBanner } from './pending-schedule-banners';
+export { useIsSchedulePending } from './pending-schedules';
 export { RecurrenceFields } from './recurrence-fields';
 export { getRecurrenceInput, parseRecurrence, recurrenceInputSchema } from './recurrence-form';
 export { toApiTime } from './routine-form';

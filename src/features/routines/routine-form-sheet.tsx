@@ -15,6 +15,7 @@ import {
   useZodForm,
 } from '@/ui';
 
+import { OfflineScheduleBanner } from './pending-schedule-banners';
 import { RecurrenceFields } from './recurrence-fields';
 import { END_OPTIONS, getRoutineFormValues, routineFormSchema } from './routine-form';
 import type { RoutineFields } from './routines';
@@ -38,6 +39,7 @@ export function RoutineFormSheet({ dog, initialFields, ...sheetProps }: RoutineF
 
   return (
     <FormSheet form={form} {...sheetProps}>
+      <OfflineScheduleBanner />
       {sheetProps.onDelete && (
         <FormSwitchField control={control} name="isPaused" label={t('paused')} hint={t('form.pausedHint')} />
       )}

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 
 import { formatDay, joinDetails, useNow } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
-import { useDog, useIsPending, useRecord } from '@/core/sync';
+import { useDog, useRecord } from '@/core/sync';
 import { CATEGORY_ICONS, type Task } from '@/features/tasks';
 import { Row, Text, type Tone } from '@/ui';
 
+import { useIsSchedulePending } from './pending-schedules';
 import { getNextDue, type Routine } from './routines';
 import { describeRoutineSchedule } from './rule-text';
 
@@ -40,9 +41,9 @@ function useRoutineStatus(
   routine: Routine,
   tasks: readonly Task[],
 ): { text: string; color: Tone | 'muted' } | null {
-  const { t } = useTranslation(['routines', 'common', 'tasks']);
+  const { t } = useTranslation(['routines', 'tasks']);
   const now = useNow();
-  const isPending = useIsPending(routine.id);
+  const isPending = useIsSchedulePending(routine.medication_id ?? routine.id);
   // The routines of an archived dog have no next date, but continue when it is restored.
   const isArchived = Boolean(useDog(routine.dog_id)?.archived_at);
   const nextDue = getNextDue(routine, tasks, now);
@@ -51,7 +52,7 @@ function useRoutineStatus(
     return { text: t('paused'), color: 'muted' };
   }
   if (isPending) {
-    return { text: t('common:pending'), color: 'warning' };
+    return { text: t('pending.status'), color: 'warning' };
   }
   if (nextDue) {
     const day = formatDay(nextDue.date, now);

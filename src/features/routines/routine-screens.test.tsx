@@ -37,7 +37,7 @@ describe('Routines', () => {
     await pressControl('Save');
 
     expect(screen.getByText('Every Friday at 08:00')).toBeOnTheScreen();
-    expect(screen.getByText('Not synced yet')).toBeOnTheScreen();
+    expect(screen.getByText('Takes effect after the next sync')).toBeOnTheScreen();
   });
 
   test('an edit sends only the changed field', async () => {

@@ -9,6 +9,7 @@ import { useUndoableWrites } from '@/features/sync-status';
 import { CATEGORY_ICONS } from '@/features/tasks';
 import { Button, CheckButton, EmptyState, navigateBack, Row, RowGroup, Text } from '@/ui';
 
+import { OfflineScheduleBanner } from './pending-schedule-banners';
 import { RoutineFormSheet } from './routine-form-sheet';
 import { buildCreateRoutineWrite } from './routine-writes';
 import { describeRoutineSchedule } from './rule-text';
@@ -67,6 +68,7 @@ function TemplateList({ dog }: { dog: Dog }): ReactElement {
         <EmptyState icon={CheckIcon} title={t('templates.allAdded', { name: dog.name })} />
       ) : (
         <>
+          <OfflineScheduleBanner />
           <Text role="heading" aria-level={2} variant="subtitle">
             {t('templates.question', { name: dog.name })}
           </Text>

@@ -51,12 +51,14 @@ export function buildReopenEffects(task: Task, completionIds: string[]): Effect[
 /** Marks `task` as done or skipped, according to `completion.state`. */
 export function buildCompletionWrite(task: Task, completion: Completion): WriteInput {
   const { id, state, done_at, dose } = completion;
+  // Every screen warns before a second dose, so "Already done" would only replace the toast with Undo.
+  const isRepeat = task.category === 'medication' && task.state === 'done';
   return {
     dogId: task.dog_id,
     label: task.title,
     method: 'post',
     path: `/dogs/${task.dog_id}/tasks/${task.id}/${state === 'done' ? 'complete' : 'skip'}`,
-    body: state === 'done' ? { id, done_at, dose } : { id, done_at },
+    body: state === 'done' ? { id, done_at, dose, is_repeat: isRepeat } : { id, done_at },
     effects: buildCompletionEffects(task, completion),
   };
 }

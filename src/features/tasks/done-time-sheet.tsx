@@ -1,31 +1,30 @@
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
 
-import { joinDetails, logTimeSchema } from '@/core/format';
+import { joinDetails } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useSyncState } from '@/core/sync';
 import { Chip, ChipGroup, FormDateTimeField, FormSheet, Row, RowGroup, useZodForm } from '@/ui';
 
-import { CATEGORY_ICONS } from './categories';
+import { completionFormSchema, DifferentDoseField } from './completion-form';
 import { selectLatestTask, type Task } from './completions';
 import { OpenDoseBanners } from './doses/open-dose-notices';
 import { getTaskStatus, isAllDay } from './task-schedule';
 import { formatHomeTime, formatInstantInSentence } from './task-text';
 import { useAddCompletion } from './use-add-completion';
-
-const doneTimeSchema = z.object({ at: logTimeSchema });
+import { useTaskIcon } from './use-task-icon';
 
 /** Completes a task at a time that the user enters. A missed task starts at its due time, any other at the present. */
 export function DoneTimeSheet(props: { task: Task; onClose: () => void }): ReactElement {
   const { t } = useTranslation('tasks');
   const task = useSyncState((state) => selectLatestTask(state, props.task));
   const addCompletion = useAddCompletion(task);
+  const icon = useTaskIcon(task);
   const [openedAt] = useState(() => new Date());
   const dueAt = new Date(task.due_at);
   const isPastDue = !isAllDay(task) && dueAt < openedAt;
   const isMissed = isPastDue && getTaskStatus(props.task, openedAt) === 'missed';
-  const form = useZodForm(doneTimeSchema, { at: isMissed ? dueAt : openedAt });
+  const form = useZodForm(completionFormSchema, { at: isMissed ? dueAt : openedAt, dose: '' });
   const at = useWatch({ control: form.control, name: 'at' });
   const presets = [
     { label: t('doneTime.now'), time: openedAt },
@@ -37,13 +36,13 @@ export function DoneTimeSheet(props: { task: Task; onClose: () => void }): React
       title={t('doneTime.title')}
       submitLabel={t('markDone')}
       form={form}
-      onSubmit={(values) => addCompletion('done', values.at)}
+      onSubmit={(values) => addCompletion('done', values.at, values.dose)}
       onClose={props.onClose}
     >
       {task.category === 'medication' && <OpenDoseBanners task={task} time={at} />}
       <RowGroup>
         <Row
-          icon={CATEGORY_ICONS[task.category]}
+          icon={icon}
           tone={task.category}
           title={joinDetails([task.title, task.dose])}
           subtitle={joinDetails([
@@ -66,6 +65,7 @@ export function DoneTimeSheet(props: { task: Task; onClose: () => void }): React
         </ChipGroup>
       )}
       <FormDateTimeField control={form.control} name="at" label={t('doneTime.time')} />
+      {task.dose !== null && <DifferentDoseField control={form.control} plannedDose={task.dose} />}
     </FormSheet>
   );
 }

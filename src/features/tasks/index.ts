@@ -6,6 +6,7 @@ export {
   type TaskCategory,
 } from './categories';
 export { buildCompletion } from './build-completion';
+export { completionFormSchema, DifferentDoseField, MAX_DOSE_LENGTH } from './completion-form';
 export {
   buildCompletionEffects,
   buildCompletionWrite,
@@ -18,6 +19,8 @@ export {
 } from './completions';
 export { DOSE_WINDOW_MS, findConflictingDose, listGivenDoses } from './doses/dose-conflicts';
 export { DoseWarning } from './doses/dose-warning';
+export { FORM_ICONS, MEDICATION_FORMS } from './doses/medication-icons';
+export { DoseNoticeBanner } from './doses/open-dose-notices';
 export { AddTaskSheet } from './one-off/add-task-sheet';
 export { RepeatWarning } from './repeat-warning';
 export { getTaskPath } from './task-path';

@@ -4,16 +4,18 @@ import { memo, useState, type ReactElement } from 'react';
 import { formatDate, formatTime, joinDetails, toPlainDate, useNow } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useDog, useIsPending, useMemberNames } from '@/core/sync';
-import { CheckButton, Row, Text } from '@/ui';
+import { CheckButton, Row, Text, type Tone } from '@/ui';
 
-import { CATEGORY_ICONS } from './categories';
 import { countDoneCompletions, type Task } from './completions';
 import { DoneTimeSheet } from './done-time-sheet';
+import { listGivenDoses } from './doses/dose-conflicts';
 import { OpenDoseCaption } from './doses/open-dose-notices';
+import { STATUS_TONES } from './status-tones';
 import { getTaskPath } from './task-path';
 import { getTaskDate, getTaskStatus, isAllDay } from './task-schedule';
 import { formatCompletedBy, formatCompletionTime, formatHomeTime, formatTaskTitle } from './task-text';
 import { useTaskActions } from './use-task-actions';
+import { useTaskIcon } from './use-task-icon';
 
 export interface TaskRowProps {
   task: Task;
@@ -30,6 +32,7 @@ export interface TaskRowProps {
 export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactElement {
   const { task, variant = 'timeline', dogAvatar } = props;
   const dog = useDog(task.dog_id);
+  const icon = useTaskIcon(task);
   // The task and not a flag, because a list reuses a row for other tasks.
   const [sheetTask, setSheetTask] = useState<Task | null>(null);
   const { completeTask, undoCompletion } = useTaskActions(task, () => setSheetTask(task));
@@ -52,7 +55,7 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactElement 
   return (
     <>
       <Row
-        icon={CATEGORY_ICONS[task.category]}
+        icon={icon}
         tone={task.category}
         title={variant === 'compact' ? task.title : formatTaskTitle(task)}
         subtitle={<TaskCaption {...props} />}
@@ -82,12 +85,12 @@ function TaskCaption({ task, variant, detail, dogName }: TaskRowProps): ReactEle
   const isPending = useIsPending(task.id);
   const status = getTaskStatus(task, now);
 
-  function describeAlert(): string | null {
+  function describeAlert(): { text: string; tone: Tone } | null {
     const count = countDoneCompletions(task);
     if (count > 1 && task.category === 'medication') {
-      return t('doseCount', { count });
+      return { text: t('doseCount', { count }), tone: 'danger' };
     }
-    return status === 'overdue' || status === 'missed' ? t(`statuses.${status}`) : null;
+    return status === task.state ? null : { text: t(`statuses.${status}`), tone: STATUS_TONES[status] };
   }
 
   function describeTiming(): string | null {
@@ -112,7 +115,7 @@ function TaskCaption({ task, variant, detail, dogName }: TaskRowProps): ReactEle
   const alert = describeAlert();
   const details = joinDetails([
     describeTiming(),
-    task.dose,
+    task.state === 'open' ? task.dose : listGivenDoses([task])[0]?.dose,
     formatHomeTime(task),
     detail,
     isPending && t('common:pending'),
@@ -123,8 +126,8 @@ function TaskCaption({ task, variant, detail, dogName }: TaskRowProps): ReactEle
   return (
     <>
       {dogName && `${dogName} · `}
-      <Text variant="captionStrong" color={status === 'missed' ? 'muted' : 'danger'}>
-        {alert}
+      <Text variant="captionStrong" color={alert.tone}>
+        {alert.text}
       </Text>
       {details && ` · ${details}`}
     </>

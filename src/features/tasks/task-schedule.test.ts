@@ -8,7 +8,8 @@ const YESTERDAY = '2027-01-14T18:00:00+01:00';
 
 test.each([
   ['feeding', '2027-01-15T18:00:00+01:00', 'open'],
-  ['feeding', '2027-01-15T09:00:00+01:00', 'overdue'],
+  ['feeding', '2027-01-15T09:12:00+01:00', 'due'],
+  ['feeding', '2027-01-15T09:11:00+01:00', 'overdue'],
   ['medication', YESTERDAY, 'missed'],
   ['prevention', YESTERDAY, 'overdue'],
   ['appointment', YESTERDAY, 'overdue'],

@@ -1,8 +1,11 @@
-import { compareInstants, toPlainDate, type PlainDate } from '@/core/format';
+import { compareInstants, MINUTE_MS, toPlainDate, type PlainDate } from '@/core/format';
 
 import type { Task } from './completions';
 
-export type TaskStatus = Task['state'] | 'overdue' | 'missed';
+export type TaskStatus = Task['state'] | 'due' | 'overdue' | 'missed';
+
+/** A member who follows a reminder is not late. */
+const GRACE_PERIOD_MS = 30 * MINUTE_MS;
 
 export function isAllDay(task: Task): boolean {
   return task.due_time === null;
@@ -25,7 +28,11 @@ export function getTaskStatus(task: Task, now: Date): TaskStatus {
   if (getTaskDate(task) < toPlainDate(now)) {
     return hasCarriedOverCategory(task) ? 'overdue' : 'missed';
   }
-  return !isAllDay(task) && Date.parse(task.due_at) < now.getTime() ? 'overdue' : 'open';
+  const delayMs = now.getTime() - Date.parse(task.due_at);
+  if (isAllDay(task) || delayMs < 0) {
+    return 'open';
+  }
+  return delayMs < GRACE_PERIOD_MS ? 'due' : 'overdue';
 }
 
 /** By day, all-day tasks first, then by time and title. */
@@ -62,5 +69,7 @@ export function findNearestTask(tasks: readonly Task[], time: Date, maxDistanceM
 
 /** The first of `tasks` that is still to be done: overdue or upcoming, but not missed. */
 export function findNextTask(tasks: readonly Task[], now: Date): Task | undefined {
-  return tasks.filter((task) => ['open', 'overdue'].includes(getTaskStatus(task, now))).sort(compareTasks)[0];
+  return tasks
+    .filter((task) => task.state === 'open' && getTaskStatus(task, now) !== 'missed')
+    .sort(compareTasks)[0];
 }

@@ -68,7 +68,7 @@ function TaskDetails({ dog, task }: { dog: Dog; task: Task }): ReactElement {
           {isOpenAndDue && (
             <Button
               variant="secondary"
-              label={t('doneEarlier')}
+              label={t(task.dose === null ? 'doneEarlier' : 'otherTimeOrDose')}
               onPress={() => setIsEnteringTime(true)}
               style={styles.action}
             />

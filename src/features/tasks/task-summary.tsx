@@ -1,3 +1,4 @@
+import { BowlFoodIcon } from 'phosphor-react-native/src/icons/BowlFood';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { EyedropperIcon } from 'phosphor-react-native/src/icons/Eyedropper';
@@ -6,22 +7,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDayAndTime, joinDetails, useNow } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
-import { useIsPending, useMemberNames, useRecord } from '@/core/sync';
-import { IconTile, Row, RowGroup, spacing, Tag, Text, type Tone } from '@/ui';
+import { useIsPending, useMemberNames, useRecord, useRecords } from '@/core/sync';
+import { findUsualMeal, formatPortion, useLastMeal } from '@/features/meals';
+import { IconTile, Row, RowGroup, spacing, Tag, Text } from '@/ui';
 
-import { CATEGORY_ICONS } from './categories';
 import type { Task } from './completions';
 import { findLastDoneTask, useSiblingTasks } from './sibling-tasks';
-import { getTaskStatus, isAllDay, type TaskStatus } from './task-schedule';
+import { STATUS_TONES } from './status-tones';
+import { getTaskStatus, isAllDay } from './task-schedule';
 import { formatDue, formatHomeTime } from './task-text';
-
-const STATUS_TONES: Record<TaskStatus, Tone> = {
-  open: 'other',
-  overdue: 'danger',
-  missed: 'other',
-  done: 'primary',
-  skipped: 'other',
-};
+import { useTaskIcon } from './use-task-icon';
 
 export function TaskSummary({ task }: { task: Task }): ReactElement {
   const { t } = useTranslation(['tasks', 'common']);
@@ -29,12 +24,17 @@ export function TaskSummary({ task }: { task: Task }): ReactElement {
   const isPending = useIsPending(task.id);
   const status = getTaskStatus(task, now);
   const getMemberName = useMemberNames(task.dog_id);
-  const lastDoneTask = findLastDoneTask(useSiblingTasks(task));
+  const siblingTasks = useSiblingTasks(task);
+  const lastDoneTask = findLastDoneTask(siblingTasks);
+  const usualMeal = findUsualMeal(useRecords('feedings', task.dog_id), siblingTasks);
+  const usualPortion = usualMeal ? formatPortion(usualMeal) : '';
   const note = useRecord('medications', task.dog_id, task.medication_id)?.note;
+  const lastMeal = useLastMeal(task.dog_id);
+  const icon = useTaskIcon(task);
   return (
     <>
       <View style={styles.header}>
-        <IconTile icon={CATEGORY_ICONS[task.category]} tone={task.category} size={72} />
+        <IconTile icon={icon} tone={task.category} size={72} />
         <Text role="heading" aria-level={2} variant="subtitle" align="center">
           {task.title}
         </Text>
@@ -50,6 +50,9 @@ export function TaskSummary({ task }: { task: Task }): ReactElement {
           title={formatDue(task, now)}
           subtitle={joinDetails([t('due'), isAllDay(task) && t('allDay'), formatHomeTime(task)])}
         />
+        {task.state === 'open' && task.category === 'feeding' && usualPortion !== '' && (
+          <Row icon={BowlFoodIcon} tone="other" title={usualPortion} subtitle={t('lastPortion')} />
+        )}
         {task.dose !== null && (
           <Row
             icon={EyedropperIcon}
@@ -64,6 +67,16 @@ export function TaskSummary({ task }: { task: Task }): ReactElement {
             tone="other"
             title={formatDayAndTime(lastDoneTask.done_at, now)}
             subtitle={t('lastDoneBy', { name: getMemberName(lastDoneTask.done_by_id) })}
+          />
+        )}
+        {task.state === 'open' && task.category === 'medication' && lastMeal && (
+          <Row
+            icon={BowlFoodIcon}
+            tone="other"
+            title={formatDayAndTime(lastMeal.at, now)}
+            subtitle={t(lastMeal.isRefused ? 'lastMealRefused' : 'lastMealBy', {
+              name: getMemberName(lastMeal.userId),
+            })}
           />
         )}
       </RowGroup>

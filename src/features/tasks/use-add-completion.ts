@@ -13,14 +13,16 @@ import {
 } from './completions';
 
 /** Returns the function that marks `task` as done or skipped by the current user, and offers Undo. */
-export function useAddCompletion(task: Task): (state: Completion['state'], time: Date) => Promise<void> {
+export function useAddCompletion(
+  task: Task,
+): (state: Completion['state'], time: Date, differentDose?: string) => Promise<void> {
   const { t } = useTranslation('tasks');
   const user = useCurrentUser();
   const { store } = useSyncClient();
   const runWrites = useUndoableWrites();
 
-  return async (state, time) => {
-    const completion = buildCompletion({ user_id: user.id, state, dose: task.dose }, time);
+  return async (state, time, differentDose) => {
+    const completion = buildCompletion({ user_id: user.id, state, dose: differentDose || task.dose }, time);
     await runWrites({
       writes: [buildCompletionWrite(selectLatestTask(store.getState(), task), completion)],
       message: t(`toasts.${state}`, { title: task.title }),

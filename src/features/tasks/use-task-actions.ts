@@ -15,6 +15,7 @@ import {
   type Completion,
   type Task,
 } from './completions';
+import { hasOutdatedDose } from './doses/dose-notices';
 import { selectSiblingTasks } from './sibling-tasks';
 import { formatCompletedBy, formatDue } from './task-text';
 import { useAddCompletion } from './use-add-completion';
@@ -52,10 +53,16 @@ export function useTaskActions(task: Task, onDoneTimeRequired: () => void): Task
     return selectLatestTask(store.getState(), task);
   }
 
-  function getSiblingTasks(): Task[] {
+  function requiresSheet(): boolean {
     const state = store.getState();
+    const latestTask = getLatestTask();
     const medications = selectRecords(state, 'medications', task.dog_id);
-    return selectSiblingTasks(task, selectRecords(state, 'tasks', task.dog_id), medications);
+    const medication = medications.find(({ id }) => id === task.medication_id);
+    const siblingTasks = selectSiblingTasks(task, selectRecords(state, 'tasks', task.dog_id), medications);
+    return (
+      requiresDoneTime(latestTask, siblingTasks, new Date()) ||
+      hasOutdatedDose({ task: latestTask, medication })
+    );
   }
 
   function confirmEarlyCompletion(): Promise<boolean> {
@@ -70,7 +77,7 @@ export function useTaskActions(task: Task, onDoneTimeRequired: () => void): Task
     if (isTooEarly(task, new Date()) && !(await confirmEarlyCompletion())) {
       return;
     }
-    if (requiresDoneTime(getLatestTask(), getSiblingTasks(), new Date())) {
+    if (requiresSheet()) {
       onDoneTimeRequired();
     } else {
       await addCompletion('done', new Date());

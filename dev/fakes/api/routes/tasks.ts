@@ -1,5 +1,6 @@
 import type { Schemas } from '@/core/api';
 import { combineDateAndTime } from '@/core/format';
+import { buildMealCompletion } from '@/features/meals/meals';
 import { summarizeCompletions, type Completion } from '@/features/tasks/completions';
 
 import { buildFeeding, buildTask } from '../builders';
@@ -19,13 +20,13 @@ function editCompletions(
 }
 
 function addCompletion({ api, body, getParam }: RouteRequest, state: Completion['state']): FakeResponse {
-  const { id, done_at, dose = null } = body as Schemas['CompleteRequest'];
+  const { id, done_at, dose = null, is_repeat } = body as Schemas['CompleteRequest'];
   editCompletions(api, getParam('id'), (completions) => [
     ...completions,
     { id, user_id: api.user.id, state, done_at, dose },
   ]);
   const task = api.records.find('tasks', getParam('id'));
-  return task?.done_at === done_at
+  return is_repeat || task?.done_at === done_at
     ? { status: 200, data: task }
     : createErrorResponse(409, 'task_already_done', { done_by_id: task?.done_by_id });
 }
@@ -49,10 +50,7 @@ function createTask({ api, body, getParam }: RouteRequest): FakeResponse {
 function createFeeding({ api, body }: RouteRequest): FakeResponse {
   const feeding = buildFeeding(body);
   api.records.put({ feedings: [feeding] });
-  editCompletions(api, feeding.task_id, (completions) => [
-    ...completions,
-    { id: feeding.id, user_id: api.user.id, state: 'done', done_at: feeding.at, dose: null },
-  ]);
+  editCompletions(api, feeding.task_id, (completions) => [...completions, buildMealCompletion(feeding)]);
   return { status: 201, data: feeding };
 }
 

@@ -8,8 +8,8 @@ import {
   type PlainDate,
 } from '@/core/format';
 import { getTranslator, type Language, type TFunction } from '@/core/i18n';
-import { formatPortion } from '@/features/feeding';
 import { getSeverityLabel, getSymptomLabel } from '@/features/health';
+import { formatPortion } from '@/features/meals';
 import { renderPdfTable, type Html } from '@/ui/pdf';
 
 import { describeVaccination, formatShortDate, type PassContent } from '../pass/pass-content';

@@ -6,6 +6,7 @@ import { WalkTimerBanner, WeekCard } from '@/features/activity';
 import { ArchivedBanner, DogGuard } from '@/features/dogs';
 import { WeightCard } from '@/features/health';
 import { ReminderPromptCard } from '@/features/reminders';
+import { PendingScheduleBanner } from '@/features/routines';
 import { SyncBanner } from '@/features/sync-status';
 
 import { CollapsingLayout } from './collapsing-layout';
@@ -26,6 +27,7 @@ function Dashboard({ dog }: { dog: Dog }): ReactElement {
     <CollapsingLayout dog={dog}>
       {isActive ? <QuickActions dogId={dog.id} /> : <ArchivedBanner dog={dog} />}
       <SyncBanner />
+      <PendingScheduleBanner dogId={dog.id} />
       <WalkTimerBanner />
       {isActive && <RoutinePrompt dog={dog} />}
       {isActive && <ReminderPromptCard dogId={dog.id} />}

@@ -10,6 +10,7 @@ import { WalkTimerBanner } from '@/features/activity';
 import { DogAvatar } from '@/features/dogs';
 import { EndedAccessCard } from '@/features/members';
 import { ReminderPromptCard } from '@/features/reminders';
+import { PendingScheduleBanner } from '@/features/routines';
 import { SyncBanner } from '@/features/sync-status';
 import {
   Button,
@@ -49,6 +50,7 @@ export function DogListScreen(): ReactElement {
       <WalkTimerBanner />
       <EndedAccessCard />
       {!hasDogs && <NoDogsState />}
+      <PendingScheduleBanner />
       <ReminderPromptCard />
       {activeDogs.map((dog) => (
         <DogCard

@@ -2,14 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { useRecord } from '@/core/sync';
 
-import { ANNA, BEN, BRUNO, buildDoneTask, buildTask } from '../../../../dev/fakes/api';
+import { ANNA, BEN, BRUNO, buildDoneTask, buildFeeding, buildTask } from '../../../../dev/fakes/api';
 import { buildMedication, getDoseFields } from '../../../../dev/fakes/api/schedule-builders';
-import { pressControl } from '../../../../test/interactions';
+import { pressControl, typeText } from '../../../../test/interactions';
 import { renderApp, renderElement } from '../../../../test/render';
 import { TaskRow } from '../task-row';
 
 const INSULIN = buildMedication({ note: 'After the meal' });
 const MORNING = buildTask(getDoseFields(INSULIN, '2027-01-15T07:00:00+01:00'));
+const LAST_NIGHT_FIELDS = getDoseFields(INSULIN, '2027-01-14T19:00:00+01:00');
 const EXTRA_DOSE = buildDoneTask(BEN, '2027-01-15T09:00:00+01:00', {
   ...getDoseFields(INSULIN, '2027-01-15T09:00:00+01:00'),
   origin: 'extra_dose',
@@ -20,9 +21,9 @@ function StoredTaskRow({ taskId }) {
   return task && <TaskRow task={task} />;
 }
 
-function renderRow(task, { otherTasks = [], medication = INSULIN } = {}) {
+function renderRow(task, { otherTasks = [], medication = INSULIN, feedings = [] } = {}) {
   return renderElement(<StoredTaskRow taskId={task.id} />, {
-    records: { medications: [medication], tasks: [task, ...otherTasks] },
+    records: { feedings, medications: [medication], tasks: [task, ...otherTasks] },
   });
 }
 
@@ -69,7 +70,7 @@ describe('in a row', () => {
   test('an open dose names a dose that may have replaced it', async () => {
     await renderRow(MORNING, { otherTasks: [EXTRA_DOSE] });
 
-    expect(screen.getByText('Ben gave a dose today at 09:00')).toBeOnTheScreen();
+    expect(screen.getByText('Ben gave a dose today at 09:00.')).toBeOnTheScreen();
   });
 
   test('marking a dose shortly after another warns with who and when', async () => {
@@ -86,6 +87,62 @@ describe('in a row', () => {
     expect(screen.getByText('This medication was stopped.')).toBeOnTheScreen();
   });
 
+  test('an open dose says that it differs from the last one', async () => {
+    const lastDose = buildDoneTask(BEN, LAST_NIGHT_FIELDS.due_at, { ...LAST_NIGHT_FIELDS, dose: '10 IU' });
+
+    await renderRow(MORNING, { otherTasks: [lastDose] });
+
+    expect(screen.getByText('Not the same dose as last time (10 IU).')).toBeOnTheScreen();
+  });
+
+  test('a different dose is recorded as entered', async () => {
+    const task = buildTask(LAST_NIGHT_FIELDS);
+    const { api } = await renderRow(task);
+    await pressControl(/Insulin/, 'checkbox');
+
+    await typeText('Different dose', '4 IU');
+    await pressControl('Mark as done');
+
+    expect(api.records.find('tasks', task.id).completions).toMatchObject([{ dose: '4 IU' }]);
+  });
+
+  test('a dose that was changed after it became due names the new one', async () => {
+    await renderRow(MORNING, { medication: { ...INSULIN, dose: '6 IU' } });
+
+    expect(screen.getByText('The dose has since changed to 6 IU.')).toBeOnTheScreen();
+  });
+
+  test('a dose that was changed after it became due asks what was given', async () => {
+    await renderRow(MORNING, { medication: { ...INSULIN, dose: '6 IU' } });
+
+    await pressControl(/Insulin/, 'checkbox');
+
+    expect(screen.getByLabelText('Different dose')).toBeOnTheScreen();
+  });
+
+  test("an open dose says that last night's was not recorded", async () => {
+    await renderRow(MORNING, { otherTasks: [buildTask(LAST_NIGHT_FIELDS)] });
+
+    expect(screen.getByText('No dose was recorded yesterday at 19:00.')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['2027-01-15T06:45:00+01:00', true],
+    ['2027-01-14T18:45:00+01:00', false],
+  ])('an open dose names a meal that was refused at %s: %s', async (at, expected) => {
+    await renderRow(MORNING, { feedings: [buildFeeding({ at, amount: 0 })] });
+
+    expect(screen.queryByText(/^The meal .* was refused/) !== null).toBe(expected);
+  });
+
+  test('an open dose says when an offline phone last synced', async () => {
+    const { setOnline } = await renderRow(MORNING);
+
+    await setOnline(false);
+
+    expect(screen.getByText(/last synced/)).toBeOnTheScreen();
+  });
+
   test('reopening a dose that the user gave asks first', async () => {
     await renderRow(buildDoneTask(ANNA, MORNING.due_at, getDoseFields(INSULIN, MORNING.due_at)));
 
@@ -98,8 +155,18 @@ describe('in a row', () => {
 describe('on the screen that a reminder opens', () => {
   const renderScreen = () =>
     renderApp(`/dogs/${BRUNO.id}/tasks/${MORNING.id}`, {
-      records: { medications: [INSULIN], tasks: [MORNING] },
+      records: {
+        medications: [INSULIN],
+        tasks: [MORNING],
+        feedings: [buildFeeding({ at: '2027-01-15T06:45:00+01:00' })],
+      },
     });
+
+  test('a dose shows the last meal', async () => {
+    await renderScreen();
+
+    expect(screen.getByText('Last fed by Anna')).toBeOnTheScreen();
+  });
 
   test("a dose shows its medication's note", async () => {
     await renderScreen();

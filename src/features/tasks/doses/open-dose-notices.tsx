@@ -1,9 +1,12 @@
-import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import type { ReactElement } from 'react';
 
+import { useCurrentUser } from '@/core/auth';
 import { useNow } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useMemberNames, useRecord } from '@/core/sync';
+import { useLastMeal } from '@/features/meals';
+import { useOfflineNote } from '@/features/sync-status';
 import { Banner, Text } from '@/ui';
 
 import { isTooEarly } from '../completion-checks';
@@ -13,43 +16,58 @@ import { getTaskStatus } from '../task-schedule';
 import { formatInstantInSentence } from '../task-text';
 
 import { findConflictingDose } from './dose-conflicts';
+import { listDoseNotices } from './dose-notices';
 import { DoseWarning } from './dose-warning';
 
-/** A stop removes only the later doses, so one that was already due stays open. */
-function useIsStopped(task: Task): boolean {
-  return Boolean(useRecord('medications', task.dog_id, task.medication_id)?.stopped_at);
+function useDoseNotices(task: Task): string[] {
+  return listDoseNotices({
+    task,
+    medication: useRecord('medications', task.dog_id, task.medication_id),
+    siblingTasks: useSiblingTasks(task),
+    lastMeal: useLastMeal(task.dog_id),
+    now: useNow(),
+  });
+}
+
+export function DoseNoticeBanner({ task }: { task: Task }): ReactElement | null {
+  const notices = useDoseNotices(task);
+  return notices.length > 0 ? <Banner icon={WarningIcon} tone="warning" message={notices.join(' ')} /> : null;
 }
 
 /** What a member has to know before giving the dose of `task` at `time`. */
 export function OpenDoseBanners({ task, time }: { task: Task; time: Date }): ReactElement {
-  const { t } = useTranslation('tasks');
-  const isStopped = useIsStopped(task);
   const conflictingDose = findConflictingDose(useSiblingTasks(task), task, time);
   return (
     <>
-      {isStopped && <Banner icon={ProhibitIcon} tone="danger" message={t('doses.stopped')} />}
       <DoseWarning dogId={task.dog_id} medicationName={task.title} conflictingDose={conflictingDose} />
+      <DoseNoticeBanner task={task} />
     </>
   );
 }
 
-/** The same facts as one line of a row, since members give a dose first and mark it afterwards. */
+/** The same facts in the row of a dose that is due around now, since members give it first and mark it afterwards. */
 export function OpenDoseCaption({ task }: { task: Task }): ReactElement | null {
-  const { t } = useTranslation('tasks');
   const now = useNow();
+  const isDueAroundNow = getTaskStatus(task, now) !== 'missed' && !isTooEarly(task, now);
+  return isDueAroundNow ? <DueDoseCaption task={task} now={now} /> : null;
+}
+
+function DueDoseCaption({ task, now }: { task: Task; now: Date }): ReactElement | null {
+  const { t } = useTranslation('tasks');
+  const user = useCurrentUser();
   const getMemberName = useMemberNames(task.dog_id);
-  const isStopped = useIsStopped(task);
   const dose = findConflictingDose(useSiblingTasks(task), task, now);
   const doseText =
     dose &&
-    t('doses.otherDose', {
+    t(`doses.otherDose.${dose.user_id === user.id ? 'self' : 'other'}`, {
       member: getMemberName(dose.user_id),
       when: formatInstantInSentence(dose.done_at, now),
     });
-  const text = isStopped ? t('doses.stopped') : doseText;
-  const isDueAroundNow = getTaskStatus(task, now) !== 'missed' && !isTooEarly(task, now);
+  const notices = useDoseNotices(task);
+  const offlineNote = useOfflineNote();
+  const text = [doseText, ...notices, offlineNote].filter(Boolean).join(' ');
 
-  return text && isDueAroundNow ? (
+  return text ? (
     <Text variant="captionStrong" color="warning">
       {text}
     </Text>

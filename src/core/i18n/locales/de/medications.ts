@@ -12,7 +12,7 @@ export const medications: Translation<'medications'> = {
   lastGiven: 'Zuletzt {{when}} von {{name}} gegeben',
   nextDose: 'Nächste Gabe {{when}}',
   openDose: 'Überfällig: {{when}}',
-  pending: 'Noch nicht synchronisiert. An neue Uhrzeiten erinnert Rudel erst, wenn du wieder online warst.',
+  pending: 'An neue Zeiten erinnert Rudel erst nach der nächsten Synchronisierung.',
   noRecentDose: 'In letzter Zeit keine Gabe eingetragen',
   statuses: { current: 'Aktuell', planned: 'Geplant', finished: 'Beendet', stopped: 'Abgesetzt' },
   forms: {
@@ -82,7 +82,8 @@ export const medications: Translation<'medications'> = {
     saveAnyway: 'Als weitere Gabe speichern',
     futureTime: 'Es ist noch nicht {{time}}. Wenn du gestern meinst, ändere das Datum.',
     scheduledDose: 'Gilt für die Gabe {{when}}',
-    extraDose: 'Um diese Zeit ist keine Dosis fällig. Zählt als zusätzliche Gabe.',
+    extraDose: 'Um diese Zeit ist keine Gabe geplant. Zählt als zusätzliche Gabe.',
+    pendingDose: 'Die Uhrzeiten sind noch nicht synchronisiert. Die Gabe wird trotzdem eingetragen.',
     asNeededDose: 'Gabe bei Bedarf',
     noMedication: 'Kein aktuelles Medikament',
   },
@@ -96,6 +97,7 @@ export const medications: Translation<'medications'> = {
     message: 'Offene Gaben werden für alle entfernt. Was schon gegeben wurde, bleibt im Kalender.',
   },
   toasts: {
+    added: '{{name}} hinzugefügt',
     given: '{{name}} gegeben',
     stopped: '{{name}} abgesetzt',
     resumed: '{{name}} fortgesetzt',

@@ -7,6 +7,13 @@ export const routines: Translation<'routines'> = {
   ended: 'Beendet',
   nextDue: 'Fällig: {{day}}',
   deleted: '{{title}} gelöscht',
+  pending: {
+    status: 'Gilt ab der nächsten Synchronisierung',
+    beforeSaving:
+      'Du kannst speichern, aber Aufgaben und Erinnerungen für neue Zeiten gibt es erst nach der nächsten Synchronisierung.',
+    saved:
+      'Bis zur nächsten Synchronisierung fehlen Aufgaben und Erinnerungen für die neuen Zeiten von {{names}}.',
+  },
   empty: {
     title: 'Noch keine Routinen',
     message:

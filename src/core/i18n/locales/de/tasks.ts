@@ -12,6 +12,7 @@ export const tasks: Translation<'tasks'> = {
   },
   statuses: {
     open: 'Offen',
+    due: 'Jetzt fällig',
     overdue: 'Überfällig',
     missed: 'Verpasst',
     done: 'Erledigt',
@@ -19,6 +20,9 @@ export const tasks: Translation<'tasks'> = {
   },
   doneBy: 'Erledigt von {{name}}',
   lastDoneBy: 'Zuletzt erledigt von {{name}}',
+  lastPortion: 'Letzte Portion',
+  lastMealBy: 'Zuletzt gefüttert von {{name}}',
+  lastMealRefused: 'Letzte Mahlzeit, verweigert',
   skippedBy: 'Ausgelassen von {{name}}',
   doseCount: '{{count}}-mal gegeben',
   homeTime: '{{time}} zu Hause',
@@ -30,10 +34,11 @@ export const tasks: Translation<'tasks'> = {
   history: 'Verlauf',
   markDone: 'Als erledigt markieren',
   doneEarlier: 'Früher erledigt',
+  otherTimeOrDose: 'Andere Zeit oder Dosis',
   skip: 'Auslassen',
   undoLabel: 'Rückgängig: {{entry}}',
   doubleDose:
-    'Diese Dosis wurde {{count}}-mal eingetragen. Klärt miteinander, ob sie wirklich mehrfach gegeben wurde.',
+    'Diese Dosis wurde {{count}}-mal eingetragen. Prüfe, ob sie wirklich mehrfach gegeben wurde. Wenn nicht, nimm unten den überzähligen Eintrag zurück.',
   toasts: {
     done: '{{title}} erledigt',
     skipped: '{{title}} ausgelassen',
@@ -55,8 +60,20 @@ export const tasks: Translation<'tasks'> = {
     time: 'Zeitpunkt',
   },
   doses: {
-    alreadyGiven: '{{member}} hat {{name}} schon {{when}} gegeben ({{timeAgo}}).',
-    otherDose: '{{member}} hat {{when}} eine Dosis gegeben',
+    alreadyGiven: {
+      self: 'Du hast {{name}} schon {{when}} gegeben ({{timeAgo}}).',
+      other: '{{member}} hat {{name}} schon {{when}} gegeben ({{timeAgo}}).',
+    },
+    otherDose: {
+      self: 'Du hast {{when}} eine Dosis gegeben.',
+      other: '{{member}} hat {{when}} eine Dosis gegeben.',
+    },
+    differs: 'Andere Dosis als zuletzt ({{dose}}).',
+    changedSince: 'Die Dosis wurde inzwischen auf {{dose}} geändert.',
+    missed: 'Die Gabe {{when}} wurde nicht eingetragen.',
+    mealRefused: 'Das Futter {{when}} wurde verweigert.',
+    different: 'Abweichende Dosis',
+    differentPlaceholder: 'Falls nicht {{dose}}',
     extra: 'Zusätzliche Gabe',
     stopped: 'Dieses Medikament wurde abgesetzt.',
   },

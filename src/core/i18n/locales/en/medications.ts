@@ -10,7 +10,7 @@ export const medications = {
   lastGiven: 'Last given {{when}} by {{name}}',
   nextDose: 'Next dose {{when}}',
   openDose: 'Overdue: {{when}}',
-  pending: 'Not synced yet. New times get their reminders once you’re online.',
+  pending: 'New times get their reminders after the next sync.',
   noRecentDose: 'No recent dose recorded',
   statuses: { current: 'Current', planned: 'Planned', finished: 'Finished', stopped: 'Stopped' },
   forms: {
@@ -80,7 +80,8 @@ export const medications = {
     saveAnyway: 'Save as another dose',
     futureTime: 'It isn’t {{time}} yet. If you mean yesterday, change the date.',
     scheduledDose: 'Counts as the dose due {{when}}',
-    extraDose: 'No dose is due around this time. Counts as an extra dose.',
+    extraDose: 'No dose is planned around this time. Counts as an extra dose.',
+    pendingDose: 'Its times aren’t synced yet. The dose is recorded all the same.',
     asNeededDose: 'Given as needed',
     noMedication: 'No current medication',
   },
@@ -94,6 +95,7 @@ export const medications = {
     message: 'Its open doses are removed for everyone. Doses that were given stay in the calendar.',
   },
   toasts: {
+    added: '{{name}} added',
     given: '{{name}} given',
     stopped: '{{name}} stopped',
     resumed: '{{name}} resumed',

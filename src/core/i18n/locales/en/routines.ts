@@ -5,6 +5,11 @@ export const routines = {
   ended: 'Ended',
   nextDue: 'Next: {{day}}',
   deleted: '{{title}} deleted',
+  pending: {
+    status: 'Takes effect after the next sync',
+    beforeSaving: 'You can save now, but new times get their tasks and reminders only after the next sync.',
+    saved: 'Tasks and reminders for the new times of {{names}} are missing until the next sync.',
+  },
   empty: {
     title: 'No routines yet',
     message: 'Set up what {{name}} needs regularly, and your whole pack sees what is due and what is done.',

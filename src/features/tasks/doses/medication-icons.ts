@@ -5,11 +5,12 @@ import { JarIcon } from 'phosphor-react-native/src/icons/Jar';
 import { PillIcon } from 'phosphor-react-native/src/icons/Pill';
 import { SyringeIcon } from 'phosphor-react-native/src/icons/Syringe';
 
+import type { RecordOf } from '@/core/sync';
 import type { Icon } from '@/ui';
 
-import type { Medication } from './courses';
+type MedicationForm = RecordOf<'medications'>['form'];
 
-export const FORM_ICONS: Record<Medication['form'], Icon> = {
+export const FORM_ICONS: Record<MedicationForm, Icon> = {
   tablet: PillIcon,
   injection: SyringeIcon,
   drops: EyedropperIcon,
@@ -18,4 +19,4 @@ export const FORM_ICONS: Record<Medication['form'], Icon> = {
   other: FirstAidKitIcon,
 };
 
-export const MEDICATION_FORMS = Object.keys(FORM_ICONS) as Medication['form'][];
+export const MEDICATION_FORMS = Object.keys(FORM_ICONS) as MedicationForm[];
