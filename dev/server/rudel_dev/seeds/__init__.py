@@ -1,7 +1,7 @@
 from django.db import transaction
 
 from rudel_dev.seeds.activity import seed_activity
-from rudel_dev.seeds.clinics import seed_clinics
+from rudel_dev.seeds.contacts import seed_contacts
 from rudel_dev.seeds.health import seed_health
 from rudel_dev.seeds.household import create_household
 from rudel_dev.seeds.schedule import seed_schedule
@@ -18,4 +18,4 @@ def seed_household(*, owner_email: str, caregiver_email: str, dog_count: int, hi
     seed_schedule(household)
     seed_activity(household)
     seed_health(household)
-    seed_clinics(household)
+    seed_contacts(household)

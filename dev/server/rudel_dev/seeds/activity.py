@@ -6,8 +6,8 @@ from uuid import uuid4
 from rudel.activity.models import Activity, Badge, ChallengeProgress
 from rudel.activity.services import abandon_challenge, rebuild_progress, start_challenge
 from rudel.dogs.writes import DogWrite, open_dog_write
+from rudel_dev.seeds.history import BATCH_SIZE, get_date, get_instant, pick_member
 from rudel_dev.seeds.household import Household
-from rudel_dev.seeds.schedule import BATCH_SIZE, get_instant, pick_member
 
 SATURDAY, SUNDAY = 5, 6
 WALKING_KM_PER_MIN = Decimal("0.08")
@@ -29,7 +29,7 @@ def seed_activity(household: Household) -> None:
             Activity.objects.bulk_create(activities, batch_size=BATCH_SIZE)
             rebuild_progress(write)
             seed_challenges(write, history_days=household.history_days)
-            spread_badge_dates(write, history_days=household.history_days)
+            distribute_badge_dates(write, history_days=household.history_days)
 
 
 def build_day(write: DogWrite, household: Household, *, days_ago: int) -> list[Activity]:
@@ -52,7 +52,7 @@ def build_day(write: DogWrite, household: Household, *, days_ago: int) -> list[A
     if days_ago and days_ago % REST_DAY_INTERVAL == 0:
         return activities
 
-    weekday = (write.today - timedelta(days=days_ago)).weekday()
+    weekday = get_date(write, days_ago=days_ago).weekday()
     if weekday == SUNDAY and random.random() < 0.5:
         note = random.choice(["Along the Elbe beach", "Forest loop with a swim", "Dog park with friends"])
         return [*activities, build_activity(Activity.Kind.OUTING, 13, random.randint(80, 130), note=note)]
@@ -73,7 +73,7 @@ def seed_challenges(write: DogWrite, *, history_days: int) -> None:
             start_challenge(write, id=uuid4(), code=code, started_at=write.now - timedelta(days=age_in_days))
 
 
-def spread_badge_dates(write: DogWrite, *, history_days: int) -> None:
+def distribute_badge_dates(write: DogWrite, *, history_days: int) -> None:
     """The history is inserted at once, so all of its badges would be from today."""
     badges = sorted(
         Badge.objects.filter(dog=write.dog).order_by("code"),

@@ -1,4 +1,3 @@
-from datetime import date, datetime, time, timedelta
 from io import BytesIO
 from itertools import cycle
 
@@ -9,6 +8,7 @@ from rudel.health.documents import create_document, save_document_files
 from rudel.health.models import Document, Symptom, Vaccination, VetVisit, WeightEntry
 from rudel.health.uploads.storage import stage_files
 from rudel.health.vaccination_tasks import refresh_vaccination_tasks
+from rudel_dev.seeds.history import get_date, get_instant, pick_member
 from rudel_dev.seeds.household import Household
 
 CURRENT_KG_BY_BREED = {"Golden Retriever": 28.4, "Beagle": 10.8}
@@ -39,18 +39,10 @@ def seed_health(household: Household) -> None:
             seed_vaccinations(write, certificate)
 
 
-def get_past_date(write: DogWrite, days: int) -> date:
-    return write.today - timedelta(days=days)
-
-
-def get_past_instant(write: DogWrite, days: int, *, hour: int) -> datetime:
-    return datetime.combine(get_past_date(write, days), time(hour, 30), write.dog.zone)
-
-
 def seed_weights(write: DogWrite, *, history_days: int) -> None:
     current_kg = CURRENT_KG_BY_BREED[write.dog.breed or ""]
     WeightEntry.objects.bulk_create(
-        WeightEntry(dog=write.dog, on=get_past_date(write, days), kg=round(current_kg + offset, 1))
+        WeightEntry(dog=write.dog, on=get_date(write, days_ago=days), kg=round(current_kg + offset, 1))
         for days, offset in zip(range(6, max(history_days, 170), 30), cycle(MONTHLY_KG_OFFSETS))
     )
 
@@ -60,8 +52,8 @@ def seed_symptoms(write: DogWrite, household: Household) -> None:
     Symptom.objects.bulk_create(
         Symptom(
             dog=write.dog,
-            user=household.random.choice([household.owner, household.caregiver]),
-            at=get_past_instant(write, days, hour=18),
+            user=pick_member(household),
+            at=get_instant(write, days_ago=days, hour=18, minute=30),
             kind=kind,
             severity=severity,
             note=note,
@@ -75,7 +67,7 @@ def seed_vet_visits(write: DogWrite, *, history_days: int) -> None:
     VetVisit.objects.bulk_create(
         VetVisit(
             dog=write.dog,
-            at=get_past_instant(write, days, hour=10),
+            at=get_instant(write, days_ago=days, hour=10, minute=30),
             clinic_name="Sample Practice",
             reason=reason,
             notes=notes,
@@ -89,8 +81,8 @@ def seed_vaccinations(write: DogWrite, certificate: Document) -> None:
         Vaccination(
             dog=write.dog,
             name=name,
-            given_on=get_past_date(write, days_since_given),
-            due_on=get_past_date(write, -days_until_due),
+            given_on=get_date(write, days_ago=days_since_given),
+            due_on=get_date(write, days_ago=-days_until_due),
             document=certificate if name == "Rabies" else None,
         )
         for name, days_since_given, days_until_due in VACCINATIONS

@@ -1,11 +1,10 @@
-from datetime import datetime, time, timedelta
+from datetime import time, timedelta
 from itertools import takewhile
 from typing import Any
 from uuid import uuid4
 
 from dateutil.relativedelta import relativedelta
 
-from rudel.accounts.models import User
 from rudel.dogs.writes import DogWrite, open_dog_write
 from rudel.feeding.models import FeedingEntry
 from rudel.schedule.generation import build_task, iterate_due_times
@@ -13,13 +12,13 @@ from rudel.schedule.medications import create_medication
 from rudel.schedule.models import Category, Completion, Routine, Task
 from rudel.schedule.routines import create_routine
 from rudel.schedule.tasks import create_task
+from rudel_dev.seeds.history import BATCH_SIZE, get_instant, pick_member
 from rudel_dev.seeds.household import Household
 
 MEAL_GRAMS_BY_BREED = {"Golden Retriever": 180, "Beagle": 90}
 # A task that became due this recently is still open.
 OVERDUE_PERIOD = timedelta(hours=1)
 MISSED_SHARE = 0.04
-BATCH_SIZE = 2000
 
 
 def seed_schedule(household: Household) -> None:
@@ -131,11 +130,3 @@ def seed_snacks_and_water(write: DogWrite, household: Household) -> None:
         if household.random.random() < share
     ]
     FeedingEntry.objects.bulk_create(entries, batch_size=BATCH_SIZE)
-
-
-def pick_member(household: Household) -> User:
-    return household.random.choice([household.owner, household.caregiver])
-
-
-def get_instant(write: DogWrite, *, days_ago: int, hour: int, minute: int = 0) -> datetime:
-    return datetime.combine(write.today - timedelta(days=days_ago), time(hour, minute), write.dog.zone)

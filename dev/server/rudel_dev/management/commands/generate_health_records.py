@@ -1,9 +1,8 @@
-from argparse import ArgumentParser
 from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from django.core.management.base import BaseCommand
+from django.core.management import BaseCommand, CommandParser
 
 from rudel.dogs.writes import open_dog_write
 from rudel.health.models import Document, Symptom, Vaccination, VetVisit, WeightEntry
@@ -14,11 +13,11 @@ class Command(BaseCommand):
         "Gives a dog one record a day in every health collection, for the benchmarks. Documents get no file."
     )
 
-    def add_arguments(self, parser: ArgumentParser) -> None:
+    def add_arguments(self, parser: CommandParser) -> None:
         parser.add_argument("dog_id", type=UUID)
         parser.add_argument("day_count", type=int)
 
-    def handle(self, *args: Any, dog_id: UUID, day_count: int, **options: Any) -> None:
+    def handle(self, *, dog_id: UUID, day_count: int, **options: Any) -> None:
         with open_dog_write(dog_id) as write:
             dog = write.dog
             instants = [write.now - timedelta(days=days) for days in range(day_count)]

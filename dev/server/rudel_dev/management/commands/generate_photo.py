@@ -1,7 +1,6 @@
-from argparse import ArgumentParser
 from typing import Any
 
-from django.core.management.base import BaseCommand
+from django.core.management import BaseCommand, CommandParser
 from PIL import ExifTags, Image
 from pillow_heif import register_heif_opener
 
@@ -11,10 +10,10 @@ SIZE = (4032, 3024)
 class Command(BaseCommand):
     help = "Writes a 12-megapixel photo with EXIF orientation 6, for the upload benchmark."
 
-    def add_arguments(self, parser: ArgumentParser) -> None:
+    def add_arguments(self, parser: CommandParser) -> None:
         parser.add_argument("path", help="Ends in .jpg or .heic.")
 
-    def handle(self, *args: Any, path: str, **options: Any) -> None:
+    def handle(self, *, path: str, **options: Any) -> None:
         register_heif_opener()
         # Upscaled noise compresses about as well as a photo does.
         channels = [Image.effect_noise((SIZE[0] // 8, SIZE[1] // 8), 30).resize(SIZE) for _ in "RGB"]

@@ -6,7 +6,7 @@ from time import perf_counter
 from typing import Any
 
 import time_machine
-from django.core.management import BaseCommand, CommandParser
+from django.core.management import BaseCommand
 from django.db import connection
 from django.test.utils import CaptureQueriesContext, override_settings
 from django.utils import timezone
@@ -19,6 +19,7 @@ from rudel.schedule.jobs import extend_task_horizon
 from rudel.schedule.models import Routine, Task
 from rudel.schedule.routines import create_routine
 
+ROUTINE_COUNT = 10_000
 ROUTINES_PER_DOG = 5
 BATCH_SIZE = 1000
 
@@ -26,13 +27,10 @@ BATCH_SIZE = 1000
 class Command(BaseCommand):
     help = "Prints as JSON the horizon job's figures on two days, and the query counts of saving a routine."
 
-    def add_arguments(self, parser: CommandParser) -> None:
-        parser.add_argument("--routine-count", type=int, default=10_000)
-
     # With DEBUG, Django keeps the text of every query in memory.
     @override_settings(DEBUG=False)
     def handle(self, **options: Any) -> None:
-        dogs = create_routines_without_tasks(options["routine_count"])
+        dogs = create_routines_without_tasks()
         first_run = measure_job()
         with time_machine.travel(timezone.now() + timedelta(days=1)):
             daily_run = measure_job()
@@ -51,11 +49,11 @@ def count_save_queries(dog: Dog, rule: str) -> int:
     return len(queries)
 
 
-def create_routines_without_tasks(routine_count: int) -> list[Dog]:
-    """Creates one faulty routine in addition to `routine_count` valid ones."""
+def create_routines_without_tasks() -> list[Dog]:
+    """Creates one faulty routine in addition to ROUTINE_COUNT valid ones."""
     owner = User.objects.create(email="horizon@example.com", display_name="Anna")
     dogs = Dog.objects.bulk_create(
-        (Dog(owner=owner, name="Bruno", sex="male") for _ in range(routine_count // ROUTINES_PER_DOG)),
+        (Dog(owner=owner, name="Bruno", sex="male") for _ in range(ROUTINE_COUNT // ROUTINES_PER_DOG)),
         batch_size=BATCH_SIZE,
     )
     DogRevision.objects.bulk_create((DogRevision(dog=dog) for dog in dogs), batch_size=BATCH_SIZE)

@@ -21,5 +21,5 @@ CONTACTS = [
 ]
 
 
-def seed_clinics(household: Household) -> None:
+def seed_contacts(household: Household) -> None:
     Contact.objects.bulk_create(Contact(dog=dog, **fields) for dog in household.dogs for fields in CONTACTS)
