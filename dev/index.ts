@@ -5,7 +5,7 @@ import { mountApp } from '@/mount-app';
 import { createApiTransport } from '@/platform/api-transport';
 import { Platform } from 'react-native';
 
-import { createDemoApi } from './fakes/api';
+import { createDemoApi } from './fakes/api/demo';
 import { serveDownloads } from './fakes/api/demo/downloads';
 import { createBrowserServices } from './fakes/browser';
 import type { DeviceServices } from './fakes/memory';

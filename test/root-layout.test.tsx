@@ -1,10 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { BRUNO } from '../dev/fakes/api';
 
 import { pressControl, typeText } from './interactions';
-import { advanceTime, renderApp } from './render';
+import { renderApp } from './render';
 
 test.each(['/', `/dogs/${BRUNO.id}/edit`, '/join', '/settings/devices', '/unsaved-changes'])(
   'signed out, %s leads to Welcome',
@@ -18,7 +18,7 @@ test.each(['/', `/dogs/${BRUNO.id}/edit`, '/join', '/settings/devices', '/unsave
 test('Back leads from a deep link to the Dog List', async () => {
   await renderApp(`/dogs/${BRUNO.id}`);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await pressControl('Back');
 
   expect(screen).toHavePathname('/');
 });
@@ -30,8 +30,7 @@ describe('when a screen throws', () => {
 
   async function renderFailingScreen() {
     const environment = await renderApp('/dogs/new', { services: { DatePicker: FailingDatePicker } });
-    fireEvent.press(screen.getByRole('button', { name: /^Date of birth/ }));
-    await advanceTime();
+    await pressControl(/^Date of birth/);
     return environment;
   }
 
@@ -48,8 +47,7 @@ describe('when a screen throws', () => {
   test('the way back leads to the Dog List', async () => {
     await renderFailingScreen();
 
-    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Back to your dogs' })));
-    await advanceTime();
+    await pressControl('Back to your dogs');
 
     expect(screen.getByRole('button', { name: 'Open Bruno' })).toBeOnTheScreen();
   });

@@ -75,7 +75,11 @@ export class FakeApi {
     const aborted = new Promise<never>((_resolve, reject) => {
       config.signal?.addEventListener?.('abort', () => reject(new AxiosError('The request was aborted')));
     });
-    const { status, data = null, headers = {} } = await Promise.race([this.route(request), aborted]);
+    const {
+      status,
+      data = null,
+      headers = {},
+    } = await Promise.race([this.dispatchRequest(request), aborted]);
     const response = { status, statusText: '', headers, config, data: JSON.stringify(data) };
     if (status >= 400) {
       throw new AxiosError(`The API fake responded with status=${status}`, undefined, config, null, response);
@@ -83,7 +87,7 @@ export class FakeApi {
     return response;
   }
 
-  private route(request: FakeRequest): FakeResponse | Promise<FakeResponse> {
+  private dispatchRequest(request: FakeRequest): FakeResponse | Promise<FakeResponse> {
     for (const { method, pattern, handle } of this.routes) {
       const params = method === request.method && matchPattern(pattern, request.path);
       if (params) {

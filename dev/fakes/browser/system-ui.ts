@@ -66,7 +66,7 @@ function showSharedItem(item: SharedItem): void {
 
 /** Draws what the operating system would show for each new entry of the device log. */
 export function mountSystemUi(device: FakeDevice): void {
-  function onLogEntry<Key extends keyof DeviceLog>(
+  function subscribeToLog<Key extends keyof DeviceLog>(
     key: Key,
     showEntry: (entry: DeviceLog[Key][number]) => void,
   ) {
@@ -77,10 +77,12 @@ export function mountSystemUi(device: FakeDevice): void {
     });
   }
 
-  onLogEntry('presentedNotifications', (notification) =>
+  subscribeToLog('presentedNotifications', (notification) =>
     showBanner(notification.title, notification.body, () => device.tapNotification(notification)),
   );
-  onLogEntry('sharedItems', showSharedItem);
-  onLogEntry('openedUrls', (url) => showBanner('A phone opens', url));
-  onLogEntry('openedSettings', (screen) => showBanner('A phone opens', `The system's ${screen} settings`));
+  subscribeToLog('sharedItems', showSharedItem);
+  subscribeToLog('openedUrls', (url) => showBanner('A phone opens', url));
+  subscribeToLog('openedSettings', (screen) =>
+    showBanner('A phone opens', `The system's ${screen} settings`),
+  );
 }

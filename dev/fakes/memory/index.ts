@@ -1,4 +1,4 @@
-import type { SecureStorage, Services } from '@/core/services';
+import type { Services } from '@/core/services';
 
 import type { FakeDevice } from '../device';
 
@@ -11,20 +11,12 @@ import { createFakeHealthSource } from './health-source';
 import { createFakeLocation } from './location';
 import { createFakeNotifications } from './notifications';
 import { createPermissionGate } from './permission-gate';
+import { createMemorySecureStorage } from './secure-storage';
 import { createFakeSharing } from './sharing';
 
 export type DeviceServices = Omit<Services, 'api'>;
 
 const PASSKEY_CREDENTIAL = { id: 'fake-credential', rawId: 'fake-credential', type: 'public-key' };
-
-function createMemorySecureStorage(): SecureStorage {
-  const values = new Map<string, string>();
-  return {
-    getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => void values.set(key, value),
-    removeItem: async (key) => void values.delete(key),
-  };
-}
 
 /** Fakes that need neither a DOM nor a native module. Jest uses all of them; the dev entry replaces some. */
 export function createMemoryServices(device: FakeDevice): DeviceServices {

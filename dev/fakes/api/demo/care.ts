@@ -1,9 +1,10 @@
-import { addDays, combineDateAndTime, toPlainDate } from '@/core/format';
+import { addDays, combineDateAndTime } from '@/core/format';
 import { createId } from '@/core/id';
 import type { Dog, RecordOf } from '@/core/sync';
 
 import { ANNA, BEN, buildDoneTask, buildFeeding, buildTask } from '../builders';
 import type { RecordSet } from '../record-table';
+import { buildMedication, buildRoutine } from '../schedule-builders';
 
 const HISTORY_DAYS = 14;
 const HORIZON_DAYS = 30;
@@ -11,17 +12,7 @@ const HORIZON_DAYS = 30;
 type Routine = RecordOf<'routines'>;
 
 function buildDailyRoutine(dog: Dog, fields: Pick<Routine, 'title' | 'time'> & Partial<Routine>): Routine {
-  return {
-    id: createId(),
-    dog_id: dog.id,
-    medication_id: null,
-    category: 'feeding',
-    rrule: 'FREQ=DAILY',
-    starts_on: addDays(new Date(), -HISTORY_DAYS),
-    active: true,
-    next_due_on: toPlainDate(new Date()),
-    ...fields,
-  };
+  return buildRoutine({ dog_id: dog.id, starts_on: addDays(new Date(), -HISTORY_DAYS), ...fields });
 }
 
 /** Past tasks are done, by Anna and Ben in turn; today's dose stays open. */
@@ -67,21 +58,14 @@ export function buildMedicationRecords(dog: Dog): RecordSet {
     category: 'medication',
     medication_id: id,
   });
-  const medication: RecordOf<'medications'> = {
+  const medication = buildMedication({
     id,
     dog_id: dog.id,
-    course_id: id,
     name: routine.title,
     dose,
     form: 'tablet',
-    note: null,
-    rrule: routine.rrule,
     times: [routine.time],
     start_date: routine.starts_on,
-    end_date: null,
-    stopped_at: null,
-    supply_count: null,
-    is_supply_low: false,
-  };
+  });
   return { medications: [medication], routines: [routine], tasks: buildRoutineTasks(routine, dose) };
 }

@@ -41,4 +41,5 @@ export const accountRoutes: FakeRoute[] = [
   { method: 'patch', pattern: '/me', handle: updateUser },
   { method: 'delete', pattern: '/me', handle: () => ({ status: 204 }) },
   { method: 'get', pattern: '/me/devices', handle: listDevices },
+  { method: 'put', pattern: '/me/push-token', handle: () => ({ status: 204 }) },
 ];

@@ -12,7 +12,6 @@ import { syncRoutes } from './sync';
 import { taskRoutes } from './tasks';
 
 /** The first match handles a request, so the generic `collectionRoutes` come last. */
-// prettier-ignore
 export const ROUTES: FakeRoute[] = [
   ...accountRoutes,
   ...challengeRoutes,

@@ -29,7 +29,4 @@ function respondWithSnapshots({ api, body }: RouteRequest): FakeResponse {
   return { status: 200, data };
 }
 
-export const syncRoutes: FakeRoute[] = [
-  { method: 'post', pattern: '/sync', handle: respondWithSnapshots },
-  { method: 'put', pattern: '/me/push-token', handle: () => ({ status: 204 }) },
-];
+export const syncRoutes: FakeRoute[] = [{ method: 'post', pattern: '/sync', handle: respondWithSnapshots }];
