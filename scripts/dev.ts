@@ -21,7 +21,8 @@ const apiPort = process.env.API_PORT ?? '8000';
 const appPort = process.env.APP_PORT ?? '8081';
 const host = options.lan ? getLanAddress() : 'localhost';
 const serverUrl = `http://${host}:${apiPort}`;
-const appUrl = `http://${host}:${appPort}`;
+// A browser has `crypto.randomUUID` and WebAuthn only on localhost or HTTPS.
+const appUrl = `http://localhost:${appPort}`;
 const serverEnvironment = { ...DEV_SERVER_ENVIRONMENT, PUBLIC_URL: serverUrl, DEV_APP_URL: appUrl };
 
 function getLanAddress(): string {
@@ -80,16 +81,20 @@ function buildCommands(): ConcurrentlyCommandInput[] {
   return commands;
 }
 
-async function runDevelopment(): Promise<void> {
-  await prepareServer();
+function printInstructions(): void {
   console.log(`API          ${serverUrl}/api/v1`);
-  if (!options['no-app']) {
-    console.log(`App          ${appUrl}`);
+  if (!options['no-app'] && !options.device) {
+    console.log(`App          ${options.lan ? `exp://${host}:${appPort} (Expo Go)` : appUrl}`);
   }
   console.log('Test logins  anna@example.com (owner), ben@example.com (caregiver)');
   if (!process.env.EMAIL_URL) {
     console.log('             The sign-in code appears in this terminal.');
   }
+}
+
+async function runDevelopment(): Promise<void> {
+  await prepareServer();
+  printInstructions();
   await concurrently(buildCommands(), { killOthersOn: ['success', 'failure'] }).result.catch(() => {
     process.exitCode = 1;
   });
