@@ -4,6 +4,7 @@ import { expect, test } from '@playwright/test';
 
 import { runManageCommand } from '../../scripts/processes';
 import { openChangeSocket } from '../support/change-socket';
+import { createEmptyHousehold } from '../support/households';
 import { ProductionStack } from '../support/production-stack';
 
 let server: ProductionStack;
@@ -16,13 +17,6 @@ test.beforeAll(async () => {
 
 test.afterAll(() => server.tearDown());
 
-async function createSharedTask() {
-  const [owner, caregiver] = [await server.createUser('Anna'), await server.createUser('Ben')];
-  const dog = await owner.createDog();
-  await owner.shareDog(dog.id, caregiver);
-  return { owner, caregiver, task: await owner.createTask(dog.id) };
-}
-
 test('the settings pass check --deploy', async () => {
   await server.runCommand(['seed_clinics']);
   const environment = { ...server.environment, ...server.productionEnvironment };
@@ -33,7 +27,8 @@ test('the settings pass check --deploy', async () => {
 });
 
 test('a write through gunicorn signals a socket of the ASGI process', async () => {
-  const { owner, caregiver, task } = await createSharedTask();
+  const { owner, caregiver, dog } = await createEmptyHousehold(server);
+  const task = await owner.createTask(dog.id);
   const socket = await openChangeSocket(server.socketUrl, owner);
   const signal = once(socket, 'message');
 
@@ -45,7 +40,8 @@ test('a write through gunicorn signals a socket of the ASGI process', async () =
 });
 
 test('the worker retries a failed push', async () => {
-  const { owner, caregiver, task } = await createSharedTask();
+  const { owner, caregiver, dog } = await createEmptyHousehold(server);
+  const task = await owner.createTask(dog.id);
 
   await caregiver.completeTask(task);
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { AxiosAdapter } from 'axios';
 
 import { createMemoryFileStore } from '../../dev/fakes/memory/files';
+import { createMemorySecureStorage } from '../../dev/fakes/memory/secure-storage';
 import type { User } from '../../src/core/auth/session';
 import { createRuntime, type Runtime } from '../../src/core/runtime/runtime';
 import type { WriteInput } from '../../src/core/sync/write';
@@ -23,10 +24,9 @@ export class SimulatedPhone {
   isTokenExpired = false;
   /** Counts down with each storage write; the process dies instead of the write that reaches 0. */
   storageWritesUntilCrash = Infinity;
-  readonly crashReports: string[] = [];
 
   private readonly storedValues = new Map<string, string>();
-  private readonly secrets = new Map<string, string>();
+  private readonly secureStorage = createMemorySecureStorage();
   private processExit = new AbortController();
 
   constructor(
@@ -62,13 +62,9 @@ export class SimulatedPhone {
           adapter: this.createAdapter(processExit.signal),
           createSocket: failSocket,
         },
-        crashReporter: { recordError: ({ message }) => void this.crashReports.push(message) },
+        crashReporter: { recordError: () => {} },
         files: createMemoryFileStore(),
-        secureStorage: {
-          getItem: async (key) => this.secrets.get(key) ?? null,
-          setItem: async (key, value) => void this.secrets.set(key, value),
-          removeItem: async (key) => void this.secrets.delete(key),
-        },
+        secureStorage: this.secureStorage,
       },
     });
     await this.runtime.ready;

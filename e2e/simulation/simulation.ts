@@ -1,11 +1,11 @@
-import { Ledger } from './ledger';
+import { ActionLog } from './action-log';
 import type { Network } from './network';
 import type { Random } from './random';
 import type { SimulatedPhone } from './simulated-phone';
 import { drawUserAction } from './user-actions';
 
 const MAX_PACKETS_PER_OPERATION = 12;
-const MAX_SETTLE_ROUNDS = 10;
+const MAX_SYNC_ROUNDS = 10;
 
 interface SimulationOptions {
   dogId: string;
@@ -17,9 +17,9 @@ interface SimulationOptions {
 }
 
 export class Simulation {
-  readonly ledger = new Ledger();
+  readonly actionLog = new ActionLog();
   /** Confirmed writes that were missing from their own phone's screen at some point. */
-  readonly vanishedWrites = new Set<string>();
+  readonly missingWrites = new Set<string>();
   readonly counts = { restarts: 0, signIns: 0 };
   private operationCount = 0;
 
@@ -43,7 +43,7 @@ export class Simulation {
   }
 
   /** Ends every fault and lets the phones sync until their outboxes are empty. */
-  async settle(): Promise<void> {
+  async drainOutboxes(): Promise<void> {
     const { phones, network } = this.options;
     network.hasFaults = false;
     for (const phone of phones) {
@@ -51,7 +51,7 @@ export class Simulation {
       await phone.restart();
       await phone.signIn();
     }
-    for (let round = 0; round < MAX_SETTLE_ROUNDS; round++) {
+    for (let round = 0; round < MAX_SYNC_ROUNDS; round++) {
       const wasIdle = phones.every(({ state }) => state.writes.length === 0);
       phones.forEach((phone) => void phone.runtime.synchronize());
       await network.deliverAllPackets();
@@ -60,7 +60,7 @@ export class Simulation {
         return;
       }
     }
-    throw new Error(`The outboxes are not empty after ${MAX_SETTLE_ROUNDS} rounds`);
+    throw new Error(`The outboxes are not empty after ${MAX_SYNC_ROUNDS} rounds`);
   }
 
   private async changeConditions(phone: SimulatedPhone): Promise<void> {
@@ -82,13 +82,14 @@ export class Simulation {
 
   private async submitRandomWrite(phone: SimulatedPhone): Promise<void> {
     const { dogId, random, startTime } = this.options;
-    const number = ++this.operationCount;
-    const at = new Date(startTime.getTime() + number * 1000).toISOString();
+    const operationNumber = ++this.operationCount;
+    const at = new Date(startTime.getTime() + operationNumber * 1000).toISOString();
     const userId = phone.user.id;
     const action =
-      phone.state.dogs[dogId] && drawUserAction({ state: phone.state, dogId, userId, number, at, random });
+      phone.state.dogs[dogId] &&
+      drawUserAction({ state: phone.state, dogId, userId, operationNumber, at, random });
     if (action) {
-      this.ledger.addEntry({ ...action, userId, result: await phone.submitWrite(action.write) });
+      this.actionLog.addEntry({ ...action, userId, result: await phone.submitWrite(action.write) });
     }
   }
 
@@ -97,19 +98,19 @@ export class Simulation {
     const { dogs, notices, writes } = phone.state;
     for (const { id, label = '', error } of notices) {
       if (error.code !== 'task_already_done' && error.code !== 'storage_failed') {
-        this.ledger.refusalCodes.set(label, error.code);
+        this.actionLog.refusalCodes.set(label, error.code);
       }
       void phone.engine.dismissNotice(id);
     }
     for (const { id, label, error } of writes.filter(({ status }) => status === 'failed')) {
-      this.ledger.refusalCodes.set(label, error!.code);
+      this.actionLog.refusalCodes.set(label, error!.code);
       void phone.engine.discardWrite(id);
     }
     const records = dogs[this.options.dogId];
     if (records) {
-      this.ledger
-        .findVanishedWrites(phone.user.id, records)
-        .forEach((label) => this.vanishedWrites.add(label));
+      this.actionLog
+        .findMissingWrites(phone.user.id, records)
+        .forEach((label) => this.missingWrites.add(label));
     }
   }
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { RecordOf } from '../../src/core/sync/records';
 import { selectRecords } from '../../src/core/sync/selectors';
 import type { SyncState } from '../../src/core/sync/sync-store';
 import type { WriteInput } from '../../src/core/sync/write';
@@ -22,7 +23,7 @@ export interface ActionContext {
   dogId: string;
   userId: string;
   /** Unique within a run, and the text of the write's label. */
-  number: number;
+  operationNumber: number;
   at: string;
   random: Random;
 }
@@ -35,58 +36,79 @@ function drawRecent<Item>(records: readonly Item[], getTime: (record: Item) => s
   return random.drawItem(sorted.slice(-RECENT_RECORD_COUNT));
 }
 
-function logMeal({ dogId, userId, number, at }: ActionContext): UserAction {
-  const record = {
-    ...({ kind: 'meal', unit: 'g', amount: null, label: null, task_id: null } as const),
+function logMeal({ dogId, userId, operationNumber, at }: ActionContext): UserAction {
+  const record: RecordOf<'feedings'> = {
+    kind: 'meal',
+    unit: 'g',
+    amount: null,
+    label: null,
+    task_id: null,
     id: randomUUID(),
     dog_id: dogId,
     user_id: userId,
     at,
   };
-  const write = buildCreateWrite({ collection: 'feedings', record, label: String(number) });
+  const write = buildCreateWrite({ collection: 'feedings', record, label: String(operationNumber) });
   return { write, targetId: record.id, intent: { type: 'create' } };
 }
 
 /** Only a meal's author edits it, so its last confirmed amount must be the final one. */
-function editMeal({ state, dogId, userId, number, random }: ActionContext): UserAction | undefined {
+function editMeal({ state, dogId, userId, operationNumber, random }: ActionContext): UserAction | undefined {
   const ownMeals = selectRecords(state, 'feedings', dogId).filter((meal) => meal.user_id === userId);
   const record = drawRecent(ownMeals, (meal) => meal.at, random);
   const write =
     record &&
-    buildUpdateWrite({ collection: 'feedings', record, changes: { amount: number }, label: String(number) });
-  return write ? { write, targetId: record.id, intent: { type: 'setAmount', amount: number } } : undefined;
+    buildUpdateWrite({
+      collection: 'feedings',
+      record,
+      changes: { amount: operationNumber },
+      label: String(operationNumber),
+    });
+  return write
+    ? { write, targetId: record.id, intent: { type: 'setAmount', amount: operationNumber } }
+    : undefined;
 }
 
-function deleteMeal({ state, dogId, number, random }: ActionContext): UserAction | undefined {
+function deleteMeal({ state, dogId, operationNumber, random }: ActionContext): UserAction | undefined {
   const record = drawRecent(selectRecords(state, 'feedings', dogId), (meal) => meal.at, random);
-  const write = record && buildDeleteWrite({ collection: 'feedings', record, label: String(number) });
+  const write =
+    record && buildDeleteWrite({ collection: 'feedings', record, label: String(operationNumber) });
   return write && { write, targetId: record.id, intent: { type: 'delete' } };
 }
 
-function addTask({ dogId, number, at }: ActionContext): UserAction {
-  const body = { id: randomUUID(), title: `Task ${number}`, category: 'other', due_at: at } as const;
-  const record = {
+function addTask({ dogId, operationNumber, at }: ActionContext): UserAction {
+  const body = { id: randomUUID(), title: `Task ${operationNumber}`, category: 'other', due_at: at } as const;
+  const record: RecordOf<'tasks'> = {
     ...body,
-    ...({ origin: 'manual', state: 'open', routine_id: null, medication_id: null, dose: null } as const),
-    ...{
-      dog_id: dogId,
-      due_on: at.slice(0, 10),
-      due_time: at.slice(11, 19),
-      done_by_id: null,
-      done_at: null,
-    },
+    dog_id: dogId,
+    origin: 'manual',
+    state: 'open',
+    routine_id: null,
+    medication_id: null,
+    dose: null,
+    due_on: at.slice(0, 10),
+    due_time: at.slice(11, 19),
+    done_by_id: null,
+    done_at: null,
     completions: [],
   };
-  const write = buildCreateWrite({ collection: 'tasks', record, body, label: String(number) });
+  const write = buildCreateWrite({ collection: 'tasks', record, body, label: String(operationNumber) });
   return { write, targetId: record.id, intent: { type: 'create' } };
 }
 
-function toggleTask({ state, dogId, userId, number, at, random }: ActionContext): UserAction | undefined {
+function toggleTask({
+  state,
+  dogId,
+  userId,
+  operationNumber,
+  at,
+  random,
+}: ActionContext): UserAction | undefined {
   const task = drawRecent(selectRecords(state, 'tasks', dogId), ({ due_at }) => due_at, random);
   if (!task) {
     return undefined;
   }
-  const label = String(number);
+  const label = String(operationNumber);
   const [completion] = task.completions;
   if (completion) {
     return {
@@ -100,6 +122,7 @@ function toggleTask({ state, dogId, userId, number, at, random }: ActionContext)
   return { write: { ...write, label }, targetId: id, intent: { type: 'create' } };
 }
 
+// An action is listed more than once to make it more likely.
 const ACTIONS = [
   logMeal,
   logMeal,

@@ -3,8 +3,6 @@ import { EventEmitter } from 'node:events';
 
 import type { components } from '../../src/core/api/schema';
 
-import type { Mailbox } from './mailbox';
-
 export type Schemas = components['schemas'];
 
 /** Reports the requests of all clients, for the benchmarks. */
@@ -30,6 +28,7 @@ export class ApiClient {
     return fetch(`${this.serverUrl}/api/v1${path}`, {
       method,
       headers: {
+        // The production settings redirect a request that bypasses the proxy without this header.
         'X-Forwarded-Proto': 'https',
         ...(this.token && { Authorization: `Bearer ${this.token}` }),
         ...(isJson && { 'Content-Type': 'application/json' }),
@@ -51,7 +50,9 @@ export class ApiClient {
 
   private async readResponse(method: string, path: string, body?: unknown): Promise<Buffer> {
     const startTime = performance.now();
-    const response = await this.send(method, path, body);
+    // The app's outbox sends a key with each write, and storing it is part of the write's duration.
+    const headers: Record<string, string> = method === 'GET' ? {} : { 'Idempotency-Key': randomUUID() };
+    const response = await this.send(method, path, body, headers);
     const content = Buffer.from(await response.arrayBuffer());
     if (!response.ok) {
       throw new Error(`${method} ${path} returned ${response.status}: ${content}`);
@@ -90,6 +91,13 @@ export class ApiClient {
     return this.request('POST', '/sync', { cursors });
   }
 
+  /** Returns the path of this user's own membership of the dog. */
+  async getMemberPath(dogId: string): Promise<string> {
+    const user = await this.request('GET', '/me');
+    const members = await this.list<Schemas['Member']>(`/dogs/${dogId}/members`);
+    return `/dogs/${dogId}/members/${members.find((member) => member.user_id === user.id)!.id}`;
+  }
+
   /** Invites the user of `caregiver`, who accepts. */
   async shareDog(dogId: string, caregiver: ApiClient): Promise<void> {
     const { code } = await this.create<{ code: string }>(`/dogs/${dogId}/invites`, {});
@@ -103,12 +111,4 @@ export function getCursors({ dogs }: Schemas['SyncResponse']): Record<string, st
 
 export function generateEmail(name: string): string {
   return `${name.toLowerCase().replace(/[^a-z]/g, '')}.${randomUUID().slice(0, 8)}@example.com`;
-}
-
-export async function signInByApi(serverUrl: string, mailbox: Mailbox, email: string): Promise<ApiClient> {
-  const anonymous = new ApiClient(serverUrl);
-  await anonymous.request('POST', '/auth/code', { email });
-  const code = await mailbox.readCode(email);
-  const { token } = await anonymous.request<{ token: string }>('POST', '/auth/verify', { email, code });
-  return new ApiClient(serverUrl, token);
 }

@@ -1,14 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import path from 'node:path';
 
-import {
-  getServerExecutable,
-  startProcess,
-  waitForPort,
-  type Environment,
-  type ManagedProcess,
-} from '../../scripts/processes';
+import { getServerExecutable, type Environment } from '../../scripts/processes';
 
+import { startProcess, waitForPort, type ManagedProcess } from './managed-process';
 import { startProxy, type Proxy } from './proxy';
 import { FIRST_PORT, ServerStack } from './server-stack';
 

@@ -2,14 +2,9 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import {
-  DEV_SERVER_ENVIRONMENT,
-  getDatabaseUrl,
-  runManageCommand,
-  type Environment,
-} from '../../scripts/processes';
+import { DEV_SERVER_ENVIRONMENT, runManageCommand, type Environment } from '../../scripts/processes';
 
-import { generateEmail, signInByApi, type ApiClient } from './api-client';
+import { ApiClient, generateEmail } from './api-client';
 import { Mailbox } from './mailbox';
 
 export const FIRST_PORT = Number(process.env.E2E_PORT ?? 8300);
@@ -17,6 +12,13 @@ export const FIRST_PORT = Number(process.env.E2E_PORT ?? 8300);
 export interface SeededHousehold {
   ownerEmail: string;
   caregiverEmail: string;
+}
+
+/** Returns DATABASE_URL with `suffix` appended to its database name. */
+function getDatabaseUrl(suffix: string): string {
+  const url = new URL(process.env.DATABASE_URL ?? 'mysql://root@127.0.0.1:3306/rudel');
+  url.pathname += suffix;
+  return url.href;
 }
 
 /** A server on a database of its own, with an SMTP server. It uses the ports from `port` upwards. */
@@ -76,8 +78,12 @@ export abstract class ServerStack {
     return { ownerEmail, caregiverEmail };
   }
 
-  signIn(email: string): Promise<ApiClient> {
-    return signInByApi(this.apiUrl, this.mailbox, email);
+  async signIn(email: string): Promise<ApiClient> {
+    const anonymous = new ApiClient(this.apiUrl);
+    await anonymous.request('POST', '/auth/code', { email });
+    const code = await this.mailbox.readCode(email);
+    const { token } = await anonymous.request<{ token: string }>('POST', '/auth/verify', { email, code });
+    return new ApiClient(this.apiUrl, token);
   }
 
   /** Signs up a user who has no phone. */

@@ -1,10 +1,11 @@
-import { getServerExecutable, startProcess, waitForPort, type ManagedProcess } from '../../scripts/processes';
+import { getServerExecutable } from '../../scripts/processes';
 
+import { startProcess, waitForPort, type ManagedProcess } from './managed-process';
 import { startProxy, type Proxy } from './proxy';
 import { FIRST_PORT, ServerStack } from './server-stack';
 
 /** The server's clock starts at this instant and runs on. It is a Friday. */
-export const START_TIME = new Date('2027-01-15T09:41:00+01:00');
+const START_TIME = new Date('2027-01-15T09:41:00+01:00');
 
 const PORTS_PER_WORKER = 3;
 
