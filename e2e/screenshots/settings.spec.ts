@@ -45,7 +45,7 @@ test('Settings', async ({ openSignedInPhone, server, household, capture, localiz
 
   await pressButton('Licences', 'Lizenzen');
   await capture(page, 'settings-licences');
-  await page.getByRole('button', { name: /^@babel\/runtime/ }).click();
+  await page.getByRole('button', { name: /^GeoNames/ }).click();
   await capture(page, 'settings-licence-text');
   await pressButton('Close', 'Schließen');
   await goBack();

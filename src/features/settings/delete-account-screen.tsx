@@ -23,7 +23,7 @@ export function DeleteAccountScreen(): ReactElement {
   const ownedDogs = dogs.filter((dog) => dog.owner_id === user.id);
   const sharedDogNames = dogs.filter((dog) => dog.owner_id !== user.id).map((dog) => dog.name);
   // The screen must name every dog and member that the deletion affects, so it needs a current copy.
-  const { data: isCurrent = false } = useQuery({
+  const { data: isCurrent } = useQuery({
     queryKey: ['pull-before-deletion'],
     queryFn: pull,
     gcTime: 0,
@@ -45,6 +45,7 @@ export function DeleteAccountScreen(): ReactElement {
       }
     >
       <Banner tone="danger" icon={WarningIcon} message={t('deletion.warning')} />
+      {isCurrent === false && <Text color="muted">{t('deletion.needsConnection')}</Text>}
       {ownedDogs.length > 0 && (
         <Section title={t('deletion.ownedDogs')}>
           {ownedDogs.map((dog) => (

@@ -17,6 +17,7 @@ import { RemovableRow } from './removable-row';
 export function PasskeysScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'auth']);
   const api = useApi();
+  const isSupported = useServices().passkeys.isSupported();
   const query = useQuery({
     queryKey: PASSKEYS_QUERY_KEY,
     queryFn: ({ signal }) => api.get('/auth/passkeys', { signal }),
@@ -25,8 +26,9 @@ export function PasskeysScreen(): ReactElement {
     <StackScreen
       title={t('passkeys.title')}
       fallbackHref="/settings"
-      footer={query.isSuccess && <CreatePasskeyButton />}
+      footer={isSupported && query.isSuccess && <CreatePasskeyButton />}
     >
+      {!isSupported && <Banner icon={InfoIcon} message={t('passkeys.unsupported')} />}
       <QueryContent query={query}>
         {(passkeys) =>
           passkeys.length === 0 ? (
@@ -49,20 +51,16 @@ export function PasskeysScreen(): ReactElement {
 }
 
 function CreatePasskeyButton(): ReactElement {
-  const { t } = useTranslation(['settings', 'auth']);
-  const { passkeys } = useServices();
+  const { t } = useTranslation('auth');
   const registration = useRegisterPasskey();
-  if (!passkeys.isSupported()) {
-    return <Banner icon={InfoIcon} message={t('passkeys.unsupported')} />;
-  }
   return (
     <Button
       icon={PlusIcon}
-      label={t('auth:passkey.create')}
+      label={t('passkey.create')}
       isLoading={registration.isPending}
       onPress={() =>
         registration.mutate(undefined, {
-          onSuccess: (isCreated) => isCreated && showToast({ message: t('auth:passkey.created') }),
+          onSuccess: (isCreated) => isCreated && showToast({ message: t('passkey.created') }),
           onError: showErrorToast,
         })
       }

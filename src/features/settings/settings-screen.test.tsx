@@ -8,6 +8,7 @@ import { renderElement } from '../../../test/render';
 
 import { DeleteAccountScreen } from './delete-account-screen';
 import { DevicesScreen } from './devices-screen';
+import { PasskeysScreen } from './passkeys-screen';
 import { SettingsScreen } from './settings-screen';
 
 test('a new display name shows at once', async () => {
@@ -61,6 +62,13 @@ test('a device list that failed loads on Retry', async () => {
   expect(screen.getByText('You’re signed in nowhere else.')).toBeOnTheScreen();
 });
 
+test('a phone without passkeys says so and offers to create none', async () => {
+  await renderElement(<PasskeysScreen />, { device: { isPasskeySupported: false } });
+
+  expect(screen.getByText(/doesn’t support passkeys/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Create a passkey' })).toBeNull();
+});
+
 test('deleting the account needs the typed word', async () => {
   await renderElement(<DeleteAccountScreen />);
   await pressControl('Delete account');
@@ -86,4 +94,5 @@ test('the deletion waits for a current list of dogs', async () => {
   await renderElement(<DeleteAccountScreen />, { configureApi: (fakeApi) => (fakeApi.isReachable = false) });
 
   expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();
+  expect(screen.getByText(/once this phone is syncing again/)).toBeOnTheScreen();
 });

@@ -15,7 +15,7 @@ import { useTranslation } from '@/core/i18n';
 import { useUnsentWriteCount } from '@/core/sync';
 import { HealthConnectionRow } from '@/features/activity';
 import { SyncBanner } from '@/features/sync-status';
-import { Avatar, requestConfirmation, Row, RowGroup, Section, TabScreen, Text } from '@/ui';
+import { Avatar, requestConfirmation, Row, RowGroup, Section, TabScreen, Text, useIsLargeText } from '@/ui';
 
 import { DisplayNameSheet } from './display-name-sheet';
 import { ExportRow } from './export-row';
@@ -95,12 +95,13 @@ export function SettingsScreen(): ReactElement {
 function ProfileCard(): ReactElement {
   const user = useCurrentUser();
   const [isEditing, setIsEditing] = useState(false);
+  const isLargeText = useIsLargeText();
   useRefreshUser();
   return (
     <>
       <RowGroup>
         <Row
-          leading={<Avatar name={user.display_name} size={56} />}
+          leading={!isLargeText && <Avatar name={user.display_name} size={56} />}
           title={user.display_name}
           subtitle={user.email}
           onPress={() => setIsEditing(true)}

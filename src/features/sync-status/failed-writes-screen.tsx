@@ -1,3 +1,4 @@
+import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
 import { CloudCheckIcon } from 'phosphor-react-native/src/icons/CloudCheck';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import type { ReactElement } from 'react';
@@ -19,14 +20,28 @@ export function FailedWritesScreen(): ReactElement {
       {failedWrites.map((write) => (
         <FailedWriteCard key={write.id} write={write} />
       ))}
-      {failedWrites.length === 0 && (
-        <EmptyState
-          icon={CloudCheckIcon}
-          title={t('failedWrites.emptyTitle')}
-          message={t('failedWrites.emptyMessage')}
-        />
-      )}
+      {failedWrites.length === 0 && <NoFailedWrites />}
     </StackScreen>
+  );
+}
+
+/** A retried write is queued, not saved, until the server has accepted it. */
+function NoFailedWrites(): ReactElement {
+  const { t } = useTranslation('syncStatus');
+  const queuedCount = useSyncState((state) => selectWrites(state, 'queued').length);
+  return queuedCount > 0 ? (
+    <EmptyState
+      icon={CloudArrowUpIcon}
+      tone="other"
+      title={t('waiting', { count: queuedCount })}
+      message={t('failedWrites.waitingMessage')}
+    />
+  ) : (
+    <EmptyState
+      icon={CloudCheckIcon}
+      title={t('failedWrites.emptyTitle')}
+      message={t('failedWrites.emptyMessage')}
+    />
   );
 }
 

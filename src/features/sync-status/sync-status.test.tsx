@@ -68,3 +68,15 @@ test('a failed change can be retried from its list', async () => {
   expect(api.records.list('feedings')).toHaveLength(1);
   expect(screen.getByText('Everything is saved')).toBeOnTheScreen();
 });
+
+test('a change that is retried offline is shown as waiting, not as saved', async () => {
+  const { api, runtime, setOnline } = await renderElement(<FailedWritesScreen />);
+  api.addRoute('post', FEEDINGS_ROUTE, () => createErrorResponse(400, 'invalid'));
+  await logMeal(runtime);
+  await setOnline(false);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Retry Meal 08:00' }));
+  await advanceTime();
+
+  expect(screen.getByText('1 change waiting')).toBeOnTheScreen();
+});

@@ -16,6 +16,7 @@ import {
   spacing,
   StackScreen,
   Text,
+  useIsLargeText,
   useTheme,
 } from '@/ui';
 
@@ -26,6 +27,7 @@ const FEATURES = ['pack', 'health', 'offline', 'export'] as const;
 export function PlanScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { plan, status, pendingAction, runAction } = usePlan();
   const canPurchase = plan === 'free' && (status === 'ok' || status === 'declined');
 
@@ -39,7 +41,9 @@ export function PlanScreen(): ReactElement {
     <StackScreen title={t('plan.title')} fallbackHref="/settings">
       <Card>
         <View style={styles.line}>
-          <IconTile icon={plan === 'free' ? SparkleIcon : HeartIcon} tone="medication" size={56} />
+          {!isLargeText && (
+            <IconTile icon={plan === 'free' ? SparkleIcon : HeartIcon} tone="medication" size={56} />
+          )}
           <View style={styles.text}>
             <Text role="heading" aria-level={2} variant="subtitle">
               {t(`plan.names.${plan}`)}

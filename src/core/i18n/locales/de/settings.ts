@@ -6,7 +6,7 @@ export const settings: Translation<'settings'> = {
   changeName: 'Namen ändern',
   notifications: 'Mitteilungen',
   unnamedDevice: 'Handy',
-  lastUsedOn: 'Zuletzt am {{date}}',
+  lastUsedOn: 'Zuletzt genutzt am {{date}}',
   passkeys: {
     title: 'Passkeys',
     empty: 'Noch kein Passkey',
@@ -34,7 +34,7 @@ export const settings: Translation<'settings'> = {
     summaries: { free: 'Alle Funktionen sind enthalten.', supporter: 'Danke, dass du Rudel unterstützt.' },
     features: {
       pack: 'Bis zu 10 Personen pro Hund',
-      health: 'Gesundheitsakte und Klinikpass',
+      health: 'Gesundheits\u00adakte und Klinikpass',
       offline: 'Erinnerungen und Einträge, auch offline',
       export: 'Jederzeit ein Export deiner Daten',
     },
@@ -60,7 +60,7 @@ export const settings: Translation<'settings'> = {
       },
       dogs: {
         title: 'Deine Hunde',
-        text: 'Alles, was du für einen Hund einträgst, liegt auf dem Server, auch Fotos, Dokumente und Kontakte. Aus Fotos werden die Standortdaten entfernt, bevor sie dein Handy verlassen.\n\nAlle im Rudel des Hundes können das sehen und exportieren, ebenso deinen Namen und was du wann erledigt hast. Deine E-Mail-Adresse sehen sie nicht.',
+        text: 'Alles, was du für einen Hund einträgst, liegt auf dem Server, auch Fotos, Dokumente und Kontakte. Aus Fotos werden die Standortdaten entfernt, bevor sie dein Handy verlassen.\n\nAlle im Rudel des Hundes können das sehen und exportieren, ebenso deinen Namen und was du wann erledigt hast. Deine E-Mail-Adresse sehen sie nicht. Wer einen deiner Einladungscodes hat, kann deinen Namen sehen und beitreten.',
       },
       health: {
         title: 'Deine Schritte und Workouts',
@@ -76,7 +76,7 @@ export const settings: Translation<'settings'> = {
       },
       control: {
         title: 'Export und Löschung',
-        text: 'Dein Handy behält eine Kopie der Einträge deiner Hunde, damit du sie offline hast. Beim Abmelden wird sie entfernt.\n\nIn den Einstellungen kannst du deine Daten exportieren oder dein Konto samt deinen eigenen Hunden löschen. Deine Einträge für Hunde anderer bleiben dann ohne deinen Namen erhalten.',
+        text: 'Dein Handy behält die Einträge deiner Hunde und die zuletzt gefundenen Praxen, damit du sie offline hast. Beim Abmelden werden sie davon entfernt.\n\nIn den Einstellungen kannst du deine Daten exportieren oder dein Konto samt deinen eigenen Hunden löschen. Deine Einträge für Hunde anderer bleiben dann ohne deinen Namen erhalten.',
       },
     },
   },
@@ -111,12 +111,13 @@ export const settings: Translation<'settings'> = {
     sharedDogs: 'Was bleibt',
     entriesStay:
       'Deine Einträge für {{dogs}} bleiben erhalten. Statt deines Namens steht dort „Ehemaliges Mitglied“.',
+    needsConnection: 'Du kannst dein Konto löschen, sobald dieses Handy wieder synchronisiert.',
     keepCopy: 'Kopie behalten',
     confirmTitle: 'Endgültig löschen?',
     summary: 'Dein Konto lässt sich danach nicht wiederherstellen.',
     summaryWithDogs: 'Dein Konto und alle Daten von {{dogs}} lassen sich danach nicht wiederherstellen.',
     word: 'LÖSCHEN',
-    typeWord: 'Tippe {{word}} zur Bestätigung',
+    typeWord: 'Gib zur Bestätigung {{word}} ein',
     confirm: 'Endgültig löschen',
     done: 'Dein Konto wurde gelöscht',
   },

@@ -58,7 +58,7 @@ export const settings = {
       },
       dogs: {
         title: 'Your dogs',
-        text: 'Everything you enter for a dog is stored on the server, photos, documents and contacts included. Photos lose their location data before they leave your phone.\n\nEveryone in the dog’s pack can see and export it, along with your name and what you did when. They don’t see your e-mail address.',
+        text: 'Everything you enter for a dog is stored on the server, photos, documents and contacts included. Photos lose their location data before they leave your phone.\n\nEveryone in the dog’s pack can see and export it, along with your name and what you did when. They don’t see your e-mail address. Anyone who has one of your invite codes can see your name and join.',
       },
       health: {
         title: 'Your steps and workouts',
@@ -74,7 +74,7 @@ export const settings = {
       },
       control: {
         title: 'Export and deletion',
-        text: 'Your phone keeps a copy of your dogs’ records for use offline. Signing out removes it.\n\nIn Settings, you can export your data or delete your account with the dogs that you own. Your entries for other people’s dogs then stay, without your name.',
+        text: 'Your phone keeps a copy of your dogs’ records and of the vets that you last found, for use offline. Signing out removes it.\n\nIn Settings, you can export your data or delete your account with the dogs that you own. Your entries for other people’s dogs then stay, without your name.',
       },
     },
   },
@@ -105,6 +105,7 @@ export const settings = {
     transferTo: 'Hand {{dog}} over to {{name}}',
     sharedDogs: 'What stays',
     entriesStay: 'Your entries for {{dogs}} stay, shown as “Former member”.',
+    needsConnection: 'You can delete your account once this phone is syncing again.',
     keepCopy: 'Keep a copy',
     confirmTitle: 'Delete for good?',
     summary: 'Your account can’t be restored afterwards.',

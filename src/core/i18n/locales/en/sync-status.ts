@@ -17,6 +17,7 @@ export const syncStatus = {
     title: 'Unsaved changes',
     emptyTitle: 'Everything is saved',
     emptyMessage: 'Nothing here needs your attention.',
+    waitingMessage: 'Rudel sends waiting changes by itself as soon as it can.',
     retryLabel: 'Retry {{label}}',
     discardLabel: 'Discard {{label}}',
     discardTitle: 'Discard “{{label}}”?',
