@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import {
+  PixelRatio,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { typography, useTheme, type TextVariant, type Tone } from '../theme';
 
@@ -11,6 +16,8 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   heading: 1.8,
 };
 const DEFAULT_MAX_FONT_SCALE = 2;
+// From this font scale, a German compound can be wider than its line.
+const MIN_HYPHENATED_FONT_SCALE = 1.5;
 
 export type TextColor = 'text' | 'muted' | 'onPrimary' | Tone;
 
@@ -26,6 +33,9 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      android_hyphenationFrequency={
+        PixelRatio.getFontScale() >= MIN_HYPHENATED_FONT_SCALE ? 'normal' : 'none'
+      }
       {...props}
       style={[
         typography[variant],

@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.page,
     paddingBottom: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   scrollView: { flexGrow: 0, flexShrink: 1 },
   body: { gap: 14, paddingHorizontal: spacing.page, paddingVertical: 6 },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.page, paddingTop: spacing.sm },
