@@ -60,7 +60,7 @@ export const settings: Translation<'settings'> = {
       },
       dogs: {
         title: 'Deine Hunde',
-        text: 'Alles, was du für einen Hund einträgst, liegt auf dem Server, auch Fotos, Dokumente und Kontakte. Aus Fotos werden die Standortdaten entfernt, bevor sie dein Handy verlassen.\n\nAlle im Rudel des Hundes können das sehen und exportieren, ebenso deinen Namen und was du wann erledigt hast. Deine E-Mail-Adresse sehen sie nicht. Wer einen deiner Einladungscodes hat, kann deinen Namen sehen und beitreten.',
+        text: 'Alles, was du für einen Hund einträgst, liegt auf dem Server, auch Fotos, Dokumente und Kontakte. Aus Fotos werden die Standortdaten entfernt, bevor sie dein Handy verlassen.\n\nAlle im Rudel des Hundes können das sehen und exportieren, ebenso deinen Namen und was du wann erledigt hast. Deine E-Mail-Adresse sehen sie nicht. Wer einen deiner Einladungscodes hat, sieht deinen Namen und die der Hunde und kann beitreten.',
       },
       health: {
         title: 'Deine Schritte und Workouts',

@@ -58,7 +58,7 @@ export const settings = {
       },
       dogs: {
         title: 'Your dogs',
-        text: 'Everything you enter for a dog is stored on the server, photos, documents and contacts included. Photos lose their location data before they leave your phone.\n\nEveryone in the dog’s pack can see and export it, along with your name and what you did when. They don’t see your e-mail address. Anyone who has one of your invite codes can see your name and join.',
+        text: 'Everything you enter for a dog is stored on the server, photos, documents and contacts included. Photos lose their location data before they leave your phone.\n\nEveryone in the dog’s pack can see and export it, along with your name and what you did when. They don’t see your e-mail address. Anyone who has one of your invite codes can see your name and the dogs’ names, and join.',
       },
       health: {
         title: 'Your steps and workouts',
