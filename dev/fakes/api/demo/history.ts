@@ -38,9 +38,10 @@ export function buildActivityRecords({ id: dog_id }: Dog): RecordSet {
       }),
     ],
     challenges: [buildChallenge({ dog_id, started_at: getInstant(3, '07:00'), value: 173 })],
+    // The app announces a badge whose id it has not seen, so the ids must be the same after a reload.
     badges: [
-      buildBadge({ dog_id, code: 'first_walk', earned_at: getInstant(12, '08:00') }),
-      buildBadge({ dog_id, code: 'streak_3', earned_at: getInstant(5, '08:00') }),
+      buildBadge({ id: `${dog_id}/1`, dog_id, code: 'first_walk', earned_at: getInstant(12, '08:00') }),
+      buildBadge({ id: `${dog_id}/2`, dog_id, code: 'streak_3', earned_at: getInstant(5, '08:00') }),
     ],
   };
 }
