@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import packageLicences from '../src/features/settings/licences/package-licences.json';
 
+import { ROOT_DIRECTORY } from './directories';
 import {
   exportBundles,
   findBundledPackages,
@@ -12,7 +13,6 @@ import {
   SERVER_HOST,
   type NativeBundle,
 } from './native-bundles';
-import { ROOT_DIRECTORY } from './processes';
 
 const MAX_ANDROID_BYTECODE_BYTES = 8_000_000;
 const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'package.json', 'plugins', 'react-native.config.js'];

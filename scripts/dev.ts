@@ -5,13 +5,8 @@ import { parseArgs } from 'node:util';
 
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
 
-import {
-  DEV_SERVER_ENVIRONMENT,
-  getServerExecutable,
-  ROOT_DIRECTORY,
-  runManageCommand,
-  SERVER_DIRECTORY,
-} from './processes';
+import { ROOT_DIRECTORY, SERVER_DIRECTORY } from './directories';
+import { DEV_SERVER_ENVIRONMENT, getServerExecutable, runManageCommand } from './server-commands';
 
 const { values: options } = parseArgs({
   options: { 'no-app': { type: 'boolean' }, lan: { type: 'boolean' }, device: { type: 'boolean' } },

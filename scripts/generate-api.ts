@@ -4,7 +4,8 @@ import { copyFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { getServerExecutable, ROOT_DIRECTORY, SERVER_DIRECTORY } from './processes';
+import { ROOT_DIRECTORY, SERVER_DIRECTORY } from './directories';
+import { getServerExecutable } from './server-commands';
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'rudel-api-'));
 const schemaPath = path.join(outputDirectory, 'openapi.yaml');

@@ -3,8 +3,8 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { ROOT_DIRECTORY } from './directories';
 import { exportBundles, findBundledPackages } from './native-bundles';
-import { ROOT_DIRECTORY } from './processes';
 
 const OUTPUT_PATH = path.join(ROOT_DIRECTORY, 'src/features/settings/licences/package-licences.json');
 

@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { ROOT_DIRECTORY } from './processes';
+import { ROOT_DIRECTORY } from './directories';
 
 const EXPO_CLI = require.resolve('expo/bin/cli');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build', 'native');

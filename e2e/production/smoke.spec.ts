@@ -2,7 +2,7 @@ import { once } from 'node:events';
 
 import { expect, test } from '@playwright/test';
 
-import { runManageCommand } from '../../scripts/processes';
+import { runManageCommand } from '../../scripts/server-commands';
 import { openChangeSocket } from '../support/change-socket';
 import { createEmptyHousehold } from '../support/households';
 import { ProductionStack } from '../support/production-stack';

@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import { ROOT_DIRECTORY } from '../../scripts/processes';
+import { ROOT_DIRECTORY } from '../../scripts/directories';
 import type { ApiClient } from '../support/api-client';
 import { exportPdfHtml, printPdf } from '../support/documents';
 

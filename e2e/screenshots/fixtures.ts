@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import { ROOT_DIRECTORY } from '../../scripts/processes';
+import { ROOT_DIRECTORY } from '../../scripts/directories';
 import { emulateSafeArea } from '../support/fake-device';
 import { test as base, expect } from '../support/fixtures';
 import type { SeededHousehold } from '../support/server-stack';

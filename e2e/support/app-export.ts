@@ -2,12 +2,12 @@ import { execFileSync } from 'node:child_process';
 import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { DEV_DIRECTORY, ROOT_DIRECTORY } from '../../scripts/processes';
+import { DEV_DIRECTORY, ROOT_DIRECTORY } from '../../scripts/directories';
 
 export const APP_EXPORT_DIRECTORY = path.join(DEV_DIRECTORY, 'build');
 
 const INPUT_DIRECTORIES = ['src', 'dev/fakes', 'assets'];
-const INPUT_FILES = ['dev/index.ts', 'dev/app.json', 'package-lock.json'];
+const INPUT_FILES = ['dev/index.ts', 'dev/app.json', 'dev/metro.config.js', 'package-lock.json'];
 
 function getModifiedTime(filePath: string): number {
   return statSync(path.resolve(ROOT_DIRECTORY, filePath), { throwIfNoEntry: false })?.mtimeMs ?? 0;

@@ -3,7 +3,8 @@ import { once } from 'node:events';
 import net from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { SERVER_DIRECTORY, type Environment } from '../../scripts/processes';
+import { SERVER_DIRECTORY } from '../../scripts/directories';
+import { type Environment } from '../../scripts/server-commands';
 
 const START_TIMEOUT_MS = 120_000;
 

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import path from 'node:path';
 
-import { getServerExecutable, type Environment } from '../../scripts/processes';
+import { getServerExecutable, type Environment } from '../../scripts/server-commands';
 
 import { startProcess, waitForPort, type ManagedProcess } from './managed-process';
 import { startProxy, type Proxy } from './proxy';

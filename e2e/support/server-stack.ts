@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { DEV_SERVER_ENVIRONMENT, runManageCommand, type Environment } from '../../scripts/processes';
+import { DEV_SERVER_ENVIRONMENT, runManageCommand, type Environment } from '../../scripts/server-commands';
 
 import { ApiClient, generateEmail } from './api-client';
 import { Mailbox } from './mailbox';

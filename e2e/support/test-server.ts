@@ -1,4 +1,4 @@
-import { getServerExecutable } from '../../scripts/processes';
+import { getServerExecutable } from '../../scripts/server-commands';
 
 import { startProcess, waitForPort, type ManagedProcess } from './managed-process';
 import { startProxy, type Proxy } from './proxy';

@@ -2,9 +2,7 @@ import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-export const ROOT_DIRECTORY = path.resolve(__dirname, '..');
-export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
-export const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
+import { DEV_DIRECTORY, SERVER_DIRECTORY } from './directories';
 
 export type Environment = Record<string, string>;
 
