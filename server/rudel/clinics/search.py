@@ -67,14 +67,14 @@ def iterate_by_distance(
     # On a sphere, the dot product of two positions falls as their distance grows. Built from F()
     # expressions, it takes longer to compile than the query takes to run.
     dot_product = RawSQL("x * %s + y * %s + z * %s", center)
-    clinics_in_cube = candidates.filter(
+    clinics_in_box = candidates.filter(
         x__range=(center.x - radius_km, center.x + radius_km),
         y__range=(center.y - radius_km, center.y + radius_km),
         band_index__in=list_band_indexes(center, radius_km),
     ).order_by(dot_product.desc(), "id")
-    for clinic in iterate_in_pages(clinics_in_cube, page_size):
+    for clinic in iterate_in_pages(clinics_in_box, page_size):
         distance_km = compute_distance_km(center, Vector(clinic.x, clinic.y, clinic.z))
-        # A clinic outside the cube can be nearer than one in its corners.
+        # A clinic outside the box can be nearer than one in its corners.
         if distance_km > radius_km:
             return
         yield clinic, distance_km

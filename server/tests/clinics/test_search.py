@@ -1,6 +1,9 @@
 import logging
+import random
 
 import pytest
+
+from rudel.clinics.geometry import compute_distance_km, convert_to_vector
 
 HAMBURG = {"lat": 53.5507, "lng": 9.993}
 
@@ -70,6 +73,25 @@ def test_search_crosses_the_antimeridian(import_elements, build_node, search_nam
     import_elements(build_node(-16.8, -179.99, name="Across"), build_node(-16.8, 179.9, name="Same side"))
 
     assert search_names(lat=-16.8, lng=179.99) == ["Across", "Same side"]
+
+
+@pytest.mark.parametrize(
+    "center",
+    [(53.55, 9.99), (0, 90), (-33.87, 151.21), (78.22, 15.63)],
+    ids=["Hamburg", "equator", "Sydney", "Arctic"],
+)
+def test_indexed_search_equals_a_full_scan(import_elements, build_node, search_names, center):
+    generator = random.Random(1)
+    positions = [[value + generator.uniform(-0.4, 0.4) for value in center] for _ in range(35)]
+    import_elements(*(build_node(*position, name=str(index)) for index, position in enumerate(positions)))
+    distances = sorted(
+        (compute_distance_km(convert_to_vector(*center), convert_to_vector(*position)), str(index))
+        for index, position in enumerate(positions)
+    )
+
+    expected_names = [name for distance_km, name in distances if distance_km <= 30][:20]
+
+    assert search_names(lat=center[0], lng=center[1]) == expected_names
 
 
 def test_results_are_the_nearest_20(import_elements, build_node, search_names):
