@@ -52,7 +52,7 @@ def refresh_task(write: DogWrite, vaccination: Vaccination) -> None:
 
     # A done or skipped task settles its own date for good, and no other date.
     if task and is_closed and task.due_on == vaccination.due_on:
-        revise_task(write, task, title=vaccination.name, is_deleted=due_on is None)
+        update_task_if_changed(write, task, title=vaccination.name, is_deleted=due_on is None)
         return
     if is_closed or due_on is None:
         delete_task(write, vaccination)
@@ -61,7 +61,7 @@ def refresh_task(write: DogWrite, vaccination: Vaccination) -> None:
 
     fields = {"title": vaccination.name, **DueTime.from_date(due_on, write.dog.zone).to_fields()}
     if vaccination.task:
-        revise_task(write, vaccination.task, is_deleted=False, **fields)
+        update_task_if_changed(write, vaccination.task, is_deleted=False, **fields)
     else:
         task = write.create_record(
             Task, origin=Task.Origin.VACCINATION, category=Category.PREVENTION, **fields
@@ -70,7 +70,7 @@ def refresh_task(write: DogWrite, vaccination: Vaccination) -> None:
         queue_reminder(write, vaccination, due_on=due_on)
 
 
-def revise_task(write: DogWrite, task: Task, **fields: Any) -> None:
+def update_task_if_changed(write: DogWrite, task: Task, **fields: Any) -> None:
     if any(getattr(task, name) != value for name, value in fields.items()):
         write.update_record(task, **fields)
 

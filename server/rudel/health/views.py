@@ -3,6 +3,7 @@ from typing import Any
 from rudel.dogs.record_views import RecordViewSet
 from rudel.dogs.writes import DogWrite
 from rudel.health.models import Symptom, Vaccination, VetVisit, WeightEntry
+from rudel.health.symptoms import create_symptom, delete_symptom, update_symptom
 from rudel.health.sync_collections import SYMPTOMS, VACCINATIONS, VET_VISITS, WEIGHTS
 from rudel.health.vaccinations import create_vaccination, delete_vaccination, update_vaccination
 
@@ -28,7 +29,13 @@ class SymptomViewSet(RecordViewSet[Symptom]):
     collection = SYMPTOMS
 
     def create_record(self, write: DogWrite, fields: dict[str, Any]) -> Symptom:
-        return write.create_record(Symptom, user=write.user, **fields)
+        return create_symptom(write, fields=fields)
+
+    def update_record(self, write: DogWrite, record: Symptom, fields: dict[str, Any]) -> Symptom:
+        return update_symptom(write, record, fields=fields)
+
+    def delete_record(self, write: DogWrite, record: Symptom) -> None:
+        delete_symptom(write, record)
 
 
 class WeightViewSet(RecordViewSet[WeightEntry]):
