@@ -40,7 +40,11 @@ test('nearby help', async ({ openSignedInPhone, household, capture, localize, se
   await page.getByRole('alert').waitFor();
   await capture(page, 'nearby-no-emergency');
 
-  await searchPlace('Lisbon');
+  await searchPlace('Xqz');
+  await page.getByText(localize('No place found', 'Kein Ort gefunden')).waitFor();
+  await capture(page, 'nearby-no-place');
+
+  await page.getByRole('textbox').fill('Lisbon');
   await page.keyboard.press('Enter');
   await page.getByText(localize('No data', 'Keine Daten')).waitFor();
   await capture(page, 'nearby-no-data');
@@ -49,6 +53,9 @@ test('nearby help', async ({ openSignedInPhone, household, capture, localize, se
   await page.reload();
   await page.getByText(localize('No connection', 'Keine Verbindung')).waitFor();
   await capture(page, 'nearby-offline');
+
+  await page.getByText('Sample Practice Schwabing').scrollIntoViewIfNeeded();
+  await capture(page, 'nearby-offline-found-earlier');
 });
 
 test('nearby help at night and on bad reception', async ({ openSignedInPhone, capture, localize }) => {
@@ -69,6 +76,11 @@ test('nearby help at night and on bad reception', async ({ openSignedInPhone, ca
   await page.goto('/nearby-help');
   await page.getByTestId('clinic-card').first().waitFor();
   await capture(page, 'nearby-night');
+
+  await page.route('**/hours', (route) => route.abort());
+  await page.getByTestId('clinic-card').getByText('Sample Night Clinic').click();
+  await page.getByText(localize('Listed as', 'Eingetragen als')).waitFor();
+  await capture(page, 'nearby-clinic-offline');
 
   await page.route('**/clinics?*', () => {});
   await page.reload();
@@ -92,7 +104,34 @@ test('nearby help without a location', async ({ openSignedInPhone, capture, loca
   await page.getByText(localize('Location is off', 'Standort ist aus')).waitFor();
   await capture(page, 'nearby-denied');
 
+  await page.getByRole('textbox').fill('Hamburg');
+  await page.keyboard.press('Enter');
+  await page.getByRole('radio', { name: localize('Saved', 'Kontakte') }).click();
+  await capture(page, 'nearby-saved-empty');
+
+  await page.reload();
+  await page.getByText(localize('Last search', 'Letzte Suche')).waitFor();
+  await capture(page, 'nearby-denied-last-search');
+
   await page.goto(`/dogs/${dog.id}/contacts`);
   await page.getByText(localize('No contacts yet', 'Noch keine Kontakte')).waitFor();
   await capture(page, 'contacts-empty');
+});
+
+test('nearby help on first use', async ({ openSignedInPhone, capture, localize }) => {
+  const { api, page, context } = await openSignedInPhone({
+    device: { permissions: { location: 'undetermined' }, positionMode: 'failing' },
+  });
+  await api.createDog({ emergency_contact: 'Anna 040 66969 120, Ben +49 (0)40 66969 121' });
+  await page.goto('/nearby-help');
+  await page.getByText('Anna').waitFor();
+  await capture(page, 'nearby-permission');
+
+  await page.getByRole('button', { name: localize('Use my location', 'Meinen Standort verwenden') }).click();
+  await page.getByRole('alert').waitFor();
+  await capture(page, 'nearby-no-position');
+
+  await context.setOffline(true);
+  await page.getByText(localize('No connection', 'Keine Verbindung')).waitFor();
+  await capture(page, 'nearby-offline-first-use');
 });

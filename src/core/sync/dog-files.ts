@@ -1,10 +1,14 @@
 import { ApiError } from '@/core/api/api-error';
+import { compareInstants } from '@/core/format';
 
 import type { EngineContext } from './engine-context';
 import { indexById } from './merge-changes';
 import { getDogDirectory } from './record-cache';
-import type { Dog } from './records';
+import { getCollectionPath, type Dog, type RecordOf } from './records';
 import type { SyncState } from './sync-store';
+
+// With at most 10 MB each, this bounds what a new member downloads over mobile data.
+const PREFETCHED_DOCUMENT_COUNT = 5;
 
 /** A file of the server that belongs to a record. Its copy is removed with the record, the dog or the user. */
 export interface DogFile {
@@ -20,7 +24,10 @@ export interface DogFile {
 export interface DogFiles {
   /** Returns the file's path in the `FileStore`, after downloading it if it is not there yet. */
   fetchFile: (file: DogFile) => Promise<string>;
-  /** Removes the files of records that changed or went since `previous`, and downloads each dog's photo. */
+  /**
+   * Removes the files of records that changed or went since `previous`, and downloads each dog's photo. It also
+   * starts to download each dog's newest documents, without waiting for them.
+   */
   refreshFiles: (previous: SyncState['serverDogs']) => Promise<void>;
 }
 
@@ -31,6 +38,30 @@ export function getPhotoApiPath(dogId: string): string {
 export function getPhotoFile(dog: Dog): DogFile | null {
   const name = dog.photo_path?.split('/').at(-1);
   return name ? { dogId: dog.id, recordId: dog.id, name, apiPath: getPhotoApiPath(dog.id) } : null;
+}
+
+export function getDocumentExtension({ mime }: RecordOf<'documents'>): string {
+  return mime === 'application/pdf' ? 'pdf' : 'jpg';
+}
+
+/** A document's content never changes, so the names of its local copies are fixed. */
+export function getDocumentFile(document: RecordOf<'documents'>, variant: 'file' | 'thumbnail'): DogFile {
+  return {
+    dogId: document.dog_id,
+    recordId: document.id,
+    name: `${variant}.${getDocumentExtension(document)}`,
+    apiPath: `${getCollectionPath(document.dog_id, 'documents')}/${document.id}/${variant}`,
+  };
+}
+
+function listPrefetchedFiles(documents: readonly RecordOf<'documents'>[]): DogFile[] {
+  return [...documents]
+    .sort((first, second) => compareInstants(second.created_at, first.created_at))
+    .slice(0, PREFETCHED_DOCUMENT_COUNT)
+    .flatMap((document) => [
+      ...(document.thumbnail_path ? [getDocumentFile(document, 'thumbnail')] : []),
+      getDocumentFile(document, 'file'),
+    ]);
 }
 
 export function createDogFiles({ api, files, fileDirectory, signal, store }: EngineContext): DogFiles {
@@ -63,14 +94,25 @@ export function createDogFiles({ api, files, fileDirectory, signal, store }: Eng
     return runningFetch;
   }
 
+  /** One at a time, which leaves bandwidth for the sync. */
+  async function prefetchFiles(dogFiles: DogFile[]): Promise<void> {
+    for (const file of dogFiles) {
+      if (!signal.aborted) {
+        await fetchFile(file).catch(() => null);
+      }
+    }
+  }
+
   async function refreshFiles(previous: SyncState['serverDogs']): Promise<void> {
     const removedPaths: string[] = [];
     const photoFiles: DogFile[] = [];
+    const documentFiles: DogFile[] = [];
     for (const [dogId, { records }] of Object.entries(store.getState().serverDogs)) {
       const previousRecords = previous[dogId]?.records ?? {};
       const documentsById = indexById(records.documents);
       const removedDocuments = (previousRecords.documents ?? []).filter(({ id }) => !documentsById.has(id));
       removedPaths.push(...removedDocuments.map(({ id }) => getRecordDirectory(dogId, id)));
+      documentFiles.push(...listPrefetchedFiles((records.documents ?? []) as RecordOf<'documents'>[]));
 
       const [previousPhoto, photo] = [previousRecords, records].map(({ dogs = [] }) =>
         dogs[0] ? getPhotoFile(dogs[0] as Dog) : null,
@@ -87,6 +129,7 @@ export function createDogFiles({ api, files, fileDirectory, signal, store }: Eng
       ...removedPaths.map((path) => files.removePath(path)),
       ...photoFiles.map(fetchFile),
     ]);
+    void prefetchFiles(documentFiles);
   }
 
   return { fetchFile, refreshFiles };

@@ -1,4 +1,4 @@
-export { getPhotoApiPath, type DogFile } from './dog-files';
+export { getDocumentExtension, getDocumentFile, getPhotoApiPath, type DogFile } from './dog-files';
 export type { Effect } from './effects';
 export { selectPreference, type Preference } from './preferences';
 export { getCollectionPath } from './records';

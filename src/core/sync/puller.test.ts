@@ -1,4 +1,5 @@
 import { ANNA, BRUNO, buildFeeding, buildTask, LUNA } from '../../../dev/fakes/api';
+import { buildDocument } from '../../../dev/fakes/api/health-builders';
 import { buildMealWrite, startHeadlessPhone } from '../../../test/headless-phone';
 
 import { selectRecords } from './selectors';
@@ -115,6 +116,20 @@ test('every photo is on the phone after a pull', async () => {
   const phone = await startHeadlessPhone({ dogs: [{ ...BRUNO, photo_path: 'photos/a.jpg' }] });
 
   expect(await phone.services.files.findUri(`${BRUNO_PREFIX}/${BRUNO.id}/a.jpg`)).not.toBeNull();
+});
+
+test('the five newest documents are on the phone after a pull', async () => {
+  const documents = [1, 2, 3, 4, 5, 6].map((day) =>
+    buildDocument({ created_at: `2027-01-0${day}T10:00:00Z` }),
+  );
+
+  const { services } = await startHeadlessPhone({ documents });
+  await jest.advanceTimersByTimeAsync(0);
+
+  const uris = await Promise.all(
+    documents.map(({ id }) => services.files.findUri(`${BRUNO_PREFIX}/${id}/file.pdf`)),
+  );
+  expect(uris.map(Boolean)).toEqual([false, true, true, true, true, true]);
 });
 
 test('a dog that is missing from the response is purged with its files', async () => {

@@ -1,20 +1,24 @@
 import { useLocalSearchParams } from 'expo-router';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
-import { FilePdfIcon } from 'phosphor-react-native/src/icons/FilePdf';
 import { FilesIcon } from 'phosphor-react-native/src/icons/Files';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
 import { formatDate } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useServices, type StoredFile } from '@/core/services';
-import { useDogFile, useRecord, type DogFileResult } from '@/core/sync';
+import {
+  getDocumentExtension,
+  getDocumentFile,
+  useDogFile,
+  useRecord,
+  type DogFileResult,
+} from '@/core/sync';
 import { DogGuard } from '@/features/dogs';
 import { SyncBanner } from '@/features/sync-status';
 import {
   Button,
-  Card,
   createStyles,
   EmptyState,
   ErrorState,
@@ -25,12 +29,16 @@ import {
   showToast,
   spacing,
   StackScreen,
+  Text,
   useTheme,
 } from '@/ui';
 
-import { describeFile, getDocumentFile, getFileExtension, isPdf, type HealthDocument } from './documents';
+import { describeFile, isPdf, type HealthDocument } from './documents';
 import { EditDocumentSheet } from './edit-document-sheet';
+import { PdfDrawing } from './pdf-drawing';
 import { ZoomableImage } from './zoomable-image';
+
+const PDF_DRAWING_HEIGHT_SHARE = 0.28;
 
 export function DocumentScreen(): ReactElement {
   return <DogGuard>{(dog) => <DocumentViewer dogId={dog.id} />}</DogGuard>;
@@ -60,7 +68,7 @@ function DocumentViewer({ dogId }: { dogId: string }): ReactElement {
 
   const storedFile = file.copy && {
     path: file.copy.path,
-    name: `${document.title}.${getFileExtension(document)}`,
+    name: `${document.title}.${getDocumentExtension(document)}`,
     mimeType: document.mime,
   };
 
@@ -86,6 +94,7 @@ function DocumentViewer({ dogId }: { dogId: string }): ReactElement {
       }
       footer={
         <Button
+          variant={isPdf(document.mime) ? 'secondary' : 'primary'}
           icon={ExportIcon}
           label={t('common:share')}
           isDisabled={!storedFile}
@@ -119,6 +128,7 @@ function DocumentContent({ document, file, onOpenPdf }: DocumentContentProps): R
   const { t } = useTranslation(['health', 'ui']);
   const styles = useStyles();
   const { colors } = useTheme();
+  const { height } = useWindowDimensions();
   if (!file.copy && file.error) {
     return (
       <ScreenScrollView>
@@ -129,15 +139,11 @@ function DocumentContent({ document, file, onOpenPdf }: DocumentContentProps): R
   if (file.copy && isPdf(document.mime)) {
     return (
       <ScreenScrollView>
-        <Card style={styles.pdf}>
-          <EmptyState
-            icon={FilePdfIcon}
-            tone="appointment"
-            title={describeFile(document.mime, document.size_bytes)}
-          >
-            <Button variant="secondary" label={t('documents.openPdf')} onPress={onOpenPdf} />
-          </EmptyState>
-        </Card>
+        <View style={styles.pdf}>
+          <PdfDrawing size={height * PDF_DRAWING_HEIGHT_SHARE} />
+          <Text color="muted">{describeFile(document.mime, document.size_bytes)}</Text>
+          <Button label={t('documents.openPdf')} onPress={onOpenPdf} style={styles.openButton} />
+        </View>
       </ScreenScrollView>
     );
   }
@@ -146,7 +152,7 @@ function DocumentContent({ document, file, onOpenPdf }: DocumentContentProps): R
       {file.copy ? (
         <ZoomableImage uri={file.copy.uri} label={document.title} />
       ) : (
-        <ActivityIndicator aria-label={t('ui:loading')} color={colors.primary} />
+        <ActivityIndicator accessibilityLabel={t('ui:loading')} color={colors.primary} />
       )}
     </View>
   );
@@ -162,5 +168,14 @@ const useStyles = createStyles(({ tones }) => ({
     overflow: 'hidden',
     backgroundColor: tones.other.soft,
   },
-  pdf: { flexGrow: 1, justifyContent: 'center' },
+  pdf: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: tones.appointment.soft,
+  },
+  openButton: { minWidth: 200 },
 }));

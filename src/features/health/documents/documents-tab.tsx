@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDate, formatPercent, joinDetails } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
-import { useDogFile, useIsPending, useRecords, useUploadProgress } from '@/core/sync';
+import { getDocumentFile, useDogFile, useIsPending, useRecords, useUploadProgress } from '@/core/sync';
 import { EmptyState, GroupedList, ProgressBar, Row } from '@/ui';
 
 import { groupByPeriod, sortNewestFirst } from '../records/sections';
 
-import { describeFile, getDocumentFile, isPdf, openDocument, type HealthDocument } from './documents';
+import { describeFile, isPdf, openDocument, type HealthDocument } from './documents';
 import { FileTile } from './file-tile';
 
 export function DocumentsTab({ dogId }: { dogId: string }): ReactElement {

@@ -5,13 +5,7 @@ import { createRequiredTextSchema, formatFileSize, joinDetails } from '@/core/fo
 import { getTranslator } from '@/core/i18n';
 import { createId } from '@/core/id';
 import type { LocalFile } from '@/core/services';
-import {
-  buildCreateWrite,
-  getCollectionPath,
-  type DogFile,
-  type RecordOf,
-  type WriteInput,
-} from '@/core/sync';
+import { buildCreateWrite, type RecordOf, type WriteInput } from '@/core/sync';
 
 export type HealthDocument = RecordOf<'documents'>;
 
@@ -45,20 +39,6 @@ export function describeFile(mime: string, sizeBytes: number): string {
     getTranslator('health')(isPdf(mime) ? 'documents.pdf' : 'documents.photo'),
     formatFileSize(sizeBytes),
   ]);
-}
-
-export function getFileExtension({ mime }: HealthDocument): string {
-  return isPdf(mime) ? 'pdf' : 'jpg';
-}
-
-/** A document's content never changes, so the names of its local copies are fixed. */
-export function getDocumentFile(document: HealthDocument, variant: 'file' | 'thumbnail'): DogFile {
-  return {
-    dogId: document.dog_id,
-    recordId: document.id,
-    name: `${variant}.${getFileExtension(document)}`,
-    apiPath: `${getCollectionPath(document.dog_id, 'documents')}/${document.id}/${variant}`,
-  };
 }
 
 export function buildUploadWrite(dogId: string, title: string, file: LocalFile): WriteInput {

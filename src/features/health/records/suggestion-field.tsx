@@ -7,7 +7,7 @@ import { Chip, ChipGroup, FormTextField, spacing } from '@/ui';
 
 import { filterSuggestions } from './common-names';
 
-const MAX_SUGGESTION_COUNT = 12;
+const MAX_SUGGESTION_COUNT = 20;
 
 interface SuggestionFieldProps {
   /** A text field of the surrounding form. */

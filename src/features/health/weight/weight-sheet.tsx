@@ -71,6 +71,7 @@ export function WeightSheet({ dogId, entry, onClose }: WeightSheetProps): ReactE
         label={t('weight.inUnit', { unit: weightUnit })}
         inputMode="decimal"
         selectTextOnFocus
+        autoFocus={!entry}
       />
       <FormDateField control={form.control} name="on" label={t('weight.date')} maximumDate={today} />
     </FormSheet>

@@ -98,6 +98,7 @@ export const health: Translation<'health'> = {
     choosePdf: 'PDF auswählen',
     title: 'Titel',
     commonTitles: {
+      findings: 'Befund',
       passport: 'Heimtierausweis',
       labResult: 'Laborbefund',
       invoice: 'Rechnung',
@@ -138,6 +139,9 @@ export const health: Translation<'health'> = {
     diarrhoea: 'Durchfall',
     limping: 'Humpeln',
     itching: 'Juckreiz',
+    seizure: 'Krampfanfall',
+    trembling: 'Zittern',
+    weakness: 'Schwäche',
     coughing: 'Husten',
     appetiteLoss: 'Appetitlosigkeit',
     lethargy: 'Mattigkeit',
@@ -145,7 +149,6 @@ export const health: Translation<'health'> = {
     fever: 'Fieber',
     sneezing: 'Niesen',
     earScratching: 'Kratzen am Ohr',
-    seizure: 'Krampfanfall',
   },
   errors: {
     due_before_given: 'Wähle einen Tag nach der Impfung.',

@@ -96,6 +96,7 @@ export const health = {
     choosePdf: 'Choose a PDF',
     title: 'Title',
     commonTitles: {
+      findings: 'Vet’s findings',
       passport: 'Pet passport',
       labResult: 'Lab result',
       invoice: 'Invoice',
@@ -135,6 +136,9 @@ export const health = {
     diarrhoea: 'Diarrhoea',
     limping: 'Limping',
     itching: 'Itching',
+    seizure: 'Seizure',
+    trembling: 'Trembling',
+    weakness: 'Weakness',
     coughing: 'Coughing',
     appetiteLoss: 'Loss of appetite',
     lethargy: 'Lethargy',
@@ -142,7 +146,6 @@ export const health = {
     fever: 'Fever',
     sneezing: 'Sneezing',
     earScratching: 'Ear scratching',
-    seizure: 'Seizure',
   },
   errors: {
     due_before_given: 'Choose a day after the vaccination.',
