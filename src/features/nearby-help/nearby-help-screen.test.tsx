@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -211,6 +212,18 @@ test("a failed search offers the dog's emergency contact", async () => {
   });
 
   expect(screen.getByRole('button', { name: 'Call Anna 040 66969 120' })).toBeOnTheScreen();
+});
+
+test('signing out removes the clinics found earlier from the phone', async () => {
+  const readStorage = async () =>
+    JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  const { runtime } = await renderScreen();
+  expect(await readStorage()).toContain('Sample Practice');
+
+  await act(() => runtime.session.signOut());
+  await advanceTime(1);
+
+  expect(await readStorage()).not.toContain('Sample Practice');
 });
 
 describe('a search for another place', () => {

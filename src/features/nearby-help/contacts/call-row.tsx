@@ -40,18 +40,22 @@ export function CallRow({ title, subtitle, phones, isLarge = false }: CallRowPro
           />
         )}
       </View>
-      {phones.length > 1 &&
-        phones.map((phone) => (
-          <Button
-            key={phone}
-            variant="secondary"
-            size="small"
-            icon={PhoneIcon}
-            label={phone}
-            accessibilityLabel={t('callLabel', { name: phone })}
-            onPress={() => callPhone(phone)}
-          />
-        ))}
+      {phones.length > 1 && (
+        <View style={styles.buttons}>
+          {phones.map((phone) => (
+            <Button
+              key={phone}
+              variant="secondary"
+              size="small"
+              icon={PhoneIcon}
+              label={phone}
+              accessibilityLabel={t('callLabel', { name: phone })}
+              onPress={() => callPhone(phone)}
+              style={styles.button}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -60,4 +64,6 @@ const styles = StyleSheet.create({
   container: { gap: spacing.sm, paddingHorizontal: 14, paddingVertical: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

@@ -24,7 +24,7 @@ export const nearbyHelp = {
   },
   offline: {
     title: 'No connection',
-    message: 'Searching for vets needs the internet.',
+    message: 'The search needs the internet.',
   },
   lastFound: {
     title: 'Vets found earlier',
