@@ -220,7 +220,7 @@ test('signing out removes the clinics found earlier from the phone', async () =>
   const { runtime } = await renderScreen();
   expect(await readStorage()).toContain('Sample Practice');
 
-  await act(() => runtime.session.signOut());
+  await act(() => runtime.session.clear());
   await advanceTime(1);
 
   expect(await readStorage()).not.toContain('Sample Practice');

@@ -79,3 +79,14 @@ test('the daily amount of a food leaves out entries without an amount', () => {
     { entryCount: 1, dailyAmount: null },
   ]);
 });
+
+test('refused meals are counted apart, and do not lower the daily amount', () => {
+  const feedings = [180, 0, 0].map((amount, index) =>
+    buildFeeding({ at: `2027-01-1${index}T07:00:00Z`, amount }),
+  );
+
+  expect(summarizeFeedings(feedings)).toMatchObject([
+    { entryCount: 2, dailyAmount: 0 },
+    { entryCount: 1, dailyAmount: 180 },
+  ]);
+});
