@@ -35,6 +35,7 @@ export function SyncBanner(): ReactElement | null {
     <View style={styles.banners}>
       {isOffline && (
         <Banner
+          isPinned
           icon={CloudSlashIcon}
           message={joinDetails([t('offline'), !isTokenExpired && waitingText])}
           action={
@@ -46,6 +47,7 @@ export function SyncBanner(): ReactElement | null {
       )}
       {isTokenExpired && (
         <Banner
+          isPinned
           icon={LockSimpleIcon}
           tone="warning"
           message={joinDetails([t('expired'), waitingText])}
@@ -54,6 +56,7 @@ export function SyncBanner(): ReactElement | null {
       )}
       {failedCount > 0 && (
         <Banner
+          isPinned
           icon={WarningIcon}
           tone="danger"
           message={t('failed', { count: failedCount })}

@@ -9,17 +9,28 @@ import type { Action } from './section';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
 
+const MAX_PINNED_FONT_SCALE = 1.3;
+
 export interface BannerProps {
   message: string;
   icon: Icon;
   tone?: Tone;
   action?: Action;
+  /** Limits the text size of a banner that does not scroll, so that it leaves room for the content. */
+  isPinned?: boolean;
 }
 
-export function Banner({ message, icon: BannerIcon, tone = 'other', action }: BannerProps): ReactElement {
+export function Banner({
+  message,
+  icon: BannerIcon,
+  tone = 'other',
+  action,
+  isPinned = false,
+}: BannerProps): ReactElement {
   const { strong, soft } = useTheme().tones[tone];
   const isLargeText = useIsLargeText();
   const isAlert = tone === 'danger' || tone === 'warning';
+  const maxFontScale = isPinned ? MAX_PINNED_FONT_SCALE : undefined;
   useAnnouncement(isAlert ? message : undefined);
   return (
     <View
@@ -32,13 +43,19 @@ export function Banner({ message, icon: BannerIcon, tone = 'other', action }: Ba
         <Text
           variant="captionStrong"
           color={tone}
+          maxFontSizeMultiplier={maxFontScale}
           style={[styles.message, { flexBasis: isLargeText ? 'auto' : '55%' }]}
         >
           {message}
         </Text>
         {action && (
           <PressableScale onPress={action.onPress} style={styles.action}>
-            <Text variant="captionStrong" color={tone} style={styles.actionLabel}>
+            <Text
+              variant="captionStrong"
+              color={tone}
+              maxFontSizeMultiplier={maxFontScale}
+              style={styles.actionLabel}
+            >
               {action.label}
             </Text>
           </PressableScale>

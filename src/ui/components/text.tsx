@@ -27,12 +27,19 @@ export interface TextProps extends NativeTextProps {
   align?: TextStyle['textAlign'];
 }
 
-export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE,
+  ...props
+}: TextProps): ReactElement {
   const { colors, tones } = useTheme();
   const isNeutral = color === 'text' || color === 'muted' || color === 'onPrimary';
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       android_hyphenationFrequency={
         PixelRatio.getFontScale() >= MIN_HYPHENATED_FONT_SCALE ? 'normal' : 'none'
       }

@@ -88,7 +88,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.inverseSurface,
     boxShadow: shadows.floating,
   },
-  stackedToast: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+  stackedToast: { flexDirection: 'column', alignItems: 'stretch', gap: 0, paddingBottom: spacing.sm },
   content: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
   message: { flex: 1, paddingVertical: spacing.md, color: colors.onInverse },
   action: {
