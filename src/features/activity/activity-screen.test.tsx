@@ -1,10 +1,10 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { BEN, BRUNO, LUNA } from '../../../dev/fakes/api';
+import { BEN, BRUNO, buildTask, LUNA } from '../../../dev/fakes/api';
 import { buildActivitySummary, buildStreak, buildWalk } from '../../../dev/fakes/api/activity-builders';
 import { pressControl, typeText } from '../../../test/interactions';
 import { setLocale } from '../../../test/locale';
-import { advanceTime, renderElement } from '../../../test/render';
+import { advanceTime, renderApp, renderElement } from '../../../test/render';
 
 import { DogActivity } from './activity-screen';
 
@@ -144,6 +144,72 @@ test('a streak that begins tomorrow does not replace the running one', async () 
   await renderScreen({ activity_summaries: [buildActivitySummary({ latest_streaks })] });
 
   expect(screen.getByText('5 days in a row')).toBeOnTheScreen();
+});
+
+test('a member in another time zone is told whose days count', async () => {
+  await renderElement(<DogActivity dog={{ ...BRUNO, time_zone: 'America/New_York' }} />);
+
+  expect(screen.getByText(/count days in the time zone where Bruno lives/)).toBeOnTheScreen();
+});
+
+test("the goal's link opens the dog's profile", async () => {
+  await renderApp(`/dogs/${BRUNO.id}/activity`);
+
+  await pressControl('Change the daily goal');
+
+  expect(screen.getByLabelText('Daily activity goal')).toHaveDisplayValue('45');
+});
+
+describe('a planned walk', () => {
+  const task = buildTask({
+    title: 'Morning walk',
+    category: 'activity',
+    due_at: '2027-01-15T09:00:00+01:00',
+  });
+
+  async function openEntrySheet() {
+    const environment = await renderScreen({ tasks: [task] });
+    await pressControl('Log an activity');
+    return environment;
+  }
+
+  test('is completed by an entry at its time', async () => {
+    const { api } = await openEntrySheet();
+
+    await pressControl('Save');
+
+    expect(api.records.list('tasks')).toMatchObject([{ state: 'done' }]);
+  });
+
+  test('stays open when the switch is off', async () => {
+    const { api } = await openEntrySheet();
+
+    await pressControl('Mark Morning walk 09:00 as done', 'switch');
+    await pressControl('Save');
+
+    expect(api.records.list('tasks')).toMatchObject([{ state: 'open' }]);
+  });
+
+  test('reopens when that entry is deleted', async () => {
+    const { api } = await openEntrySheet();
+    await pressControl('Save');
+
+    await pressControl(/Walk · 30 min/);
+    await pressControl('Delete');
+
+    expect(api.records.list('tasks')).toMatchObject([{ state: 'open' }]);
+  });
+
+  test('is completed again when the deletion is undone', async () => {
+    const { api } = await openEntrySheet();
+    await pressControl('Save');
+    await pressControl(/Walk · 30 min/);
+    await pressControl('Delete');
+
+    await pressControl('Undo');
+
+    expect(api.records.list('tasks')).toMatchObject([{ state: 'done' }]);
+  });
 });
 
 describe('the dogs of a new walk', () => {

@@ -1,11 +1,12 @@
+import { router } from 'expo-router';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState, type ReactElement } from 'react';
 
-import { addDays, getWeekStart, useToday } from '@/core/format';
+import { addDays, getDeviceTimeZone, getWeekStart, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import type { Dog } from '@/core/sync';
 import { ArchivedBanner, DogGuard, DogScreen } from '@/features/dogs';
-import { IconButton, RowGroup } from '@/ui';
+import { Button, IconButton, RowGroup, Text } from '@/ui';
 
 import { WalkSheet } from './entry/walk-sheet';
 import { useHealthConnection } from './health/use-health-connection';
@@ -57,7 +58,15 @@ export function DogActivity({ dog }: { dog: Dog }): ReactElement {
           <WorkoutsRow dogId={dog.id} connection={healthConnection} />
         )}
       </RowGroup>
+      {dog.time_zone !== getDeviceTimeZone() && (
+        <Text variant="caption" color="muted">
+          {t('streak.homeZoneHint', { name: dog.name })}
+        </Text>
+      )}
       {!week.isLoading && !week.error && <WeekLog days={week.progress.days} />}
+      {isActive && (
+        <Button variant="plain" label={t('changeGoal')} onPress={() => router.push(`/dogs/${dog.id}/edit`)} />
+      )}
       {isAdding && <WalkSheet dogId={dog.id} offersTimer={false} onClose={() => setIsAdding(false)} />}
     </DogScreen>
   );

@@ -5,7 +5,7 @@ import { PersonSimpleWalkIcon } from 'phosphor-react-native/src/icons/PersonSimp
 import { formatDuration, joinDetails, MINUTE_MS } from '@/core/format';
 import { getTranslator } from '@/core/i18n';
 import { createId } from '@/core/id';
-import { buildCreateWrite, buildDeleteWrite, type RecordOf, type WriteInput } from '@/core/sync';
+import type { RecordOf } from '@/core/sync';
 import type { Icon } from '@/ui';
 
 export type Activity = RecordOf<'activities'>;
@@ -59,12 +59,4 @@ type RequiredField = 'dog_id' | 'user_id' | 'start_at' | 'duration_min' | 'sourc
 
 export function buildActivity(fields: Pick<Activity, RequiredField> & Partial<Activity>): Activity {
   return { id: createId(), kind: 'walk', distance_km: null, note: null, health_sample_id: null, ...fields };
-}
-
-export function buildActivityCreateWrite(record: Activity): WriteInput {
-  return buildCreateWrite({ collection: 'activities', record, label: describeActivity(record) });
-}
-
-export function buildActivityDeleteWrite(record: Activity): WriteInput {
-  return buildDeleteWrite({ collection: 'activities', record, label: describeActivity(record) });
 }

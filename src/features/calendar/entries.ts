@@ -7,7 +7,7 @@ type EntryCollection = 'tasks' | 'feedings' | 'activities' | 'vet_visits' | 'rou
 
 export type EntrySources = { [Collection in EntryCollection]: readonly RecordOf<Collection>[] };
 
-interface Placement {
+interface EntryPosition {
   category: TaskCategory;
   date: PlainDate;
   /** Null for an all-day entry. */
@@ -16,7 +16,7 @@ interface Placement {
 
 /** An entry of `routines` or `vaccinations` is a marker: a due date for which no task exists yet. */
 export type CalendarEntry = {
-  [Collection in EntryCollection]: Placement & {
+  [Collection in EntryCollection]: EntryPosition & {
     id: string;
     collection: Collection;
     record: RecordOf<Collection>;
@@ -30,12 +30,12 @@ export const DAY_PARTS = ['allDay', 'morning', 'afternoon', 'evening'] as const;
 function createEntry<Collection extends EntryCollection>(
   collection: Collection,
   record: RecordOf<Collection>,
-  placement: Placement,
+  position: EntryPosition,
 ): CalendarEntry {
-  return { id: record.id, collection, record, ...placement } as CalendarEntry;
+  return { id: record.id, collection, record, ...position } as CalendarEntry;
 }
 
-function placeInstant(category: TaskCategory, instant: string): Placement {
+function buildTimedPosition(category: TaskCategory, instant: string): EntryPosition {
   const time = new Date(instant);
   return { category, date: toPlainDate(time), timeMs: time.getTime() };
 }
@@ -56,11 +56,13 @@ function listLogEntries({ tasks, feedings, activities, vet_visits }: EntrySource
   return [
     ...feedings
       .filter((feeding) => !completionIds.has(feeding.id))
-      .map((feeding) => createEntry('feedings', feeding, placeInstant('feeding', feeding.at))),
+      .map((feeding) => createEntry('feedings', feeding, buildTimedPosition('feeding', feeding.at))),
     ...activities.map((activity) =>
-      createEntry('activities', activity, placeInstant('activity', activity.start_at)),
+      createEntry('activities', activity, buildTimedPosition('activity', activity.start_at)),
     ),
-    ...vet_visits.map((visit) => createEntry('vet_visits', visit, placeInstant('appointment', visit.at))),
+    ...vet_visits.map((visit) =>
+      createEntry('vet_visits', visit, buildTimedPosition('appointment', visit.at)),
+    ),
   ];
 }
 

@@ -40,7 +40,9 @@ export function ChallengePickerSheet({
               <Row
                 {...METRIC_SYMBOLS[challenge.metric]}
                 title={getChallengeTitle(challenge)}
-                subtitle={t('challenges.period', { periodDays: challenge.period_days })}
+                subtitle={t(`challenges.summaries.${challenge.metric}`, {
+                  periodDays: challenge.period_days,
+                })}
                 trailing={<PlusIcon color={colors.primary} size={20} weight="bold" />}
               />
             </PressableScale>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -33,9 +33,15 @@ export function setAmounts(form: ActivityForm, amounts: AmountInput[]): void {
 interface ActivityFieldsProps {
   form: ActivityForm;
   onAmountsChange: (amounts: AmountInput[]) => void;
+  /** More fields, above the note. */
+  children?: ReactNode;
 }
 
-export function ActivityFields({ form: { control }, onAmountsChange }: ActivityFieldsProps): ReactElement {
+export function ActivityFields({
+  form: { control },
+  onAmountsChange,
+  children,
+}: ActivityFieldsProps): ReactElement {
   const { t } = useTranslation('activity');
   const dogs = useAllDogs();
   const isLargeText = useIsLargeText();
@@ -82,6 +88,7 @@ export function ActivityFields({ form: { control }, onAmountsChange }: ActivityF
         </FieldRow>
       ))}
       <FormDateTimeField control={control} name="startAt" label={t('entry.start')} />
+      {children}
       <FormTextField control={control} name="note" label={t('entry.note')} isOptional multiline />
     </>
   );

@@ -3,17 +3,21 @@ import { useState, type ReactElement } from 'react';
 import { useCurrentUser } from '@/core/auth';
 import { useTranslation } from '@/core/i18n';
 import { createId } from '@/core/id';
-import { buildUpdateWrite, useMemberNames, useSubmitWrites } from '@/core/sync';
+import {
+  buildUpdateWrite,
+  selectRecords,
+  useMemberNames,
+  useSubmitWrites,
+  useSyncClient,
+  type WriteInput,
+} from '@/core/sync';
 import { useUndoableWrites } from '@/features/sync-status';
+import { selectLatestTask } from '@/features/tasks';
 import { FormSheet, requestConfirmation, useZodForm } from '@/ui';
 
-import {
-  buildActivityCreateWrite,
-  buildActivityDeleteWrite,
-  buildNote,
-  describeActivity,
-  type Activity,
-} from '../activity';
+import { buildNote, describeActivity, type Activity } from '../activity';
+import { findCompletedTask } from '../activity-tasks';
+import { buildDeleteWrites, buildLogWrites } from '../activity-writes';
 
 import { ActivityFields, setAmounts } from './activity-fields';
 import { createActivitySchema, toFormInput, type ActivityFormValues } from './activity-form';
@@ -32,6 +36,7 @@ export function EditActivitySheet({
   const [activity] = useState(currentActivity);
   const user = useCurrentUser();
   const getMemberName = useMemberNames(activity.dog_id);
+  const { store } = useSyncClient();
   const submitWrites = useSubmitWrites();
   const runUndoableWrites = useUndoableWrites();
   const initialInput = toFormInput(activity);
@@ -70,12 +75,17 @@ export function EditActivitySheet({
       }));
     if (isConfirmed) {
       onClose();
+      const state = store.getState();
+      const task = findCompletedTask(selectRecords(state, 'tasks', activity.dog_id), activity);
+      const buildUndoWrites = (): WriteInput[] =>
+        buildLogWrites(
+          [{ ...currentActivity, id: createId() }],
+          task && [selectLatestTask(store.getState(), task)],
+        );
       await runUndoableWrites({
-        writes: [buildActivityDeleteWrite(activity)],
+        writes: buildDeleteWrites(state, [activity]),
         message: t('entry.deleted'),
-        buildUndoWrites: isOwn
-          ? () => [buildActivityCreateWrite({ ...currentActivity, id: createId() })]
-          : undefined,
+        buildUndoWrites: isOwn ? buildUndoWrites : undefined,
       });
     }
   }

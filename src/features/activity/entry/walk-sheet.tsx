@@ -2,21 +2,19 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useCurrentUser } from '@/core/auth';
-import { MINUTE_MS, parseDecimal } from '@/core/format';
+import { formatList, MINUTE_MS, parseDecimal } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
-import { useSubmitWrites } from '@/core/sync';
+import { useRecordsOfDogs } from '@/core/sync';
 import { DogSelector } from '@/features/dogs';
-import { Button, Divider, FormSheet, showToast, useZodForm } from '@/ui';
+import { formatTaskTitle } from '@/features/tasks';
+import { Button, Divider, FormSheet, RowGroup, SwitchRow, useZodForm } from '@/ui';
 
-import {
-  buildActivity,
-  buildActivityCreateWrite,
-  buildActivityDeleteWrite,
-  MAX_DURATION_MIN,
-} from '../activity';
+import { buildActivity, MAX_DURATION_MIN } from '../activity';
+import { findPlannedTask } from '../activity-tasks';
 import { StartIcon } from '../timer/timer-icons';
 import { useWalkTimer } from '../timer/use-walk-timer';
 import { useLastWalk } from '../use-last-walk';
+import { useLogActivities } from '../use-log-activities';
 
 import { ActivityFields, setAmounts } from './activity-fields';
 import { createActivitySchema, selectDogs, type ActivityFormValues, type AmountInput } from './activity-form';
@@ -32,7 +30,7 @@ export interface WalkSheetProps {
 export function WalkSheet({ dogId, offersTimer = true, onClose }: WalkSheetProps): ReactElement {
   const { t } = useTranslation('activity');
   const user = useCurrentUser();
-  const submitWrites = useSubmitWrites();
+  const logActivities = useLogActivities();
   const { walk, startWalk } = useWalkTimer();
   const lastWalk = useLastWalk(dogId);
   const [openedAtMs] = useState(Date.now);
@@ -47,8 +45,18 @@ export function WalkSheet({ dogId, offersTimer = true, onClose }: WalkSheetProps
     startAt: getStartAt(lastWalk.durationMin),
     note: '',
   });
-  const amounts = useWatch({ control: form.control, name: 'amounts' });
+  const [amounts, startAt] = useWatch({ control: form.control, name: ['amounts', 'startAt'] });
   const dogIds = amounts.map((amount) => amount.dogId);
+  const [completesTasks, setCompletesTasks] = useState(true);
+  const tasks = useRecordsOfDogs('tasks', dogIds);
+  const plannedTasks = amounts.flatMap(
+    (amount) =>
+      findPlannedTask(tasks, {
+        dog_id: amount.dogId,
+        start_at: startAt.toISOString(),
+        duration_min: parseDecimal(amount.duration) ?? 0,
+      }) ?? [],
+  );
 
   // Until the user picks a start, the activity is one that has just ended.
   function changeAmounts(newAmounts: AmountInput[]): void {
@@ -60,16 +68,15 @@ export function WalkSheet({ dogId, offersTimer = true, onClose }: WalkSheetProps
   }
 
   async function saveActivities(values: ActivityFormValues): Promise<void> {
-    const { kind, startAt, note } = values;
+    const { kind, note } = values;
     const sharedFields = { kind, user_id: user.id, start_at: startAt.toISOString(), note: note || null };
     const activities = values.amounts.map((amount) =>
       buildActivity({ ...sharedFields, ...amount, source: 'manual' }),
     );
-    await submitWrites(...activities.map(buildActivityCreateWrite));
-    showToast({
+    await logActivities({
+      activities,
+      tasks: completesTasks ? plannedTasks : [],
       message: t(`entry.saved.${kind}`),
-      // WriteNoticeHost reports a storage failure.
-      onUndo: () => void submitWrites(...activities.map(buildActivityDeleteWrite)).catch(() => undefined),
     });
   }
 
@@ -87,7 +94,19 @@ export function WalkSheet({ dogId, offersTimer = true, onClose }: WalkSheetProps
           <Divider />
         </>
       )}
-      <ActivityFields form={form} onAmountsChange={changeAmounts} />
+      <ActivityFields form={form} onAmountsChange={changeAmounts}>
+        {plannedTasks.length > 0 && (
+          <RowGroup>
+            <SwitchRow
+              label={t('entry.completeTasks', {
+                tasks: formatList([...new Set(plannedTasks.map(formatTaskTitle))]),
+              })}
+              value={completesTasks}
+              onChange={setCompletesTasks}
+            />
+          </RowGroup>
+        )}
+      </ActivityFields>
     </FormSheet>
   );
 }

@@ -48,6 +48,33 @@ test("steps show beside the week and add nothing to the dog's minutes", async ()
   expect(screen.getByText('0 of 315 min')).toBeOnTheScreen();
 });
 
+test('a workout that was left unassigned is no longer announced', async () => {
+  await connectOnActivityScreen();
+
+  await pressControl('Close');
+
+  expect(screen.getByRole('button', { name: /Import workouts/ })).toBeOnTheScreen();
+});
+
+test('a workout that ends after the list was closed is announced', async () => {
+  const { device } = await connectOnActivityScreen();
+  await pressControl('Close');
+
+  const laterWorkout = {
+    ...WORKOUT,
+    id: 'sample-2',
+    startAt: '2027-01-15T09:00Z',
+    endAt: '2027-01-15T09:30Z',
+  };
+  device.configure({ workouts: [WORKOUT, laterWorkout] });
+  // The next day has its own query, so the store is read again.
+  jest.setSystemTime(new Date('2027-01-16T09:00:00+01:00'));
+  await advanceTime(60_000);
+  await advanceTime(10);
+
+  expect(screen.getByText('1 workout on your phone')).toBeOnTheScreen();
+});
+
 test('a workout is assigned to each selected dog', async () => {
   const { api } = await connectOnActivityScreen({ records: { dogs: [BRUNO, LUNA] } });
 

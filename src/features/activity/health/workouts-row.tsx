@@ -1,13 +1,21 @@
 import { HeartbeatIcon } from 'phosphor-react-native/src/icons/Heartbeat';
 import { useState, type ReactElement } from 'react';
+import { z } from 'zod';
 
 import { useTranslation } from '@/core/i18n';
-import { useRecords } from '@/core/sync';
+import { usePreference, useRecords, type Preference } from '@/core/sync';
 import { Row } from '@/ui';
 
 import type { HealthConnection } from './use-health-connection';
 import { selectAssignableWorkouts } from './workouts';
 import { WorkoutsSheet } from './workouts-sheet';
+
+// When the list was last closed. A workout that was left unassigned then was probably without the dog.
+const REVIEWED_AT_MS: Preference<number> = {
+  key: 'workouts-reviewed-at',
+  schema: z.number(),
+  defaultValue: 0,
+};
 
 export function WorkoutsRow({
   dogId,
@@ -19,7 +27,16 @@ export function WorkoutsRow({
   const { t } = useTranslation('activity');
   const activities = useRecords('activities', dogId);
   const [isOpen, setIsOpen] = useState(false);
-  const count = selectAssignableWorkouts(connection.workouts, [dogId], activities).length;
+  const [reviewedAtMs, setReviewedAtMs] = usePreference(REVIEWED_AT_MS);
+  const newWorkouts = connection.workouts.filter(({ endAt }) => endAt.getTime() > reviewedAtMs);
+  const count = selectAssignableWorkouts(newWorkouts, [dogId], activities).length;
+
+  function closeSheet(): void {
+    setIsOpen(false);
+    if (connection.workouts.length > 0) {
+      void setReviewedAtMs(Date.now());
+    }
+  }
 
   function getSubtitle(): string {
     if (connection.status === 'connected') {
@@ -37,7 +54,7 @@ export function WorkoutsRow({
         subtitle={getSubtitle()}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <WorkoutsSheet dogId={dogId} connection={connection} onClose={() => setIsOpen(false)} />}
+      {isOpen && <WorkoutsSheet dogId={dogId} connection={connection} onClose={closeSheet} />}
     </>
   );
 }

@@ -5,10 +5,9 @@ import { useCurrentUser } from '@/core/auth';
 import { useTranslation } from '@/core/i18n';
 import { useRecordsOfDogs } from '@/core/sync';
 import { DogSelector } from '@/features/dogs';
-import { useUndoableWrites } from '@/features/sync-status';
 import { Button, EmptyState, RowGroup, Sheet, Text } from '@/ui';
 
-import { buildActivityCreateWrite, buildActivityDeleteWrite } from '../activity';
+import { useLogActivities } from '../use-log-activities';
 
 import { ConnectionNotice } from './connection-notice';
 import { WORKOUT_WINDOW_DAYS, type HealthConnection } from './use-health-connection';
@@ -24,7 +23,7 @@ interface WorkoutsSheetProps {
 export function WorkoutsSheet({ dogId, connection, onClose }: WorkoutsSheetProps): ReactElement {
   const { t } = useTranslation(['activity', 'ui']);
   const user = useCurrentUser();
-  const runUndoableWrites = useUndoableWrites();
+  const logActivities = useLogActivities();
   const [dogIds, setDogIds] = useState([dogId]);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   // A ref, because several taps can arrive before the next render.
@@ -47,14 +46,12 @@ export function WorkoutsSheet({ dogId, connection, onClose }: WorkoutsSheetProps
     const activities = selectedItems.flatMap((item) =>
       item.dogIds.map((id) => convertWorkout(item.workout, { dog_id: id, user_id: user.id })),
     );
-    const isStored = await runUndoableWrites({
-      writes: activities.map(buildActivityCreateWrite),
-      message: t('health.assigned', { count }),
-      buildUndoWrites: () => activities.map(buildActivityDeleteWrite),
-    });
-    isSavingRef.current = isStored;
-    if (isStored) {
+    try {
+      await logActivities({ activities, message: t('health.assigned', { count }) });
       onClose();
+    } catch {
+      // WriteNoticeHost reports the storage failure.
+      isSavingRef.current = false;
     }
   }
 

@@ -1,26 +1,23 @@
 import { z } from 'zod';
 
 import { useCurrentUser } from '@/core/auth';
-import { formatDuration } from '@/core/format';
+import { formatDuration, formatList } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { createId } from '@/core/id';
 import {
   selectRecord,
+  selectRecords,
   useAllDogs,
   usePreference,
-  useSubmitWrites,
   useSyncClient,
   type Dog,
   type Preference,
 } from '@/core/sync';
-import { playHaptic, showToast } from '@/ui';
+import { playHaptic } from '@/ui';
 
-import {
-  buildActivity,
-  buildActivityCreateWrite,
-  buildActivityDeleteWrite,
-  getDurationMin,
-} from '../activity';
+import { buildActivity, getDurationMin } from '../activity';
+import { findPlannedTask } from '../activity-tasks';
+import { useLogActivities } from '../use-log-activities';
 
 const storedWalkSchema = z.object({
   startAt: z.iso.datetime(),
@@ -47,7 +44,10 @@ export interface WalkTimer {
   startWalk: (dogIds: string[]) => void;
   setDogs: (dogIds: string[]) => void;
   discardWalk: () => void;
-  /** Logs one activity for each dog. If the phone's storage fails, it rejects and the walk keeps running. */
+  /**
+   * Logs one activity for each dog, which completes its planned task. If the phone's storage fails, it rejects
+   * and the walk keeps running.
+   */
   saveWalk: (endAt: Date) => Promise<void>;
 }
 
@@ -56,7 +56,7 @@ export function useWalkTimer(): WalkTimer {
   const { t } = useTranslation('activity');
   const user = useCurrentUser();
   const { store } = useSyncClient();
-  const submitWrites = useSubmitWrites();
+  const logActivities = useLogActivities();
   const allDogs = useAllDogs();
   const [storedWalk, setStoredWalk] = usePreference(RUNNING_WALK);
   const participants =
@@ -86,24 +86,25 @@ export function useWalkTimer(): WalkTimer {
         source: 'timer',
       }),
     );
+    const state = store.getState();
     const unsavedActivities = activities.filter(
-      ({ id, dog_id }) => !selectRecord(store.getState(), 'activities', dog_id, id),
+      ({ id, dog_id }) => !selectRecord(state, 'activities', dog_id, id),
     );
-    await submitWrites(...unsavedActivities.map(buildActivityCreateWrite));
-    await setStoredWalk(null);
-
-    const resumeWalk = (): void =>
-      storeWalk(
-        walk.startAt,
-        dogs.map((dog) => dog.id),
-      );
-    playHaptic('success');
-    showToast({
-      message: t('timer.saved', { duration: formatDuration(durationMin) }),
-      // WriteNoticeHost reports a storage failure.
-      onUndo: () =>
-        void submitWrites(...activities.map(buildActivityDeleteWrite)).then(resumeWalk, () => undefined),
+    const tasks = unsavedActivities.flatMap(
+      (activity) => findPlannedTask(selectRecords(state, 'tasks', activity.dog_id), activity) ?? [],
+    );
+    const dogIds = dogs.map((dog) => dog.id);
+    await logActivities({
+      activities: unsavedActivities,
+      tasks,
+      message: t(tasks.length > 0 ? 'timer.savedWithTasks' : 'timer.saved', {
+        duration: formatDuration(durationMin),
+        tasks: formatList([...new Set(tasks.map((task) => task.title))]),
+      }),
+      onUndone: () => storeWalk(walk.startAt, dogIds),
     });
+    await setStoredWalk(null);
+    playHaptic('success');
   }
 
   return {

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { BRUNO, LUNA } from '../../../../dev/fakes/api';
+import { BRUNO, buildTask, LUNA } from '../../../../dev/fakes/api';
 import { pressControl } from '../../../../test/interactions';
 import { advanceTime, renderElement } from '../../../../test/render';
 
@@ -50,6 +50,36 @@ test('a dog that is added during the walk gets its own activity', async () => {
     { dog_id: BRUNO.id, duration_min: 42 },
     { dog_id: LUNA.id, duration_min: 42 },
   ]);
+});
+
+describe('with a planned walk', () => {
+  const task = buildTask({
+    title: 'Evening walk',
+    category: 'activity',
+    due_at: '2027-01-15T17:00:00+01:00',
+  });
+
+  test('finishing completes it', async () => {
+    const { api } = await startWalk();
+    api.records.put({ tasks: [task] });
+    await advanceTime(10);
+
+    await finishWalk();
+
+    expect(screen.getByText('42 min saved, Evening walk done')).toBeOnTheScreen();
+    expect(api.records.list('tasks')).toMatchObject([{ state: 'done' }]);
+  });
+
+  test('Undo reopens it', async () => {
+    const { api } = await startWalk();
+    api.records.put({ tasks: [task] });
+    await advanceTime(10);
+    await finishWalk();
+
+    await pressControl('Undo');
+
+    expect(api.records.list('tasks')).toMatchObject([{ state: 'open', completions: [] }]);
+  });
 });
 
 test('three taps on Finish log one walk', async () => {

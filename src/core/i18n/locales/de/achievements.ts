@@ -19,7 +19,11 @@ export const achievements: Translation<'achievements'> = {
       streak_days:
         'Erreicht das Tagesziel an {{target}} Tagen in Folge. Dafür habt ihr {{periodDays}} Tage Zeit.',
     },
-    period: '{{periodDays}} Tage Zeit',
+    summaries: {
+      walk_minutes: 'Gassi gehen · {{periodDays}} Tage Zeit',
+      walks_count: '{{periodDays}} Tage Zeit',
+      streak_days: 'Tagesziel erreichen · {{periodDays}} Tage Zeit',
+    },
     progress: '{{value}} / {{target}}',
     daysLeft_one: 'letzter Tag',
     daysLeft_other: 'noch {{count}} Tage',

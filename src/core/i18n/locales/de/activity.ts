@@ -2,6 +2,7 @@ import type { Translation } from '../translation';
 
 export const activity: Translation<'activity'> = {
   title: 'Aktivität',
+  changeGoal: 'Tagesziel ändern',
   imported: 'Importiert',
   kinds: { walk: 'Spaziergang', training: 'Training', outing: 'Ausflug' },
   week: {
@@ -25,6 +26,7 @@ export const activity: Translation<'activity'> = {
     days_one: 'Tag {{count}} einer neuen Serie',
     days_other: '{{count}} Tage in Folge',
     none: 'Mit dem Tagesziel beginnt eure Serie',
+    homeZoneHint: 'Serien und Challenges zählen die Tage in der Zeitzone, in der {{name}} lebt.',
   },
   entry: {
     addTitle: 'Aktivität eintragen',
@@ -38,6 +40,7 @@ export const activity: Translation<'activity'> = {
     optional: 'Optional',
     start: 'Beginn',
     note: 'Notiz',
+    completeTasks: '{{tasks}} abhaken',
     saved: {
       walk: 'Spaziergang gespeichert',
       training: 'Training gespeichert',
@@ -60,7 +63,8 @@ export const activity: Translation<'activity'> = {
     walkingWith: 'Gassi mit {{names}}',
     finish: 'Spaziergang beenden',
     finishShort: 'Beenden',
-    saved: 'Spaziergang gespeichert: {{duration}}',
+    saved: '{{duration}} Gassi gespeichert',
+    savedWithTasks: '{{duration}} gespeichert, {{tasks}} abgehakt',
     discard: 'Spaziergang verwerfen',
     confirmDiscard: {
       title: 'Spaziergang verwerfen?',

@@ -16,7 +16,11 @@ export const achievements = {
       walks_count: 'Go on {{target}} walks within {{periodDays}} days.',
       streak_days: 'Reach the daily goal {{target}} days in a row, within {{periodDays}} days.',
     },
-    period: 'Within {{periodDays}} days',
+    summaries: {
+      walk_minutes: 'Of walks, within {{periodDays}} days',
+      walks_count: 'Within {{periodDays}} days',
+      streak_days: 'At the daily goal, within {{periodDays}} days',
+    },
     progress: '{{value}} / {{target}}',
     daysLeft_one: 'Last day',
     daysLeft_other: '{{count}} days left',

@@ -1,5 +1,6 @@
 export const activity = {
   title: 'Activity',
+  changeGoal: 'Change the daily goal',
   imported: 'Imported',
   kinds: { walk: 'Walk', training: 'Training', outing: 'Outing' },
   week: {
@@ -23,6 +24,7 @@ export const activity = {
     days_one: 'Day {{count}} of a new streak',
     days_other: '{{count}} days in a row',
     none: 'Reach the daily goal to start a streak',
+    homeZoneHint: 'Streaks and challenges count days in the time zone where {{name}} lives.',
   },
   entry: {
     addTitle: 'Log an activity',
@@ -36,6 +38,7 @@ export const activity = {
     optional: 'Optional',
     start: 'Start',
     note: 'Note',
+    completeTasks: 'Mark {{tasks}} as done',
     saved: { walk: 'Walk saved', training: 'Training saved', outing: 'Outing saved' },
     deleted: 'Activity deleted',
     confirmDelete: {
@@ -55,6 +58,7 @@ export const activity = {
     finish: 'Finish walk',
     finishShort: 'Finish',
     saved: 'Walk of {{duration}} saved',
+    savedWithTasks: '{{duration}} saved, {{tasks}} done',
     discard: 'Discard walk',
     confirmDiscard: {
       title: 'Discard this walk?',
