@@ -108,6 +108,37 @@ test('health import', async ({ openSignedInPhone, capture, localize }) => {
   await capture(page, 'activity-health-steps');
 });
 
+test('a planned walk, an overlap, and a completed challenge', async ({
+  openSignedInPhone,
+  capture,
+  localize,
+}) => {
+  const { api, page } = await openSignedInPhone();
+  const dog = await api.createDog({ name: 'Sir Maximilian vom Tannenhof', time_zone: 'Europe/Vienna' });
+  const path = `/dogs/${dog.id}`;
+  const title = localize('Morning walk', 'Morgenrunde');
+  await api.create(`${path}/tasks`, { title, category: 'activity', due_at: '2027-01-15T09:00:00+01:00' });
+  await api.create(`${path}/challenges`, { code: 'minutes_120' });
+  await api.create(`${path}/activities`, {
+    kind: 'walk',
+    start_at: '2027-01-15T08:00:00+01:00',
+    duration_min: 90,
+  });
+  await page.goto(`${path}/activity`);
+  await page
+    .getByRole('button', { name: localize('Change the daily goal', 'Tagesziel ändern') })
+    .scrollIntoViewIfNeeded();
+  await capture(page, 'activity-other-zone');
+
+  await page.getByRole('button', { name: localize('Log an activity', 'Aktivität eintragen') }).click();
+  await page.getByRole('switch').scrollIntoViewIfNeeded();
+  await capture(page, 'activity-entry-planned');
+
+  await page.getByRole('button', { name: localize('Save', 'Speichern') }).click();
+  await page.getByRole('status', { name: 'Challenge' }).waitFor();
+  await capture(page, 'achievements-challenge-celebration');
+});
+
 test('achievements', async ({ openSignedInPhone, household, capture, localize }) => {
   const { api, page } = await openSignedInPhone({ email: household.ownerEmail });
   const dog = (await api.list<Schemas['Dog']>('/dogs')).find(({ name }) => name === 'Bruno')!;

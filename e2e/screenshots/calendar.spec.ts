@@ -22,12 +22,41 @@ test('calendar', async ({ openSignedInPhone, household, capture, localize, serve
   await pressButton('Next month', 'Nächster Monat');
   await capture(page, 'calendar-beyond-horizon');
 
+  await page.route('**/tasks?*', () => {});
+  await page.reload();
+  await pressButton('Previous month', 'Vorheriger Monat');
+  await pressButton('Previous month', 'Vorheriger Monat');
+  await pressButton('Previous month', 'Vorheriger Monat');
+  await page.getByRole('progressbar').waitFor();
+  await capture(page, 'calendar-loading');
+
+  await page.unroute('**/tasks?*');
   await server.stop();
   await page.reload();
   await pressButton('Previous month', 'Vorheriger Monat');
   await pressButton('Previous month', 'Vorheriger Monat');
   await page.getByText(localize('Older entries', 'Ältere Einträge')).waitFor();
   await capture(page, 'calendar-offline');
+});
+
+test('calendar with a long name and filters', async ({ openSignedInPhone, capture, localize }) => {
+  const { api, page } = await openSignedInPhone();
+  await api.createDog();
+  const dog = await api.createDog({ name: 'Sir Maximilian vom Tannenhof' });
+  const title = localize('Follow-up with the physiotherapist', 'Nachuntersuchung bei der Physiotherapie');
+  await api.create(`/dogs/${dog.id}/tasks`, { title, category: 'feeding', due_on: '2027-01-15' });
+  await page.goto('/calendar');
+  await page.getByRole('button', { name: localize('Dog filter', 'Hundefilter') }).click();
+  await page.getByRole('dialog').getByRole('checkbox', { name: 'Bruno' }).click();
+  await capture(page, 'calendar-dog-filter');
+
+  await page.getByRole('button', { name: localize('Done', 'Fertig'), exact: true }).click();
+  await page.getByRole('dialog', { includeHidden: true }).waitFor({ state: 'detached' });
+  await page.getByRole('button', { name: localize('Show day view', 'Tagesansicht zeigen') }).click();
+  await capture(page, 'calendar-long-name');
+
+  await page.getByRole('checkbox', { name: localize('Feeding', 'Fütterung') }).click();
+  await capture(page, 'calendar-filtered-empty');
 });
 
 test('calendar without dogs', async ({ openSignedInPhone, capture, localize }) => {

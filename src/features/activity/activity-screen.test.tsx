@@ -160,6 +160,24 @@ test("the goal's link opens the dog's profile", async () => {
   expect(screen.getByLabelText('Daily activity goal')).toHaveDisplayValue('45');
 });
 
+test('an entry that overlaps a logged activity has a warning', async () => {
+  await renderScreen({ activities: [buildWalk({ user_id: BEN.id, start_at: '2027-01-15T09:00:00+01:00' })] });
+
+  await pressControl('Log an activity');
+
+  expect(screen.getByText('Ben already logged 30 min from 09:00. Both would count.')).toBeOnTheScreen();
+});
+
+test('saving an entry shows its week', async () => {
+  await renderScreen();
+  await pressControl('Previous week');
+
+  await pressControl('Log an activity');
+  await pressControl('Save');
+
+  expect(screen.getByText('30 of 315 min')).toBeOnTheScreen();
+});
+
 describe('a planned walk', () => {
   const task = buildTask({
     title: 'Morning walk',

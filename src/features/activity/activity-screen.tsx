@@ -2,7 +2,14 @@ import { router } from 'expo-router';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState, type ReactElement } from 'react';
 
-import { addDays, getDeviceTimeZone, getWeekStart, useToday } from '@/core/format';
+import {
+  addDays,
+  getDeviceTimeZone,
+  getWeekStart,
+  useToday,
+  type DateInput,
+  type PlainDate,
+} from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import type { Dog } from '@/core/sync';
 import { ArchivedBanner, DogGuard, DogScreen } from '@/features/dogs';
@@ -24,12 +31,19 @@ export function ActivityScreen(): ReactElement {
 
 export function DogActivity({ dog }: { dog: Dog }): ReactElement {
   const { t } = useTranslation('activity');
-  const [weekOffset, setWeekOffset] = useState(0);
+  const currentWeekStart = getWeekStart(useToday());
+  // Null follows the current week, also over Sunday midnight.
+  const [chosenWeekStart, setChosenWeekStart] = useState<PlainDate | null>(null);
   const [isAdding, setIsAdding] = useState(false);
-  const weekStart = addDays(getWeekStart(useToday()), weekOffset * DAYS_PER_WEEK);
+  const weekStart = chosenWeekStart ?? currentWeekStart;
   const week = useWeek(dog.id, weekStart);
   const healthConnection = useHealthConnection();
   const isActive = dog.archived_at === null;
+
+  function showWeekOf(date: DateInput): void {
+    const start = getWeekStart(date);
+    setChosenWeekStart(start < currentWeekStart ? start : null);
+  }
 
   return (
     <DogScreen
@@ -50,7 +64,7 @@ export function DogActivity({ dog }: { dog: Dog }): ReactElement {
         dogId={dog.id}
         weekStart={weekStart}
         week={week}
-        onStep={(weekCount) => setWeekOffset(weekOffset + weekCount)}
+        onStep={(weekCount) => showWeekOf(addDays(weekStart, weekCount * DAYS_PER_WEEK))}
       />
       <RowGroup>
         <StreakRow dogId={dog.id} />
@@ -67,7 +81,14 @@ export function DogActivity({ dog }: { dog: Dog }): ReactElement {
       {isActive && (
         <Button variant="plain" label={t('changeGoal')} onPress={() => router.push(`/dogs/${dog.id}/edit`)} />
       )}
-      {isAdding && <WalkSheet dogId={dog.id} offersTimer={false} onClose={() => setIsAdding(false)} />}
+      {isAdding && (
+        <WalkSheet
+          dogId={dog.id}
+          offersTimer={false}
+          onSaved={showWeekOf}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
     </DogScreen>
   );
 }

@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@/core/format';
 import {
   buildCreateWrite,
   buildDeleteWrite,
@@ -8,7 +7,7 @@ import {
 } from '@/core/sync';
 import { buildCompletion, buildCompletionWrite, buildReopenWrite, type Task } from '@/features/tasks';
 
-import { describeActivity, type Activity } from './activity';
+import { describeActivity, getEndMs, type Activity } from './activity';
 import { findCompletedTask } from './activity-tasks';
 
 /** Creates `activities`. Each completes the one of `tasks` that belongs to its dog. */
@@ -29,10 +28,8 @@ export function buildDeleteWrites(state: SyncState, activities: Activity[]): Wri
   });
 }
 
-function buildTaskWrite(task: Task, { id, user_id, start_at, duration_min }: Activity): WriteInput {
-  const endAt = new Date(Date.parse(start_at) + duration_min * MINUTE_MS);
-  return buildCompletionWrite(task, {
-    ...buildCompletion({ user_id, state: 'done', dose: null }, endAt),
-    id,
-  });
+function buildTaskWrite(task: Task, activity: Activity): WriteInput {
+  const fields = { user_id: activity.user_id, state: 'done', dose: null } as const;
+  const completion = buildCompletion(fields, new Date(getEndMs(activity)));
+  return buildCompletionWrite(task, { ...completion, id: activity.id });
 }

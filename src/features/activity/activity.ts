@@ -10,6 +10,7 @@ import type { Icon } from '@/ui';
 
 export type Activity = RecordOf<'activities'>;
 export type ActivityKind = Activity['kind'];
+export type ActivityPeriod = Pick<Activity, 'dog_id' | 'start_at' | 'duration_min'>;
 
 export const ACTIVITY_KINDS = ['walk', 'training', 'outing'] as const;
 export const ACTIVITY_ICONS: Record<ActivityKind, Icon> = {
@@ -31,6 +32,20 @@ export function isPossibleSpeed(distanceKm: number, durationMin: number): boolea
 /** Rounds to whole minutes, and to at least 1. Instants are subtracted, so a clock change has no effect. */
 export function getDurationMin(startAt: Date, endAt: Date): number {
   return Math.max(1, Math.round((endAt.getTime() - startAt.getTime()) / MINUTE_MS));
+}
+
+export function getEndMs({ start_at, duration_min }: ActivityPeriod): number {
+  return Date.parse(start_at) + duration_min * MINUTE_MS;
+}
+
+/** An activity of the same dog that shares some time with `period`. */
+export function findOverlap(activities: readonly Activity[], period: ActivityPeriod): Activity | undefined {
+  return activities.find(
+    (activity) =>
+      activity.dog_id === period.dog_id &&
+      Date.parse(period.start_at) < getEndMs(activity) &&
+      Date.parse(activity.start_at) < getEndMs(period),
+  );
 }
 
 export function sumMinutes(activities: readonly Activity[]): number {

@@ -27,7 +27,7 @@ import { Confetti } from './confetti';
 
 const DURATION_MS = 5000;
 // Leaves a screen's header, and so its Back button, uncovered.
-const HEADER_HEIGHT = 60;
+const HEADER_HEIGHT = 72;
 
 interface CelebrationProps {
   achievement: Achievement;

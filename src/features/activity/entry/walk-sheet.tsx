@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 
 import { useCurrentUser } from '@/core/auth';
 import { formatList, MINUTE_MS, parseDecimal } from '@/core/format';
@@ -9,7 +9,7 @@ import { DogSelector } from '@/features/dogs';
 import { formatTaskTitle } from '@/features/tasks';
 import { Button, Divider, FormSheet, RowGroup, SwitchRow, useZodForm } from '@/ui';
 
-import { buildActivity, MAX_DURATION_MIN } from '../activity';
+import { buildActivity, findOverlap, MAX_DURATION_MIN } from '../activity';
 import { findPlannedTask } from '../activity-tasks';
 import { StartIcon } from '../timer/timer-icons';
 import { useWalkTimer } from '../timer/use-walk-timer';
@@ -18,16 +18,18 @@ import { useLogActivities } from '../use-log-activities';
 
 import { ActivityFields, setAmounts } from './activity-fields';
 import { createActivitySchema, selectDogs, type ActivityFormValues, type AmountInput } from './activity-form';
+import { OverlapWarning } from './overlap-warning';
 
 export interface WalkSheetProps {
   dogId: string;
   /** Whether the sheet also offers to start the walk timer. */
   offersTimer?: boolean;
+  onSaved?: (startAt: Date) => void;
   onClose: () => void;
 }
 
 /** Logs a finished activity for one or more dogs. */
-export function WalkSheet({ dogId, offersTimer = true, onClose }: WalkSheetProps): ReactElement {
+export function WalkSheet({ dogId, offersTimer = true, onSaved, onClose }: WalkSheetProps): ReactElement {
   const { t } = useTranslation('activity');
   const user = useCurrentUser();
   const logActivities = useLogActivities();
@@ -46,17 +48,18 @@ export function WalkSheet({ dogId, offersTimer = true, onClose }: WalkSheetProps
     note: '',
   });
   const [amounts, startAt] = useWatch({ control: form.control, name: ['amounts', 'startAt'] });
+  const { isSubmitting } = useFormState({ control: form.control });
   const dogIds = amounts.map((amount) => amount.dogId);
   const [completesTasks, setCompletesTasks] = useState(true);
   const tasks = useRecordsOfDogs('tasks', dogIds);
-  const plannedTasks = amounts.flatMap(
-    (amount) =>
-      findPlannedTask(tasks, {
-        dog_id: amount.dogId,
-        start_at: startAt.toISOString(),
-        duration_min: parseDecimal(amount.duration) ?? 0,
-      }) ?? [],
-  );
+  const loggedActivities = useRecordsOfDogs('activities', dogIds);
+  const periods = amounts.map((amount) => ({
+    dog_id: amount.dogId,
+    start_at: startAt.toISOString(),
+    duration_min: parseDecimal(amount.duration) ?? 0,
+  }));
+  const plannedTasks = periods.flatMap((period) => findPlannedTask(tasks, period) ?? []);
+  const [overlappingActivity] = periods.flatMap((period) => findOverlap(loggedActivities, period) ?? []);
 
   // Until the user picks a start, the activity is one that has just ended.
   function changeAmounts(newAmounts: AmountInput[]): void {
@@ -78,6 +81,7 @@ export function WalkSheet({ dogId, offersTimer = true, onClose }: WalkSheetProps
       tasks: completesTasks ? plannedTasks : [],
       message: t(`entry.saved.${kind}`),
     });
+    onSaved?.(startAt);
   }
 
   function startTimer(): void {
@@ -95,6 +99,8 @@ export function WalkSheet({ dogId, offersTimer = true, onClose }: WalkSheetProps
         </>
       )}
       <ActivityFields form={form} onAmountsChange={changeAmounts}>
+        {/* While saving, the entry would overlap itself. */}
+        {overlappingActivity && !isSubmitting && <OverlapWarning activity={overlappingActivity} />}
         {plannedTasks.length > 0 && (
           <RowGroup>
             <SwitchRow

@@ -1,9 +1,10 @@
-import { MINUTE_MS, roundTo } from '@/core/format';
+import { roundTo } from '@/core/format';
 import type { Workout } from '@/core/services';
 
 import {
   buildActivity,
   buildNote,
+  findOverlap,
   getDurationMin,
   isPossibleSpeed,
   MAX_DISTANCE_KM,
@@ -32,18 +33,16 @@ export function selectAssignableWorkouts(
     .map((workout) => {
       const imports = activities.filter((activity) => activity.health_sample_id === workout.id);
       const openDogIds = dogIds.filter((dogId) => !imports.some((activity) => activity.dog_id === dogId));
-      const overlappingActivity = activities.find(
-        (activity) => openDogIds.includes(activity.dog_id) && isOverlapping(workout, activity),
+      const period = {
+        start_at: workout.startAt.toISOString(),
+        duration_min: getDurationMin(workout.startAt, workout.endAt),
+      };
+      const [overlappingActivity] = openDogIds.flatMap(
+        (dog_id) => findOverlap(activities, { ...period, dog_id }) ?? [],
       );
       return { workout, dogIds: openDogIds, overlappingActivity };
     })
     .filter((item) => item.dogIds.length > 0);
-}
-
-function isOverlapping(workout: Workout, activity: Activity): boolean {
-  const startMs = Date.parse(activity.start_at);
-  const endMs = startMs + activity.duration_min * MINUTE_MS;
-  return workout.startAt.getTime() < endMs && startMs < workout.endAt.getTime();
 }
 
 /** Omits a distance that the server would reject, such as one from a faulty GPS track. */

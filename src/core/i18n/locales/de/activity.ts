@@ -40,6 +40,7 @@ export const activity: Translation<'activity'> = {
     optional: 'Optional',
     start: 'Beginn',
     note: 'Notiz',
+    alreadyLogged: '{{name}} hat schon {{duration}} ab {{time}} eingetragen. Beides würde zählen.',
     completeTasks: '{{tasks}} abhaken',
     saved: {
       walk: 'Spaziergang gespeichert',
@@ -83,7 +84,7 @@ export const activity: Translation<'activity'> = {
     },
   },
   health: {
-    title: 'Gesundheitsdaten',
+    title: 'Gesundheits\u00addaten',
     connect: 'Verbinden',
     disconnect: 'Verbindung trennen',
     statuses: {

@@ -38,6 +38,7 @@ export const activity = {
     optional: 'Optional',
     start: 'Start',
     note: 'Note',
+    alreadyLogged: '{{name}} already logged {{duration}} from {{time}}. Both would count.',
     completeTasks: 'Mark {{tasks}} as done',
     saved: { walk: 'Walk saved', training: 'Training saved', outing: 'Outing saved' },
     deleted: 'Activity deleted',
