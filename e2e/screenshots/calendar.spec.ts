@@ -1,3 +1,5 @@
+import { signIn } from '../support/phone';
+
 import { test } from './fixtures';
 
 test('calendar', async ({ openSignedInPhone, household, capture, localize, server }) => {
@@ -57,6 +59,20 @@ test('calendar with a long name and filters', async ({ openSignedInPhone, captur
 
   await page.getByRole('checkbox', { name: localize('Feeding', 'Fütterung') }).click();
   await capture(page, 'calendar-filtered-empty');
+});
+
+test('calendar before the first sync', async ({ openPhone, server, capture, localize }) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  await page.route('**/api/v1/sync', () => {});
+  await signIn(phone, server.mailbox, {});
+  await page.getByRole('tab', { name: localize('Calendar', 'Kalender') }).click();
+  await capture(page, 'calendar-first-sync');
+
+  await page.route('**/api/v1/sync', (route) => route.abort());
+  await page.reload();
+  await page.getByText(localize('Your calendar will appear', 'Dein Kalender erscheint')).waitFor();
+  await capture(page, 'calendar-first-sync-failed');
 });
 
 test('calendar without dogs', async ({ openSignedInPhone, capture, localize }) => {

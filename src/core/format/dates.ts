@@ -9,6 +9,7 @@ export type DateInput = Date | string;
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const DAYS_PER_WEEK = 7;
 
 export function toDate(value: DateInput): Date {
   return dayjs(value).toDate();

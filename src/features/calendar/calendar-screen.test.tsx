@@ -31,6 +31,23 @@ test('a category filter hides its entries', async () => {
   expect(screen.getByText('Tablet 18:00')).toBeOnTheScreen();
 });
 
+test('a day that the filter empties offers to show everything', async () => {
+  await renderScreen({ tasks: [DINNER] });
+  await pressControl('Feeding', 'checkbox');
+
+  await pressControl('Show everything');
+
+  expect(screen.getByText('Dinner 18:00')).toBeOnTheScreen();
+});
+
+test('a day without entries does not blame the filter', async () => {
+  await renderScreen({ tasks: [] });
+
+  await pressControl('Feeding', 'checkbox');
+
+  expect(screen.getByText('Nothing planned')).toBeOnTheScreen();
+});
+
 test('the dog filter hides the entries of a dog', async () => {
   await renderScreen();
 
@@ -68,6 +85,18 @@ test('an older month that failed to load can be retried', async () => {
   await pressControl('Try again');
 
   expect(screen.getByText('Grooming 10:00')).toBeOnTheScreen();
+});
+
+test('a failed first sync can be retried', async () => {
+  const { api } = await renderElement(<CalendarScreen />, {
+    records: { tasks: [DINNER] },
+    configureApi: (fakeApi) => (fakeApi.isReachable = false),
+  });
+  api.isReachable = true;
+
+  await pressControl('Try again');
+
+  expect(screen.getByText('Dinner 18:00')).toBeOnTheScreen();
 });
 
 test('without a dog it offers to add one', async () => {

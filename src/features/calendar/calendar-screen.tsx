@@ -1,16 +1,17 @@
 import { router } from 'expo-router';
 import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState, type ReactElement } from 'react';
 
 import { formatDate, useToday, type PlainDate } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
-import { useDogs, useHasSynced } from '@/core/sync';
+import { useDogs, useHasSynced, useIsOffline, usePull } from '@/core/sync';
 import { PendingScheduleBanner } from '@/features/routines';
 import { SyncBanner } from '@/features/sync-status';
 import { AddTaskSheet, getTaskDate, type Task } from '@/features/tasks';
-import { Button, EmptyState, IconButton, SkeletonRows, TabScreen } from '@/ui';
+import { Button, EmptyState, ErrorState, IconButton, SkeletonRows, TabScreen } from '@/ui';
 
 import { DateGrid } from './date-grid';
 import { DayList } from './day-list';
@@ -21,22 +22,33 @@ import { useCalendarFilter } from './use-calendar-filter';
 import { useMonthEntries } from './use-month-entries';
 
 export function CalendarScreen(): ReactElement {
-  const { t } = useTranslation(['calendar', 'ui']);
+  const { t } = useTranslation('ui');
   const hasDogs = useDogs().length > 0;
-  const hasSynced = useHasSynced();
-  if (hasDogs) {
-    return <DogCalendar />;
-  }
-  return (
-    <TabScreen title={t('ui:tabs.calendar')} banner={<SyncBanner />}>
-      {hasSynced ? (
-        <EmptyState title={t('noDogs.title')} message={t('noDogs.message')}>
-          <Button icon={PlusIcon} label={t('noDogs.add')} onPress={() => router.push('/dogs/new')} />
-        </EmptyState>
-      ) : (
-        <SkeletonRows />
-      )}
+  return hasDogs ? (
+    <DogCalendar />
+  ) : (
+    <TabScreen title={t('tabs.calendar')} banner={<SyncBanner />}>
+      <NoDogsState />
     </TabScreen>
+  );
+}
+
+function NoDogsState(): ReactElement {
+  const { t } = useTranslation('calendar');
+  const hasSynced = useHasSynced();
+  const isOffline = useIsOffline();
+  const pull = usePull();
+  if (hasSynced) {
+    return (
+      <EmptyState title={t('noDogs.title')} message={t('noDogs.message')}>
+        <Button icon={PlusIcon} label={t('noDogs.add')} onPress={() => router.push('/dogs/new')} />
+      </EmptyState>
+    );
+  }
+  return isOffline ? (
+    <ErrorState icon={CloudSlashIcon} message={t('firstSyncFailed')} onRetry={pull} />
+  ) : (
+    <SkeletonRows />
   );
 }
 
@@ -51,7 +63,8 @@ function DogCalendar(): ReactElement {
   const date = chosenDate ?? today;
   const month = useMonthEntries(filter.dogIds, date);
   const isMonthView = view === 'month';
-  const isFiltered = !filter.hasAllDogs || filter.hiddenCategories.length > 0;
+  // Only read for an empty day, all of whose entries the categories then hide. Other dogs' are not loaded.
+  const isFiltered = !filter.hasAllDogs || month.entriesByDate.has(date);
 
   function selectDate(nextDate: PlainDate): void {
     setChosenDate(nextDate === today ? null : nextDate);

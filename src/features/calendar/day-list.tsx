@@ -34,7 +34,7 @@ export interface DayListProps {
   /** Scrolls with the list. */
   header: ReactElement;
   onAddTask: () => void;
-  /** Set while a filter is active. */
+  /** Set if a filter may be why the day is empty. */
   onResetFilter?: () => void;
 }
 

@@ -1,9 +1,15 @@
-import { addDays, addMonths, countDaysBetween, getWeekStart, toDate, type PlainDate } from '@/core/format';
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getWeekStart,
+  toDate,
+  type PlainDate,
+} from '@/core/format';
 
 /** `month` shows a month's grid above the selected day, and `day` only that day's week. */
 export type CalendarView = 'month' | 'day';
-
-const DAYS_PER_WEEK = 7;
 
 export function getMonthStart(date: PlainDate): PlainDate {
   return `${date.slice(0, 7)}-01`;
