@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import {
   addDays,
+  DAYS_PER_WEEK,
   getDeviceTimeZone,
   getWeekStart,
   useToday,
@@ -23,7 +24,6 @@ import { WalkTimerCard } from './timer/walk-timer-card';
 import { useWeek } from './week/use-weekly-progress';
 import { WeekLog } from './week/week-log';
 import { WeekOverview } from './week/week-overview';
-import { DAYS_PER_WEEK } from './week/weekly-progress';
 
 export function ActivityScreen(): ReactElement {
   return <DogGuard>{(dog) => <DogActivity dog={dog} />}</DogGuard>;

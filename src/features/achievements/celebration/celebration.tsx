@@ -16,6 +16,7 @@ import {
   shadows,
   spacing,
   Text,
+  useIsLargeText,
   useScaledWidth,
   useTheme,
 } from '@/ui';
@@ -44,6 +45,7 @@ export function Celebration({ achievement, dogNames, onShown, onEnd }: Celebrati
   const { dogId, kind, name, symbol } = achievement;
   const { strong, soft } = useTheme().tones[symbol.tone];
   const isNarrow = useScaledWidth() < 360;
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const heading = t(`celebration.${kind}`, { name: formatList(dogNames) });
   const entrance = useSharedValue(0);
@@ -80,9 +82,11 @@ export function Celebration({ achievement, dogNames, onShown, onEnd }: Celebrati
         style={[styles.card, { backgroundColor: soft, borderColor: strong }]}
       >
         <PressableScale onPress={openAchievements} style={styles.link}>
-          <Animated.View style={medalStyle}>
-            <Medal symbol={symbol} isEarned size={isNarrow ? 52 : 72} />
-          </Animated.View>
+          {!isLargeText && (
+            <Animated.View style={medalStyle}>
+              <Medal symbol={symbol} isEarned size={isNarrow ? 52 : 72} />
+            </Animated.View>
+          )}
           <View style={styles.texts}>
             <Text variant="captionStrong" color={symbol.tone}>
               {heading}

@@ -2,7 +2,7 @@ import { TrophyIcon } from 'phosphor-react-native/src/icons/Trophy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile, ProgressBar, sizes, spacing, Text, useScaledWidth } from '@/ui';
+import { IconTile, ProgressBar, sizes, spacing, Text, useIsLargeText, useScaledWidth } from '@/ui';
 
 import type { ChallengeState } from './challenge-state';
 import { describeChallengeState, getChallengeTitle, METRIC_SYMBOLS } from './challenge-text';
@@ -11,10 +11,12 @@ export function ChallengeProgress({ state }: { state: ChallengeState }): ReactEl
   const { attempt, status, value } = state;
   const title = getChallengeTitle(attempt);
   const isNarrow = useScaledWidth() < 360;
+  const isLargeText = useIsLargeText();
   const isCompleted = status === 'completed';
+  const symbol = isCompleted ? { icon: TrophyIcon } : METRIC_SYMBOLS[attempt.metric];
   return (
     <View style={styles.row}>
-      {isCompleted ? <IconTile icon={TrophyIcon} /> : <IconTile {...METRIC_SYMBOLS[attempt.metric]} />}
+      {!isLargeText && <IconTile {...symbol} />}
       <View style={styles.details}>
         <View style={!isNarrow && styles.labels}>
           <Text variant="rowTitle">{title}</Text>

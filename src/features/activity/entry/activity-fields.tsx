@@ -61,7 +61,7 @@ export function ActivityFields({
         label={t('entry.kind')}
         isLabelHidden
         isStretched
-        options={ACTIVITY_KINDS.map((kind) => ({ value: kind, label: t(`kinds.${kind}`) }))}
+        options={ACTIVITY_KINDS.map((kind) => ({ value: kind, label: t(`shortKinds.${kind}`) }))}
       />
       {amounts.map(({ dogId, duration, distance }, index) => (
         <FieldRow key={dogId}>

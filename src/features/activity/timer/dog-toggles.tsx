@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/core/i18n';
 import { useDogs } from '@/core/sync';
 import { DogAvatar } from '@/features/dogs';
-import { brandColors, PressableScale, sizes, spacing } from '@/ui';
+import { brandColors, PressableScale, sizes, spacing, useIsLargeText } from '@/ui';
 
 const MARK_SIZE = 20;
 
@@ -16,11 +16,12 @@ interface DogTogglesProps {
 }
 
 /** The portraits of the user's dogs on the brand panel. The last selected dog cannot be deselected. */
-export function DogToggles({ dogIds, onChange }: DogTogglesProps): ReactElement {
+export function DogToggles({ dogIds, onChange }: DogTogglesProps): ReactElement | null {
   const { t } = useTranslation('activity');
   const dogs = useDogs();
+  const isLargeText = useIsLargeText();
   if (dogs.length === 1 && dogs[0]) {
-    return <DogAvatar dog={dogs[0]} size={52} />;
+    return isLargeText ? null : <DogAvatar dog={dogs[0]} size={52} />;
   }
 
   function toggleDog(dogId: string): void {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatList } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
-import { brandColors, FadeInView, PressableScale, radii, sizes, spacing, Text } from '@/ui';
+import { brandColors, FadeInView, PressableScale, radii, sizes, spacing, Text, useIsLargeText } from '@/ui';
 
 import { ACTIVITY_ICONS } from '../activity';
 
@@ -18,14 +18,18 @@ const WalkIcon = ACTIVITY_ICONS.walk;
 export function WalkTimerBanner(): ReactElement | null {
   const { t } = useTranslation('activity');
   const { walk } = useWalkTimer();
+  const isLargeText = useIsLargeText();
   const [firstDog] = walk?.dogs ?? [];
   if (!walk || !firstDog) {
     return null;
   }
   return (
-    <FadeInView style={styles.banner}>
-      <PressableScale onPress={() => router.push(`/dogs/${firstDog.id}/activity`)} style={styles.link}>
-        <WalkIcon color={brandColors.mint} size={26} weight="duotone" />
+    <FadeInView style={[styles.banner, isLargeText && styles.wrappingBanner]}>
+      <PressableScale
+        onPress={() => router.push(`/dogs/${firstDog.id}/activity`)}
+        style={[styles.link, isLargeText && styles.fullWidthLink]}
+      >
+        {!isLargeText && <WalkIcon color={brandColors.mint} size={26} weight="duotone" />}
         <View style={styles.texts}>
           <Text variant="caption" numberOfLines={1} style={styles.names}>
             {t('timer.walkingWith', { names: formatList(walk.dogs.map((dog) => dog.name)) })}
@@ -48,6 +52,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: brandColors.forest,
   },
+  wrappingBanner: { flexWrap: 'wrap' },
   link: {
     flex: 1,
     minHeight: sizes.touchTarget,
@@ -55,6 +60,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
+  fullWidthLink: { flexBasis: '100%' },
   texts: { flex: 1 },
   names: { color: brandColors.onForestMuted },
 });

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
-import { addDays, getWeekStart, toDate, useToday, type PlainDate } from '@/core/format';
+import { addDays, DAYS_PER_WEEK, getWeekStart, toDate, useToday, type PlainDate } from '@/core/format';
 import { useDog, useRecordRange } from '@/core/sync';
 
 import { useActivitySummary } from '../use-activity-summary';
 
-import { computeWeeklyProgress, DAYS_PER_WEEK, type WeeklyProgress } from './weekly-progress';
+import { computeWeeklyProgress, type WeeklyProgress } from './weekly-progress';
 
 // Only read in the render between a dog's removal and the unmount of its screen.
 const FALLBACK_GOAL_MIN = 60;

@@ -3,11 +3,9 @@ import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { addDays, formatDate, getWeekStart, useToday, type PlainDate } from '@/core/format';
+import { addDays, DAYS_PER_WEEK, formatDate, getWeekStart, useToday, type PlainDate } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { PressableScale, sizes, spacing, Text, useTheme } from '@/ui';
-
-import { DAYS_PER_WEEK } from './weekly-progress';
 
 interface WeekPagerProps {
   weekStart: PlainDate;
@@ -42,15 +40,11 @@ export function WeekPager({ weekStart, onStep }: WeekPagerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The buttons' touch areas reach into the card's padding.
-  pager: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginVertical: -spacing.md,
-    marginRight: -spacing.md,
-  },
+  pager: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
   range: { flex: 1 },
+  // The touch area reaches into the card's padding.
   button: {
+    marginVertical: -spacing.md,
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',

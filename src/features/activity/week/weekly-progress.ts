@@ -1,9 +1,8 @@
-import { addDays, compareInstants, toPlainDate, type PlainDate } from '@/core/format';
+import { addDays, compareInstants, DAYS_PER_WEEK, toPlainDate, type PlainDate } from '@/core/format';
 
 import { sumMinutes, type Activity } from '../activity';
 import type { ActivitySummary } from '../use-activity-summary';
 
-export const DAYS_PER_WEEK = 7;
 const MAX_INCOMPLETE_RATIO = 0.99;
 
 export interface DayProgress {

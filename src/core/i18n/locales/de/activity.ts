@@ -5,12 +5,13 @@ export const activity: Translation<'activity'> = {
   changeGoal: 'Tagesziel ändern',
   imported: 'Importiert',
   kinds: { walk: 'Spaziergang', training: 'Training', outing: 'Ausflug' },
+  shortKinds: { walk: 'Gassi', training: 'Training', outing: 'Ausflug' },
   week: {
     current: 'Diese Woche',
     previous: 'Vorherige Woche',
     next: 'Nächste Woche',
     goal: 'Wochenziel',
-    ofGoal: 'von {{goalMin}} Min.',
+    ofGoal: 'von\u00a0{{goalMin}}\u00a0Min.',
     dayProgress: '{{day}}: {{minutes}} von {{goalMin}} Minuten',
     memberShare: 'Anteil von {{name}} an der Woche',
     emptyCurrent: {
@@ -96,7 +97,7 @@ export const activity: Translation<'activity'> = {
     },
     notices: {
       unavailable: {
-        title: 'Keine Gesundheitsdaten auf diesem Gerät',
+        title: 'Keine Gesundheits\u00addaten auf diesem Gerät',
         message:
           'Rudel liest Schritte und Workouts aus Apple Health oder Health Connect. Beides ist hier nicht verfügbar.',
       },
@@ -106,12 +107,12 @@ export const activity: Translation<'activity'> = {
           'Sieh deine Schritte neben der Woche deines Hundes und übernimm Workouts als Spaziergänge. Nichts verlässt dein Handy, bevor du es einem Hund zuordnest.',
       },
       denied: {
-        title: 'Kein Zugriff auf Gesundheitsdaten',
+        title: 'Kein Zugriff auf Gesundheits\u00addaten',
         message:
           'Erlaube Rudel in den Einstellungen deines Handys, Schritte und Workouts zu lesen. Alles andere funktioniert auch ohne.',
       },
       failed: {
-        title: 'Gesundheitsdaten nicht lesbar',
+        title: 'Gesundheits\u00addaten nicht lesbar',
         message: 'Dein Handy hat nicht geantwortet. Bitte versuch es noch einmal.',
       },
       connected: {

@@ -17,9 +17,9 @@ export const achievements = {
       streak_days: 'Reach the daily goal {{target}} days in a row, within {{periodDays}} days.',
     },
     summaries: {
-      walk_minutes: 'Of walks, within {{periodDays}} days',
+      walk_minutes: 'Walking · within {{periodDays}} days',
       walks_count: 'Within {{periodDays}} days',
-      streak_days: 'At the daily goal, within {{periodDays}} days',
+      streak_days: 'Daily goal · within {{periodDays}} days',
     },
     progress: '{{value}} / {{target}}',
     daysLeft_one: 'Last day',

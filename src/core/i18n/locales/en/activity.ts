@@ -3,12 +3,13 @@ export const activity = {
   changeGoal: 'Change the daily goal',
   imported: 'Imported',
   kinds: { walk: 'Walk', training: 'Training', outing: 'Outing' },
+  shortKinds: { walk: 'Walk', training: 'Training', outing: 'Outing' },
   week: {
     current: 'This week',
     previous: 'Previous week',
     next: 'Next week',
     goal: 'Weekly goal',
-    ofGoal: 'of {{goalMin}} min',
+    ofGoal: 'of\u00a0{{goalMin}}\u00a0min',
     dayProgress: '{{day}}: {{minutes}} of {{goalMin}} minutes',
     memberShare: '{{name}}’s share of the week',
     emptyCurrent: {
