@@ -1,17 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { BEN, BRUNO, buildFeeding } from '../../../dev/fakes/api';
-import { advanceTime, renderApp } from '../../../test/render';
+import { pressControl, typeText } from '../../../test/interactions';
+import { renderApp } from '../../../test/render';
 
 const MEAL = buildFeeding({ at: '2027-01-15T08:00:00+01:00' });
 
 function renderLog(feedings) {
   return renderApp(`/dogs/${BRUNO.id}/feeding`, { records: { feedings } });
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await advanceTime();
 }
 
 test('an empty log says what to do', async () => {
@@ -20,12 +16,27 @@ test('an empty log says what to do', async () => {
   expect(screen.getByText('Nothing logged yet')).toBeOnTheScreen();
 });
 
+test('saving the first entry closes the sheet', async () => {
+  await renderLog([]);
+  await pressControl('Log a meal');
+
+  await pressControl('Save meal');
+
+  expect(screen.queryByRole('button', { name: 'Save meal' })).toBeNull();
+});
+
+test('a refused meal reads as not eaten', async () => {
+  await renderLog([{ ...MEAL, amount: 0 }]);
+
+  expect(screen.getByText('Anna · Not eaten · Kibble')).toBeOnTheScreen();
+});
+
 test('an edit sends only the changed field and shows in the list', async () => {
   const { api } = await renderLog([MEAL]);
-  await pressButton(/Meal 08:00/);
+  await pressControl(/Meal 08:00/);
 
-  fireEvent.changeText(screen.getByLabelText('Amount'), '200');
-  await pressButton('Save');
+  await typeText('Amount', '200');
+  await pressControl('Save');
 
   expect(api.requests.find(({ method }) => method === 'patch').body).toEqual({ amount: 200 });
   expect(screen.getByText('Anna · 200 g Kibble')).toBeOnTheScreen();
@@ -33,20 +44,20 @@ test('an edit sends only the changed field and shows in the list', async () => {
 
 test('Undo brings back a deleted entry', async () => {
   await renderLog([MEAL]);
-  await pressButton(/Meal 08:00/);
-  await pressButton('Delete');
+  await pressControl(/Meal 08:00/);
+  await pressControl('Delete');
   expect(screen.queryByText('Meal 08:00')).toBeNull();
 
-  await pressButton('Undo');
+  await pressControl('Undo');
 
   expect(screen.getByText('Meal 08:00')).toBeOnTheScreen();
 });
 
 test("deleting another member's entry asks first", async () => {
   await renderLog([{ ...MEAL, user_id: BEN.id }]);
-  await pressButton(/Meal 08:00/);
+  await pressControl(/Meal 08:00/);
 
-  await pressButton('Delete');
+  await pressControl('Delete');
 
   expect(screen.getByText('Ben logged this entry.')).toBeOnTheScreen();
 });

@@ -6,7 +6,7 @@ import { useTranslation } from '@/core/i18n';
 import { useRecordHistory, type Dog } from '@/core/sync';
 import { DogGuard, DogScreen } from '@/features/dogs';
 import { HistoryFooter } from '@/features/sync-status';
-import { Button, EmptyState, GroupedList } from '@/ui';
+import { Button, EmptyState, GroupedList, ScreenScrollView } from '@/ui';
 
 import { EditFeedingSheet } from './edit-feeding-sheet';
 import { FeedingLogRow } from './feeding-row';
@@ -34,17 +34,22 @@ function FeedingLog({ dog }: { dog: Dog }): ReactElement {
       })),
     [history.records, today],
   );
-  const isEmpty = sections.length === 0;
 
   return (
     <DogScreen
       dog={dog}
       title={t('title')}
-      isScrollable={isEmpty}
+      isScrollable={false}
       footer={<Button icon={PlusIcon} label={t('logTitles.meal')} onPress={() => setIsLogging(true)} />}
     >
-      {isEmpty ? (
-        <EmptyState tone="feeding" title={t('empty.title')} message={t('empty.message', { dog: dog.name })} />
+      {sections.length === 0 ? (
+        <ScreenScrollView>
+          <EmptyState
+            tone="feeding"
+            title={t('empty.title')}
+            message={t('empty.message', { dog: dog.name })}
+          />
+        </ScreenScrollView>
       ) : (
         <GroupedList
           sections={sections}

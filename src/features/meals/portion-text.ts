@@ -4,13 +4,16 @@ import type { RecordOf } from '@/core/sync';
 
 import { isRefused } from './meals';
 
-/** "180 g Kibble" or "Refused · Kibble"; empty without an amount and a food. */
+type Feeding = RecordOf<'feedings'>;
+type Portion = Pick<Feeding, 'amount' | 'unit' | 'label'> & Partial<Pick<Feeding, 'kind'>>;
+
+/** "180 g Kibble" or "Not eaten · Kibble"; empty without an amount and a food. */
 export function formatPortion(
-  { amount, unit, label }: Pick<RecordOf<'feedings'>, 'amount' | 'unit' | 'label'>,
+  { amount, kind, unit, label }: Portion,
   language: Language = getLanguage(),
 ): string {
   const t = getTranslator('feeding', language);
-  if (isRefused({ amount })) {
+  if (kind !== 'water' && isRefused({ amount })) {
     return joinDetails([t('refused'), label]);
   }
   const amountText = amount !== null && t(`amounts.${unit}`, { amount: formatNumber(amount), count: amount });

@@ -79,7 +79,13 @@ export function CourseSummary({
         {canResume ? (
           <Row icon={PlayIcon} title={t('resume')} onPress={() => void resumeCourse()} />
         ) : (
-          <Row icon={StepsIcon} tone="medication" title={t('steps.add')} onPress={onAddStep} />
+          <Row
+            icon={StepsIcon}
+            tone="medication"
+            title={t('steps.add')}
+            subtitle={t('steps.addHint')}
+            onPress={onAddStep}
+          />
         )}
         {isRunning && (
           <Row icon={StopIcon} isDestructive title={t('stop')} onPress={() => void stopCourse()} />

@@ -31,7 +31,7 @@ export function DoseRow({ task }: { task: Task }): ReactElement {
       onPress={() => router.push(getTaskPath(task))}
     >
       {task.state === 'open' && (
-        <Text variant="captionStrong" color={status === 'due' ? 'primary' : 'danger'}>
+        <Text variant="captionStrong" color={status === 'due' ? 'warning' : 'danger'}>
           {t(`statuses.${status}`)}
         </Text>
       )}

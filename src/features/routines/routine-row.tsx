@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { formatDay, joinDetails, useNow } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useDog, useRecord } from '@/core/sync';
-import { CATEGORY_ICONS, type Task } from '@/features/tasks';
+import { CATEGORY_ICONS, FORM_ICONS, type Task } from '@/features/tasks';
 import { Row, Text, type Tone } from '@/ui';
 
 import { useIsSchedulePending } from './pending-schedules';
@@ -18,13 +18,13 @@ interface RoutineRowProps {
 
 export function RoutineRow({ routine, tasks, onPress }: RoutineRowProps): ReactElement {
   const status = useRoutineStatus(routine, tasks);
-  // The steps of a taper share a name.
-  const dose = useRecord('medications', routine.dog_id, routine.medication_id)?.dose;
+  const medication = useRecord('medications', routine.dog_id, routine.medication_id);
   return (
     <Row
-      icon={CATEGORY_ICONS[routine.category]}
+      icon={medication ? FORM_ICONS[medication.form] : CATEGORY_ICONS[routine.category]}
       tone={routine.active ? routine.category : 'other'}
-      title={joinDetails([routine.title, dose])}
+      // The steps of a taper share a name.
+      title={joinDetails([routine.title, medication?.dose])}
       subtitle={describeRoutineSchedule(routine)}
       onPress={onPress}
     >

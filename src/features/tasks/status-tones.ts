@@ -4,7 +4,7 @@ import type { TaskStatus } from './task-schedule';
 
 export const STATUS_TONES: Record<TaskStatus, Tone> = {
   open: 'other',
-  due: 'primary',
+  due: 'warning',
   overdue: 'danger',
   missed: 'other',
   done: 'primary',

@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { ANNA, BEN, BRUNO, buildDoneTask, buildTask } from '../../../dev/fakes/api';
-import { advanceTime, renderApp } from '../../../test/render';
+import { ANNA, BEN, BRUNO, buildDoneTask, buildFeeding, buildTask } from '../../../dev/fakes/api';
+import { pressControl } from '../../../test/interactions';
+import { renderApp } from '../../../test/render';
 
-function renderTaskScreen(task) {
-  return renderApp(`/dogs/${BRUNO.id}/tasks/${task.id}`, { records: { tasks: [task] } });
+function renderTaskScreen(task, feedings = []) {
+  return renderApp(`/dogs/${BRUNO.id}/tasks/${task.id}`, { records: { feedings, tasks: [task] } });
 }
 
 test('a dose that two members gave shows both completions with their doses, and a warning', async () => {
@@ -21,10 +22,15 @@ test('a dose that two members gave shows both completions with their doses, and 
 test('a skip shows who skipped the task', async () => {
   await renderTaskScreen(buildTask());
 
-  fireEvent.press(screen.getByRole('button', { name: 'Skip' }));
-  await advanceTime();
+  await pressControl('Skip');
 
   expect(screen.getByText('Skipped by Anna')).toBeOnTheScreen();
+});
+
+test('an open feeding task shows the last portion', async () => {
+  await renderTaskScreen(buildTask(), [buildFeeding({ at: '2027-01-14T18:00:00+01:00' })]);
+
+  expect(screen.getByText('180 g Kibble')).toBeOnTheScreen();
 });
 
 test('a link to a deleted task offers a way back', async () => {

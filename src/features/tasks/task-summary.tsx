@@ -9,7 +9,7 @@ import { formatDayAndTime, joinDetails, useNow } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useIsPending, useMemberNames, useRecord, useRecords } from '@/core/sync';
 import { findUsualMeal, formatPortion, useLastMeal } from '@/features/meals';
-import { IconTile, Row, RowGroup, spacing, Tag, Text } from '@/ui';
+import { IconTile, Row, RowGroup, spacing, Tag, Text, useIsLargeText } from '@/ui';
 
 import type { Task } from './completions';
 import { findLastDoneTask, useSiblingTasks } from './sibling-tasks';
@@ -30,18 +30,21 @@ export function TaskSummary({ task }: { task: Task }): ReactElement {
   const usualPortion = usualMeal ? formatPortion(usualMeal) : '';
   const note = useRecord('medications', task.dog_id, task.medication_id)?.note;
   const lastMeal = useLastMeal(task.dog_id);
+  const isLargeText = useIsLargeText();
   const icon = useTaskIcon(task);
   return (
     <>
       <View style={styles.header}>
-        <IconTile icon={icon} tone={task.category} size={72} />
-        <Text role="heading" aria-level={2} variant="subtitle" align="center">
-          {task.title}
-        </Text>
-        <Tag
-          label={joinDetails([t(`statuses.${status}`), isPending && t('common:pending')])}
-          tone={STATUS_TONES[status]}
-        />
+        {!isLargeText && <IconTile icon={icon} tone={task.category} size={64} />}
+        <View style={styles.headerTexts}>
+          <Text role="heading" aria-level={2} variant="subtitle" style={styles.title}>
+            {task.title}
+          </Text>
+          <Tag
+            label={joinDetails([t(`statuses.${status}`), isPending && t('common:pending')])}
+            tone={STATUS_TONES[status]}
+          />
+        </View>
       </View>
       <RowGroup>
         <Row
@@ -85,5 +88,7 @@ export function TaskSummary({ task }: { task: Task }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  headerTexts: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  title: { maxWidth: '100%' },
 });

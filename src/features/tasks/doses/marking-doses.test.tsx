@@ -135,12 +135,12 @@ describe('in a row', () => {
     expect(screen.queryByText(/^The meal .* was refused/) !== null).toBe(expected);
   });
 
-  test('an open dose says when an offline phone last synced', async () => {
+  test('offline, an open dose says that another member may have given it', async () => {
     const { setOnline } = await renderRow(MORNING);
 
     await setOnline(false);
 
-    expect(screen.getByText(/last synced/)).toBeOnTheScreen();
+    expect(screen.getByText('Offline: someone may have given it already.')).toBeOnTheScreen();
   });
 
   test('reopening a dose that the user gave asks first', async () => {

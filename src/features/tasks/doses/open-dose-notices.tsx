@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { useCurrentUser } from '@/core/auth';
 import { useNow } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
-import { useMemberNames, useRecord } from '@/core/sync';
+import { useIsSyncBlocked, useMemberNames, useRecord, useRecords } from '@/core/sync';
 import { useLastMeal } from '@/features/meals';
-import { useOfflineNote } from '@/features/sync-status';
 import { Banner, Text } from '@/ui';
 
 import { isTooEarly } from '../completion-checks';
@@ -64,7 +63,9 @@ function DueDoseCaption({ task, now }: { task: Task; now: Date }): ReactElement 
       when: formatInstantInSentence(dose.done_at, now),
     });
   const notices = useDoseNotices(task);
-  const offlineNote = useOfflineNote();
+  const isSyncBlocked = useIsSyncBlocked();
+  const isShared = useRecords('members', task.dog_id).filter((member) => !member.is_former).length > 1;
+  const offlineNote = isSyncBlocked && isShared && !dose && t('doses.offline');
   const text = [doseText, ...notices, offlineNote].filter(Boolean).join(' ');
 
   return text ? (

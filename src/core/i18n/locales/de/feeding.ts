@@ -27,7 +27,7 @@ export const feeding: Translation<'feeding'> = {
   },
   completeTasks: '{{tasks}} abhaken',
   skipTasks: '{{tasks}} als ausgelassen markieren',
-  refused: 'Verweigert',
+  refused: 'Nicht gefressen',
   refusedHint: 'Trag 0 ein, wenn das Futter verweigert wurde.',
   refusedCount: '{{count}} verweigert',
   alreadyFed: {

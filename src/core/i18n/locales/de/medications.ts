@@ -56,6 +56,7 @@ export const medications: Translation<'medications'> = {
     title: 'Stufen',
     add: 'Nächste Stufe hinzufügen',
     edit: 'Stufe bearbeiten',
+    addHint: 'Neue Dosis ab einem Datum',
     number: 'Stufe {{number}}',
     count: '{{count}} Stufen',
     previousDose: 'Die Stufe davor: {{dose}}',

@@ -72,6 +72,7 @@ export const tasks: Translation<'tasks'> = {
     changedSince: 'Die Dosis wurde inzwischen auf {{dose}} geändert.',
     missed: 'Die Gabe {{when}} wurde nicht eingetragen.',
     mealRefused: 'Das Futter {{when}} wurde verweigert.',
+    offline: 'Offline: Vielleicht wurde die Dosis schon gegeben.',
     different: 'Abweichende Dosis',
     differentPlaceholder: 'Falls nicht {{dose}}',
     extra: 'Zusätzliche Gabe',

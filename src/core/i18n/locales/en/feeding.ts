@@ -25,7 +25,7 @@ export const feeding = {
   },
   completeTasks: 'Mark {{tasks}} as done',
   skipTasks: 'Mark {{tasks}} as skipped',
-  refused: 'Refused',
+  refused: 'Not eaten',
   refusedHint: 'Enter 0 if the meal was refused.',
   refusedCount: '{{count}} refused',
   alreadyFed: {

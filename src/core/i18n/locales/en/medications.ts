@@ -54,6 +54,7 @@ export const medications = {
     title: 'Steps',
     add: 'Add next step',
     edit: 'Edit step',
+    addHint: 'A new dose from a set date',
     number: 'Step {{number}}',
     count: '{{count}} steps',
     previousDose: 'The step before: {{dose}}',

@@ -63,6 +63,7 @@ export const tasks = {
     changedSince: 'The dose has since changed to {{dose}}.',
     missed: 'No dose was recorded {{when}}.',
     mealRefused: 'The meal {{when}} was refused.',
+    offline: 'Offline: someone may have given it already.',
     different: 'Different dose',
     differentPlaceholder: 'If it wasn’t {{dose}}',
     extra: 'Extra dose',
