@@ -7,7 +7,7 @@ test('notification settings', async ({ openSignedInPhone, capture, localize }) =
   await page.goto('/settings/notifications');
   await page.getByRole('switch', { name: mutedDog.name }).click();
   const quietHoursSwitch = page.getByRole('switch', {
-    name: localize('Pause reminders', 'Erinnerungen pausieren'),
+    name: localize('Pause reminders', 'Ruhezeit einhalten'),
   });
   await quietHoursSwitch.waitFor();
   await capture(page, 'reminders-settings');

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/core/i18n';
 import { FORM_ICONS } from '@/features/tasks';
-import { Row, RowGroup, spacing, Tag } from '@/ui';
+import { Row, RowGroup, spacing, Tag, useIsLargeText } from '@/ui';
 
 import { CourseProgress } from './course-progress';
 import type { Course } from './courses';
@@ -14,6 +14,7 @@ import { describeDoseAndSchedule } from './medication-text';
 /** A current or planned course in the list. */
 export function CourseCard({ course, onPress }: { course: Course; onPress: () => void }): ReactElement {
   const { t } = useTranslation('medications');
+  const isLargeText = useIsLargeText();
   const { step } = course;
   return (
     <RowGroup>
@@ -28,8 +29,8 @@ export function CourseCard({ course, onPress }: { course: Course; onPress: () =>
         {course.status === 'current' && step.end_date !== null && (
           <CourseProgress course={course} endDate={step.end_date} />
         )}
-        <View style={styles.status}>
-          <View style={styles.doseStatus}>
+        <View style={isLargeText ? styles.stackedStatus : styles.status}>
+          <View style={!isLargeText && styles.doseStatus}>
             <DoseStatus course={course} />
           </View>
           {step.supply_count !== null && (
@@ -48,5 +49,6 @@ export function CourseCard({ course, onPress }: { course: Course; onPress: () =>
 const styles = StyleSheet.create({
   details: { gap: spacing.md, paddingHorizontal: 14, paddingVertical: spacing.md },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedStatus: { alignItems: 'flex-start', gap: spacing.sm },
   doseStatus: { flex: 1 },
 });

@@ -9,7 +9,20 @@ import { StyleSheet, View } from 'react-native';
 import { joinDetails, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { FORM_ICONS } from '@/features/tasks';
-import { Banner, Card, IconTile, radii, Row, RowGroup, Section, sizes, spacing, Text, useTheme } from '@/ui';
+import {
+  Banner,
+  Card,
+  IconTile,
+  radii,
+  Row,
+  RowGroup,
+  Section,
+  sizes,
+  spacing,
+  Text,
+  useIsLargeText,
+  useTheme,
+} from '@/ui';
 
 import { CourseProgress } from './course-progress';
 import {
@@ -98,15 +111,18 @@ export function CourseSummary({
 function StepCard({ course }: { course: Course }): ReactElement {
   const { t } = useTranslation('medications');
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const { step, status } = course;
   return (
     <Card>
       <View style={styles.heading}>
-        <IconTile
-          icon={FORM_ICONS[step.form]}
-          tone={status === 'finished' ? 'other' : 'medication'}
-          size={56}
-        />
+        {!isLargeText && (
+          <IconTile
+            icon={FORM_ICONS[step.form]}
+            tone={status === 'finished' ? 'other' : 'medication'}
+            size={56}
+          />
+        )}
         <View style={styles.headingTexts}>
           <Text variant="subtitle">{step.dose}</Text>
           <Text color="muted">{describeMedicationSchedule(step)}</Text>

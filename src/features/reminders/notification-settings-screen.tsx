@@ -9,7 +9,16 @@ import { useServices } from '@/core/services';
 import { useDogs } from '@/core/sync';
 import { DogAvatar } from '@/features/dogs';
 import { CATEGORY_ICONS, getCategoryLabel, TASK_CATEGORIES } from '@/features/tasks';
-import { PermissionNotice, Row, RowGroup, Section, sizes, StackScreen, SwitchRow } from '@/ui';
+import {
+  PermissionNotice,
+  Row,
+  RowGroup,
+  Section,
+  sizes,
+  StackScreen,
+  SwitchRow,
+  useIsLargeText,
+} from '@/ui';
 
 import { QuietHoursSection } from './quiet-hours-section';
 import { useNotificationPermission } from './use-notification-permission';
@@ -20,6 +29,7 @@ export function NotificationSettingsScreen(): ReactElement {
   const { openExactAlarmSettings } = useServices().notifications;
   const { status, requestPermission } = useNotificationPermission();
   const { settings, updateSettings, setMuted } = useReminderSettings();
+  const isLargeText = useIsLargeText();
   const dogs = useDogs();
   const categoryHints: Record<string, string> = {
     appointment: t('settings.appointmentHint'),
@@ -59,7 +69,7 @@ export function NotificationSettingsScreen(): ReactElement {
               return (
                 <SwitchRow
                   key={dog.id}
-                  leading={<DogAvatar dog={dog} size={sizes.tile} />}
+                  leading={isLargeText ? undefined : <DogAvatar dog={dog} size={sizes.tile} />}
                   label={dog.name}
                   hint={isMuted ? t('settings.mutedDogHint') : undefined}
                   value={!isMuted}

@@ -54,14 +54,15 @@ function TemplateList({ dog }: { dog: Dog }): ReactElement {
       dog={dog}
       title={t('templates.title')}
       footer={
-        <>
-          {count > 0 && <Button label={t('templates.add', { count })} onPress={() => void addRoutines()} />}
+        count > 0 ? (
+          <Button label={t('templates.add', { count })} onPress={() => void addRoutines()} />
+        ) : (
           <Button
-            variant={count > 0 ? 'plain' : 'secondary'}
+            variant="secondary"
             label={drafts.length > 0 ? t('templates.skip') : t('common:done')}
             onPress={() => navigateBack(dashboardHref)}
           />
-        </>
+        )
       }
     >
       {drafts.length === 0 ? (

@@ -32,7 +32,7 @@ export const medications: Translation<'medications'> = {
   form: {
     name: 'Name',
     dose: 'Dosis',
-    dosePlaceholder: 'z. B. 5 mg oder 1 Tablette',
+    dosePlaceholder: 'z. B. 5 mg',
     doseChangeHint: 'Eine neue Dosis gilt nur für kommende Gaben.',
     form: 'Art',
     asNeeded: 'Nur bei Bedarf',

@@ -46,8 +46,8 @@ export const reminders: Translation<'reminders'> = {
   },
   quietHours: {
     title: 'Ruhezeit',
-    isEnabled: 'Erinnerungen pausieren',
-    isEnabledHint: 'Sie werden danach nachgeholt, außer die vom Vortag',
+    isEnabled: 'Ruhezeit einhalten',
+    isEnabledHint: 'Erinnerungen kommen danach, außer die vom Vortag',
     start: 'Von',
     end: 'Bis',
     emptyRange: 'Wähle ein Ende, das sich vom Beginn unterscheidet.',

@@ -30,7 +30,7 @@ export const medications = {
   form: {
     name: 'Name',
     dose: 'Dose',
-    dosePlaceholder: 'Such as 5 mg or 1 tablet',
+    dosePlaceholder: 'Such as 5 mg',
     doseChangeHint: 'A new dose applies to upcoming doses only.',
     form: 'Type',
     asNeeded: 'Only as needed',
