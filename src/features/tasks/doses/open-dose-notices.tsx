@@ -30,7 +30,9 @@ function useDoseNotices(task: Task): string[] {
 
 export function DoseNoticeBanner({ task }: { task: Task }): ReactElement | null {
   const notices = useDoseNotices(task);
-  return notices.length > 0 ? <Banner icon={WarningIcon} tone="warning" message={notices.join(' ')} /> : null;
+  return notices.length > 0 ? (
+    <Banner icon={WarningIcon} tone="warning" message={notices.join('\n')} />
+  ) : null;
 }
 
 /** What a member has to know before giving the dose of `task` at `time`. */
@@ -66,7 +68,7 @@ function DueDoseCaption({ task, now }: { task: Task; now: Date }): ReactElement 
   const isSyncBlocked = useIsSyncBlocked();
   const isShared = useRecords('members', task.dog_id).filter((member) => !member.is_former).length > 1;
   const offlineNote = isSyncBlocked && isShared && !dose && t('doses.offline');
-  const text = [doseText, ...notices, offlineNote].filter(Boolean).join(' ');
+  const text = [doseText, ...notices, offlineNote].filter(Boolean).join('\n');
 
   return text ? (
     <Text variant="captionStrong" color="warning">
