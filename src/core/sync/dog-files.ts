@@ -1,5 +1,5 @@
 import { ApiError } from '@/core/api/api-error';
-import { compareInstants } from '@/core/format';
+import { compareInstants } from '@/core/format/dates';
 
 import type { EngineContext } from './engine-context';
 import { indexById } from './merge-changes';
