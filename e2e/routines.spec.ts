@@ -15,7 +15,7 @@ test('a routine saved offline shows as pending and gets its tasks after sync', a
   await page.getByTestId('date-picker').fill('12:30');
   await page.getByRole('button', { name: 'Save' }).click();
   const row = page.getByRole('button', { name: /Lunch/ });
-  await expect(row).toContainText('Not synced yet');
+  await expect(row).toContainText('Takes effect after the next sync');
   await context.setOffline(false);
 
   await expect(row).toContainText('Next: Today');
