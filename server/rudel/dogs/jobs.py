@@ -9,13 +9,13 @@ from rudel.dogs.access import DogNotFoundError
 from rudel.dogs.models import Invite, Membership
 from rudel.dogs.writes import open_dog_write
 
-# Until then, a late guest is told that the code has expired rather than that it is unknown.
+# Until then, an expired code returns `invite_expired` instead of `invite_not_found`.
 EXPIRED_INVITE_RETENTION = timedelta(days=30)
 
 
 @shared_task
 def flag_ended_memberships() -> None:
-    """Tells the phones of a sitter's end. Access itself ends at `access_ends_at`, without this job."""
+    """Syncs `is_former` for ended memberships. Access itself ends at `access_ends_at`, without this job."""
     ended_memberships = Membership.objects.filter(is_former=False, access_ends_at__lte=timezone.now())
     for dog_id in set(ended_memberships.values_list("dog_id", flat=True)):
         with suppress(DogNotFoundError), open_dog_write(dog_id) as write:

@@ -120,7 +120,7 @@ def test_other_phones_converge(owner_client, leaving_client, dog):
     assert replica.records == Replica(owner_client).records
 
 
-def test_owned_dog_goes_with_its_files(owner_client, caregiver_client, dog, media_root):
+def test_owned_dog_is_deleted_with_its_files(owner_client, caregiver_client, dog, media_root):
     default_storage.save(generate_file_path(dog.id, extension="pdf"), ContentFile(b"report"))
 
     response = owner_client.delete("/me")
@@ -138,7 +138,7 @@ def test_transferred_dog_stays(owner_client, caregiver, dog):
     assert Dog.objects.get().owner == caregiver
 
 
-def test_every_device_and_passkey_goes(owner, owner_client):
+def test_every_device_and_passkey_is_deleted(owner, owner_client):
     other_client = UserClient(owner)
     challenge = owner_client.post("/auth/passkeys/registration-options").json()
     credential = SoftwareAuthenticator().create_credential(challenge["options"])

@@ -1,4 +1,4 @@
-"""Each way in which access ends closes the API, the files and the live updates alike."""
+"""Each way in which access ends revokes the API, the files and the live updates."""
 
 from unittest.mock import patch
 
@@ -26,7 +26,7 @@ def record_signalled_groups(action):
     return {group for call in send_after_commit.call_args_list for group in call.args[0]}
 
 
-def test_files_are_closed(owner_client, caregiver_client, dog, end_access):
+def test_files_return_404(owner_client, caregiver_client, dog, end_access):
     upload_photo(owner_client, dog, build_image())
     document_id = upload_document(owner_client, dog, build_pdf()).json()["id"]
     paths = [f"/dogs/{dog.id}/photo", f"/dogs/{dog.id}/documents/{document_id}/file"]

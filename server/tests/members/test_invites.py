@@ -1,4 +1,5 @@
 import re
+from functools import partial
 
 import pytest
 
@@ -206,21 +207,21 @@ def test_pruning_removes_invites_30_days_after_they_expire(owner_client, dog, in
     assert list(Invite.objects.values_list("code", flat=True)) == [later_invite["code"]]
 
 
-def race_for_codes(codes):
-    requests = [(UserClient(UserFactory()), code) for code in codes]
-    responses = run_concurrently([lambda request=request: accept_invite(*request) for request in requests])
+def accept_concurrently(codes):
+    requests = [partial(accept_invite, UserClient(UserFactory()), code) for code in codes]
+    responses = run_concurrently(requests)
     return sorted(response.json().get("code", "joined") for response in responses)
 
 
 @pytest.mark.django_db(transaction=True)
-def test_race_for_one_invite_has_one_winner(invite):
-    assert race_for_codes([invite["code"]] * 4) == ["invite_used"] * 3 + ["joined"]
+def test_one_of_four_concurrent_accepts_of_an_invite_succeeds(invite):
+    assert accept_concurrently([invite["code"]] * 4) == ["invite_used"] * 3 + ["joined"]
 
 
 @pytest.mark.django_db(transaction=True)
-def test_race_for_the_tenth_membership_has_one_winner(owner_client, dog):
+def test_concurrent_accepts_cannot_exceed_10_members(owner_client, dog):
     add_caregivers(dog, 8)
     codes = [create_invite(owner_client, dog).json()["code"] for _ in range(4)]
 
-    assert race_for_codes(codes) == ["joined"] + ["member_limit_reached"] * 3
+    assert accept_concurrently(codes) == ["joined"] + ["member_limit_reached"] * 3
     assert Membership.objects.filter(dog=dog).count() == 10

@@ -1,3 +1,5 @@
+from functools import partial
+
 import pytest
 
 from rudel.dogs.jobs import flag_ended_memberships
@@ -91,7 +93,7 @@ def test_former_member_cannot_become_the_owner(owner_client, caregiver, dog):
     assert response.json()["code"] == "member_is_former"
 
 
-def test_caregiver_cannot_take_the_dog_or_change_an_end_date(caregiver, caregiver_client, dog):
+def test_caregiver_cannot_transfer_the_dog_or_change_an_end_date(caregiver, caregiver_client, dog):
     path = get_member_path(dog, caregiver)
 
     responses = [
@@ -110,7 +112,7 @@ def test_owner_cannot_have_an_end_date(owner, owner_client, dog):
     ("instant", "expected"),
     [("2027-02-02T23:59:59+01:00", [200, 201]), ("2027-02-03T00:00+01:00", [404, 404])],
 )
-def test_sitter_has_access_until_the_last_day_ends_at_the_dog_s_home(
+def test_sitter_has_access_until_the_last_day_ends_in_the_dogs_time_zone(
     owner_client, caregiver, caregiver_client, dog, set_clock, instant, expected
 ):
     owner_client.patch(get_member_path(dog, caregiver), {"ends_on": "2027-02-02"})
@@ -140,13 +142,10 @@ def test_job_shows_an_ended_sitter_as_former(owner_client, caregiver, dog, set_c
 
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_transfers_leave_one_owner(owner, owner_client, dog):
-    requests = [
-        (UserClient(owner), f"{get_member_path(dog, add_caregiver(dog, user).user)}/transfer-ownership")
-        for user in UserFactory.create_batch(3)
-    ]
+    paths = [get_member_path(dog, add_caregiver(dog, user).user) for user in UserFactory.create_batch(3)]
 
     responses = run_concurrently(
-        [lambda client=client, path=path: client.post(path) for client, path in requests]
+        [partial(UserClient(owner).post, f"{path}/transfer-ownership") for path in paths]
     )
 
     assert sorted(response.status_code for response in responses) == [200, 403, 403]

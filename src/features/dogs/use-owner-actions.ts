@@ -14,19 +14,19 @@ export function useOwnerActions(dog: Dog): OwnerActions {
   const runWrites = useUndoableWrites();
   const { name } = dog;
 
-  async function confirmAndLeave(
-    question: ConfirmOptions,
+  async function confirmAndSubmitWrite(
+    confirmation: ConfirmOptions,
     write: WriteInput,
     message: string,
   ): Promise<void> {
-    if ((await requestConfirmation(question)) && (await runWrites({ writes: [write], message }))) {
+    if ((await requestConfirmation(confirmation)) && (await runWrites({ writes: [write], message }))) {
       router.dismissTo('/');
     }
   }
 
   return {
     archiveDog: () =>
-      confirmAndLeave(
+      confirmAndSubmitWrite(
         {
           title: t('archive.title', { name }),
           message: t('archive.message'),
@@ -41,7 +41,7 @@ export function useOwnerActions(dog: Dog): OwnerActions {
         message: t('archive.restored', { name }),
       }),
     deleteDog: () =>
-      confirmAndLeave(
+      confirmAndSubmitWrite(
         {
           title: t('delete.title', { name }),
           message: t('delete.message'),

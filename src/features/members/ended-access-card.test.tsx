@@ -18,7 +18,7 @@ test('a caregiver is told why a dog has gone', async () => {
   expect(screen.getByText(TITLE)).toBeOnTheScreen();
 });
 
-test('the card goes when it is dismissed', async () => {
+test('dismissing hides the card', async () => {
   await renderAndLoseDog({ user: BEN });
 
   await pressControl('Got it');

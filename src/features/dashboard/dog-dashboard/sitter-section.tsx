@@ -11,7 +11,7 @@ import { useTranslation } from '@/core/i18n';
 import { useRecords, type Dog } from '@/core/sync';
 import { Row, RowGroup, Section } from '@/ui';
 
-/** For a member with an end date: what the household knows without looking it up. */
+/** Shows the dog's health facts and the last day to a member who has an `ends_on`. */
 export function SitterSection({ dog }: { dog: Dog }): ReactElement | null {
   const { t } = useTranslation(['dashboard', 'dogs']);
   const user = useCurrentUser();
