@@ -16,7 +16,7 @@ function createSitterInvite(owner: ApiClient, dogId: string, otherDogId: string)
 test('the owner’s Pack', async ({ openSignedInPhone, server, capture, localize }) => {
   const { page, api } = await openSignedInPhone();
   const dog = await api.createDog();
-  const otherDog = await api.createDog({ name: 'Luna' });
+  const otherDog = await api.createDog({ name: 'Luna', sex: 'female' });
   await api.shareDog(dog.id, await server.createUser('Ben'));
   const { code } = await createSitterInvite(api, dog.id, otherDog.id);
   await (await server.createUser('Mia')).request('POST', '/invites/accept', { code });
@@ -55,7 +55,7 @@ test('the owner’s Pack', async ({ openSignedInPhone, server, capture, localize
 test('a full Pack with long names', async ({ openSignedInPhone, server, capture, localize }) => {
   const { page, api } = await openSignedInPhone();
   const dog = await api.createDog({ name: LONG_DOG_NAME });
-  const otherDog = await api.createDog({ name: 'Luna' });
+  const otherDog = await api.createDog({ name: 'Luna', sex: 'female' });
   await createSitterInvite(api, dog.id, otherDog.id);
   await createSitterInvite(api, dog.id, otherDog.id);
   for (const name of [LONG_USER_NAME, 'Ben', 'Carl', 'Dana', 'Emil', 'Finn', 'Gerd', 'Hana', 'Ida']) {
@@ -88,7 +88,7 @@ test('a sitter from joining to removal', async ({ openSignedInPhone, server, cap
 
   const owner = await server.createUser('Anna');
   const dog = await owner.createDog({ allergies: ['Penicillin'], emergency_contact: 'Anna, 0171 2345678' });
-  const otherDog = await owner.createDog({ name: 'Luna' });
+  const otherDog = await owner.createDog({ name: 'Luna', sex: 'female' });
   const { code } = await createSitterInvite(owner, dog.id, otherDog.id);
   await page.getByRole('textbox').fill(code);
   await page.getByText(/Luna/).waitFor();
@@ -100,6 +100,10 @@ test('a sitter from joining to removal', async ({ openSignedInPhone, server, cap
 
   await page.getByRole('button', { name: localize('Join the pack', 'Dem Rudel beitreten') }).click();
   await page.getByRole('group', { name: 'Luna' }).waitFor();
+  await page.goto(`/invite/${code}`);
+  await page.getByRole('heading', { name: localize('already in', 'schon dabei') }).waitFor();
+  await capture(page, 'members-join-member');
+
   await page.goto(`/dogs/${dog.id}`);
   await page.getByText(localize('Your last day', 'Dein letzter Tag')).scrollIntoViewIfNeeded();
   await capture(page, 'members-sitter-dashboard');

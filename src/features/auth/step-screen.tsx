@@ -3,23 +3,34 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BackButton, createStyles, FadeInView, IconTile, sizes, spacing, Text, type Icon } from '@/ui';
+import {
+  BackButton,
+  createStyles,
+  FadeInView,
+  IconTile,
+  sizes,
+  spacing,
+  Text,
+  useIsLargeText,
+  type Icon,
+} from '@/ui';
 
 /** Keeps the hint and the button below a focused field above the keyboard. */
 export const KEYBOARD_OFFSET = 120;
 
 interface StepScreenProps {
-  icon: Icon;
+  icon?: Icon;
   title: string;
   message: string;
   onBack?: () => void;
   children: ReactNode;
 }
 
-/** One question of the sign-in or the sign-up. */
+/** One step of signing in, signing up or joining. */
 export function StepScreen({ icon, title, message, onBack, children }: StepScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.header}>{onBack && <BackButton onBack={onBack} />}</View>
@@ -29,7 +40,7 @@ export function StepScreen({ icon, title, message, onBack, children }: StepScree
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
       >
         <FadeInView style={styles.content}>
-          <IconTile icon={icon} size={64} />
+          {icon && !isLargeText && <IconTile icon={icon} size={64} />}
           <View style={styles.texts}>
             <Text role="heading" variant="title">
               {title}

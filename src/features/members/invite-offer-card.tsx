@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useCurrentUser } from '@/core/auth';
 import { formatList } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { Card, DogPortrait, spacing, Text } from '@/ui';
@@ -12,10 +11,8 @@ import type { InviteOffer } from './use-invite-offer';
 /** Says whose dogs an invite is for, before the user joins. */
 export function InviteOfferCard({ offer }: { offer: InviteOffer }): ReactElement {
   const { t } = useTranslation('members');
-  const user = useCurrentUser();
   const hasNewDogs = offer.new_dogs.length > 0;
   const dogs = hasNewDogs ? offer.new_dogs : offer.dogs;
-  const memberNotice = t(offer.owner_id === user.id ? 'join.ownInvite' : 'join.alreadyMember');
   return (
     <Card>
       <View style={styles.portraits}>
@@ -27,9 +24,11 @@ export function InviteOfferCard({ offer }: { offer: InviteOffer }): ReactElement
         <Text variant="heading" align="center">
           {formatList(dogs.map(({ name }) => name))}
         </Text>
-        <Text color="muted" align="center">
-          {hasNewDogs ? t('join.invitedBy', { name: offer.owner_name }) : memberNotice}
-        </Text>
+        {hasNewDogs && (
+          <Text color="muted" align="center">
+            {t('join.invitedBy', { name: offer.owner_name })}
+          </Text>
+        )}
         {hasNewDogs && offer.ends_on !== null && (
           <Text variant="captionStrong" color="primary" align="center">
             {describeRole({ role: 'caregiver', ends_on: offer.ends_on })}

@@ -63,11 +63,33 @@ test('a member who opens the link again is led to the dog', async () => {
   expect(screen).toHavePathname(`/dogs/${BRUNO.id}`);
 });
 
+test('an owner who opens their own link is told so', async () => {
+  await renderJoin('/invite/k7m4qx', { status: 200, data: { ...OFFER, owner_id: BEN.id, new_dogs: [] } });
+
+  expect(screen.getByRole('heading', { name: 'Your own invite' })).toBeOnTheScreen();
+});
+
 test('an expired invite shows its reason and keeps the code', async () => {
   await renderJoin('/invite/k7m4qx', createErrorResponse(409, 'invite_expired'));
 
   expect(screen.getByText('This invite has expired. Ask the owner for a new one.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Invite code')).toHaveDisplayValue('K7M4QX');
+});
+
+test('a rejected code cannot be sent again', async () => {
+  await renderJoin('/invite/k7m4qx', createErrorResponse(404, 'invite_not_found'));
+
+  expect(screen.getByRole('button', { name: 'Join the pack' })).toBeDisabled();
+});
+
+test('a preview that failed can be retried', async () => {
+  const { api } = await renderJoin('/invite/k7m4qx', createErrorResponse(503, 'unavailable'));
+  api.addRoute('post', '/invites/preview', () => ({ status: 200, data: OFFER }));
+
+  await pressControl('Try again');
+  await waitForPreview();
+
+  expect(screen.getByText('Bruno and Luna')).toBeOnTheScreen();
 });
 
 test('a full pack is named when joining fails', async () => {

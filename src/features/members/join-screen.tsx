@@ -4,7 +4,8 @@ import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
-import { getErrorMessage, useApi } from '@/core/api';
+import { ApiError, getErrorMessage, useApi } from '@/core/api';
+import { useCurrentUser } from '@/core/auth';
 import { useTranslation } from '@/core/i18n';
 import { usePull } from '@/core/sync';
 import { CodeField, savePendingInvite, StepScreen, useIsSignedIn } from '@/features/auth';
@@ -13,6 +14,8 @@ import { Button, navigateBack, playHaptic, showToast } from '@/ui';
 import { INVITE_CODE_LENGTH, parseInviteCode } from './invite-code';
 import { InviteOfferCard } from './invite-offer-card';
 import { useInviteOffer, type InviteOffer } from './use-invite-offer';
+
+const REJECTION_STATUSES = new Set<number | null>([404, 409]);
 
 export function JoinScreen(): ReactElement {
   return <JoinForm linkCode="" />;
@@ -33,7 +36,8 @@ export function InviteLinkScreen(): ReactElement {
 }
 
 function JoinForm({ linkCode }: { linkCode: string }): ReactElement {
-  const { t } = useTranslation('members');
+  const { t } = useTranslation(['members', 'common']);
+  const user = useCurrentUser();
   const api = useApi();
   const pull = usePull();
   const [code, setCode] = useState(linkCode);
@@ -56,10 +60,13 @@ function JoinForm({ linkCode }: { linkCode: string }): ReactElement {
     },
     onError: () => playHaptic('error'),
   });
+  // Retrying an unknown, used or expired code would only count as another failed attempt.
+  const isCodeRejected =
+    offerQuery.error instanceof ApiError && REJECTION_STATUSES.has(offerQuery.error.status);
   const isLoading = offerQuery.isFetching || join.isPending;
 
   function submitCode(): void {
-    if (isLoading) {
+    if (isLoading || isCodeRejected) {
       return;
     }
     if (code.length < INVITE_CODE_LENGTH) {
@@ -88,11 +95,15 @@ function JoinForm({ linkCode }: { linkCode: string }): ReactElement {
 
   const error = join.error ?? offerQuery.error;
   const errorMessage = error ? getErrorMessage(error) : undefined;
+  const entryVariant = linkCode ? 'link' : 'code';
+  const memberVariant = offer?.owner_id === user.id ? 'owner' : 'member';
+  const variant = isMember ? memberVariant : entryVariant;
+  const submitLabel = t(isMember ? 'join.open' : 'join.submit');
   return (
     <StepScreen
-      icon={UsersThreeIcon}
-      title={t(linkCode ? 'join.invitedTitle' : 'join.title')}
-      message={t(linkCode ? 'join.invitedMessage' : 'join.message')}
+      icon={offer && !linkCode ? undefined : UsersThreeIcon}
+      title={t(`join.${variant}.title`)}
+      message={t(`join.${variant}.message`)}
       onBack={() => navigateBack()}
     >
       {/* An offer from a link replaces the field, unless the field has an error to show. */}
@@ -110,7 +121,12 @@ function JoinForm({ linkCode }: { linkCode: string }): ReactElement {
         />
       )}
       {offer && <InviteOfferCard offer={offer} />}
-      <Button label={t(isMember ? 'join.open' : 'join.submit')} isLoading={isLoading} onPress={submitCode} />
+      <Button
+        label={offerQuery.isError && !isCodeRejected ? t('common:retry') : submitLabel}
+        isLoading={isLoading}
+        isDisabled={isCodeRejected}
+        onPress={submitCode}
+      />
     </StepScreen>
   );
 }

@@ -26,7 +26,7 @@ export const members: Translation<'members'> = {
     code: 'Einladungscode',
     forOnePerson: 'Für eine Person',
     forSitter: 'Betreuung bis {{date}}',
-    validUntil: 'gültig bis {{date}}',
+    validUntil: 'Code gültig bis {{date}}',
     share: 'Einladungslink teilen',
     shareText:
       'Kümmer dich in Rudel mit mir um {{dog}}: {{url}}\nOder gib diesen Code in der App ein: {{code}}',
@@ -61,25 +61,32 @@ export const members: Translation<'members'> = {
   },
   transfer: {
     action: 'Hund übertragen',
-    title: '{{dog}} an {{name}} übertragen?',
+    title: 'An {{name}} übertragen?',
     message:
-      'Du betreust weiter mit. Nur {{name}} kann dann Personen einladen, entfernen oder {{dog}} löschen. Offene Einladungen verfallen.',
+      'Du betreust {{dog}} weiter mit, kannst aber niemanden mehr einladen oder entfernen und das Profil nicht löschen. Offene Einladungen für diesen Hund verfallen.',
     confirm: 'Übertragen',
     done: '{{dog}} gehört jetzt {{name}}',
   },
   join: {
-    title: 'Einem Rudel beitreten',
-    message: 'Gib den Code aus deiner Einladung ein.',
-    invitedTitle: 'Du bist eingeladen',
-    invitedMessage:
-      'Tritt bei, dann siehst du, was erledigt und was noch offen ist. Die anderen sehen deinen Namen.',
+    code: { title: 'Einem Rudel beitreten', message: 'Gib den Code aus deiner Einladung ein.' },
+    link: {
+      title: 'Du bist eingeladen',
+      message:
+        'Tritt bei, dann siehst du, was erledigt und was noch offen ist. Die anderen sehen deinen Namen.',
+    },
+    member: {
+      title: 'Du bist schon dabei',
+      message: 'Du brauchst diese Einladung nicht. An deinem Zugriff ändert sie nichts.',
+    },
+    owner: {
+      title: 'Deine eigene Einladung',
+      message: 'Schick sie der Person, die du einladen willst. Das Öffnen verbraucht sie nicht.',
+    },
     incomplete: 'Ein Einladungscode hat 6 Buchstaben und Ziffern.',
     submit: 'Dem Rudel beitreten',
     invitedBy: 'Einladung von {{name}}',
-    alreadyMember: 'Du bist schon im Rudel.',
     open: 'Öffnen',
     done: 'Willkommen im Rudel',
-    ownInvite: 'Das ist deine eigene Einladung. Sie gilt weiter für jemand anderen.',
   },
   endedAccess: {
     title_one: 'Dein Zugriff auf einen Hund ist beendet',

@@ -24,7 +24,7 @@ export const members = {
     code: 'Invite code',
     forOnePerson: 'For one person',
     forSitter: 'Sitter until {{date}}',
-    validUntil: 'valid until {{date}}',
+    validUntil: 'code valid until {{date}}',
     share: 'Share invite link',
     shareText: 'Help me look after {{dog}} in Rudel: {{url}}\nOr enter this code in the app: {{code}}',
     copy: 'Copy code',
@@ -58,24 +58,31 @@ export const members = {
   },
   transfer: {
     action: 'Make owner',
-    title: 'Make {{name}} the owner of {{dog}}?',
+    title: 'Make {{name}} the owner?',
     message:
-      'You stay as a caregiver. Only {{name}} can then invite people, remove them or delete {{dog}}. Open invites stop working.',
+      'You keep looking after {{dog}}, but can no longer invite or remove people, or delete the profile. Open invites stop working for this dog.',
     confirm: 'Make owner',
     done: '{{name}} now owns {{dog}}',
   },
   join: {
-    title: 'Join a pack',
-    message: 'Enter the code that the dog’s owner sent you.',
-    invitedTitle: 'You’re invited',
-    invitedMessage: 'Join to see what’s done and what’s still open. The other members will see your name.',
+    code: { title: 'Join a pack', message: 'Enter the code that the dog’s owner sent you.' },
+    link: {
+      title: 'You’re invited',
+      message: 'Join to see what’s done and what’s still open. The other members will see your name.',
+    },
+    member: {
+      title: 'You’re already in',
+      message: 'You don’t need this invite. It changes nothing about your access.',
+    },
+    owner: {
+      title: 'Your own invite',
+      message: 'Send it to the person you want to invite. Opening it doesn’t use it up.',
+    },
     incomplete: 'An invite code has 6 letters and digits.',
     submit: 'Join the pack',
     invitedBy: 'Invited by {{name}}',
-    alreadyMember: 'You’re already in the pack.',
     open: 'Open',
     done: 'Welcome to the pack',
-    ownInvite: 'This is your own invite. It still works for someone else.',
   },
   endedAccess: {
     title_one: 'Your access to a dog has ended',
