@@ -47,6 +47,10 @@ test('a household', async ({ openSignedInPhone, household, capture, localize }) 
   await expect(page.getByRole('group', { name: 'Luna' })).toBeVisible();
   await capture(page, 'dogs-list');
 
+  await findButton('Add or join a dog', 'Hund hinzufügen oder Rudel beitreten').click();
+  await capture(page, 'dogs-add-sheet');
+
+  await findButton('Close', 'Schließen').click();
   await findButton('Open Bruno', 'Bruno öffnen').click();
   await capture(page, 'dogs-dashboard');
 

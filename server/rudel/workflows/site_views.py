@@ -11,7 +11,7 @@ INVITE_PAGE_TEXTS = {
     "title": LocalizedText(en="You’re invited to a pack", de="Du bist in ein Rudel eingeladen"),
     "description": LocalizedText(
         en="Look after a dog together: meals, walks and medication in one place.",
-        de="Gemeinsam um einen Hund kümmern: Futter, Gassi und Medikamente an einem Ort.",
+        de="Einen Hund gemeinsam betreuen: Futter, Gassi und Medikamente an einem Ort.",
     ),
     "code_label": LocalizedText(en="Your invite code", de="Dein Einladungscode"),
     "open_app": LocalizedText(en="Open in Rudel", de="In Rudel öffnen"),

@@ -7,6 +7,8 @@ import { brandColors, Text } from '@/ui';
 // The number of characters that fit on one line of large type at a width of 320 pt.
 const MAX_LARGE_NAME_LENGTH = { overPhoto: 11, besideDrawing: 7 };
 const MAX_NAME_FONT_SCALE = 1.4;
+// Above this scale, a word of ten letters breaks beside the drawing.
+const MAX_LONG_NAME_FONT_SCALE = 1.15;
 
 interface CoverTitleProps {
   dog: Dog;
@@ -25,8 +27,8 @@ export function CoverTitle({ dog, caption, headingLevel }: CoverTitleProps): Rea
         role="heading"
         aria-level={headingLevel}
         variant={isLarge ? 'title' : 'heading'}
-        numberOfLines={3}
-        maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+        numberOfLines={4}
+        maxFontSizeMultiplier={isLarge ? MAX_NAME_FONT_SCALE : MAX_LONG_NAME_FONT_SCALE}
         style={[styles.text, isLarge && headingLevel === 2 && styles.cardName]}
       >
         {dog.name}

@@ -94,6 +94,21 @@ describe('Dashboard', () => {
     expect(screen).toHavePathname(`${DASHBOARD_URL}/routine-templates`);
   });
 
+  test('offers a caregiver no routine templates', async () => {
+    await renderApp(DASHBOARD_URL, { user: BEN });
+
+    expect(screen.queryByText('Choose routines')).toBeNull();
+  });
+
+  test('counts the members who have no avatar', async () => {
+    const others = ['Mia', 'Tom'].map((name) => ({ ...BEN, id: name, display_name: name }));
+    const members = [ANNA, BEN, ...others].map((user) => buildMember(BRUNO, user));
+
+    await renderApp(DASHBOARD_URL, { records: { members } });
+
+    expect(screen.getByText('+3')).toBeOnTheScreen();
+  });
+
   test('stops offering the routine templates once they are declined', async () => {
     await renderApp(DASHBOARD_URL);
 

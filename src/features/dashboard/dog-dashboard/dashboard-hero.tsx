@@ -1,25 +1,24 @@
 import { router } from 'expo-router';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
-import { UserPlusIcon } from 'phosphor-react-native/src/icons/UserPlus';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { formatList, useToday } from '@/core/format';
+import { useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
-import { useRecords, type Dog } from '@/core/sync';
-import { describeDog, MemberAvatar } from '@/features/dogs';
-import { selectActiveMembers } from '@/features/members';
-import { BackButton, IconButton, PressableScale, sizes, spacing } from '@/ui';
+import type { Dog } from '@/core/sync';
+import { describeDog } from '@/features/dogs';
+import { BackButton, IconButton, sizes, spacing } from '@/ui';
 
 import { CoverTitle } from '../cover-title';
 import { DogCover } from '../dog-cover';
 import { PassButton } from '../pass-button';
 
+import { PackButton } from './pack-button';
+
 const HERO_HEIGHT = 222;
 /** How far the first card lies over the hero. */
 export const HERO_OVERLAP = 28;
-const MAX_AVATAR_COUNT = 3;
 
 export function DashboardHero({ dog, hasToolbar }: { dog: Dog; hasToolbar: boolean }): ReactElement {
   const { t } = useTranslation('dashboard');
@@ -55,27 +54,6 @@ export function DashboardHero({ dog, hasToolbar }: { dog: Dog; hasToolbar: boole
   );
 }
 
-/** Shows the members, or offers an invite while the owner is the only one. */
-function PackButton({ dogId }: { dogId: string }): ReactElement {
-  const { t } = useTranslation('dashboard');
-  const members = selectActiveMembers(useRecords('members', dogId));
-  const openPack = (): void => router.push(`/dogs/${dogId}/pack`);
-  if (members.length < 2) {
-    return <IconButton icon={UserPlusIcon} accessibilityLabel={t('invite')} onPress={openPack} />;
-  }
-  return (
-    <PressableScale
-      aria-label={t('members', { names: formatList(members.map((member) => member.display_name)) })}
-      onPress={openPack}
-      style={styles.avatars}
-    >
-      {members.slice(0, MAX_AVATAR_COUNT).map((member) => (
-        <MemberAvatar key={member.id} dogId={dogId} userId={member.user_id} size={30} />
-      ))}
-    </PressableScale>
-  );
-}
-
 const styles = StyleSheet.create({
   hero: {
     justifyContent: 'space-between',
@@ -86,5 +64,4 @@ const styles = StyleSheet.create({
   toolbar: { height: sizes.touchTarget, flexDirection: 'row', gap: spacing.sm },
   spacer: { flex: 1 },
   summary: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', gap: spacing.md },
-  avatars: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
 });

@@ -17,12 +17,15 @@ const TILES = [
 ] as const;
 
 const MIN_SINGLE_ROW_WIDTH = 375;
+const MIN_TWO_COLUMN_WIDTH = 190;
 
 export function NavigationTiles({ dogId }: { dogId: string }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation('dashboard');
-  const flexBasis = useScaledWidth() < MIN_SINGLE_ROW_WIDTH ? '40%' : 'auto';
+  const width = useScaledWidth();
+  const columnBasis = width < MIN_TWO_COLUMN_WIDTH ? '100%' : '40%';
+  const flexBasis = width < MIN_SINGLE_ROW_WIDTH ? columnBasis : 'auto';
   return (
     <View style={styles.grid}>
       {TILES.map(({ route, icon: TileIcon }) => (
@@ -32,7 +35,7 @@ export function NavigationTiles({ dogId }: { dogId: string }): ReactElement {
           style={[styles.tile, { flexBasis }]}
         >
           <TileIcon color={colors.primary} size={24} weight="duotone" />
-          <Text variant="captionStrong" align="center">
+          <Text variant="captionStrong" align="center" style={styles.label}>
             {t(`tiles.${route}`)}
           </Text>
         </PressableScale>
@@ -43,12 +46,13 @@ export function NavigationTiles({ dogId }: { dogId: string }): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // Tiles are equally wide unless a label exceeds this.
+  label: { minWidth: 62 },
   tile: {
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
-    minWidth: '20%',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     paddingVertical: 14,
     borderRadius: radii.card,
     borderWidth: 1,

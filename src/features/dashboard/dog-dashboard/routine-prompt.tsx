@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 
 import { useTranslation } from '@/core/i18n';
-import { usePreference, useRecords, type Dog, type Preference } from '@/core/sync';
+import { useIsOwner, usePreference, useRecords, type Dog, type Preference } from '@/core/sync';
 import { PromptActions, PromptCard } from '@/ui';
 
 const DISMISSED_DOG_IDS: Preference<string[]> = {
@@ -13,11 +13,13 @@ const DISMISSED_DOG_IDS: Preference<string[]> = {
   defaultValue: [],
 };
 
-/** Offers the routine templates until the dog has a routine or the user declines. */
+/** Offers the owner the routine templates until the dog has a routine or the owner declines. */
 export function RoutinePrompt({ dog }: { dog: Dog }): ReactElement | null {
   const { t } = useTranslation('dashboard');
   const [dismissedIds, setDismissedIds] = usePreference(DISMISSED_DOG_IDS);
-  if (useRecords('routines', dog.id).length > 0 || dismissedIds.includes(dog.id)) {
+  const isOwner = useIsOwner(dog.id);
+  const hasRoutine = useRecords('routines', dog.id).length > 0;
+  if (!isOwner || hasRoutine || dismissedIds.includes(dog.id)) {
     return null;
   }
   return (

@@ -4,7 +4,7 @@ export const auth: Translation<'auth'> = {
   welcome: {
     headline: 'Gefüttert? Gassi?\nAlle wissen’s.',
     title: 'Registrieren oder anmelden',
-    invited: 'Du bist in ein Rudel eingeladen. Melde dich an, um beizutreten.',
+    invited: 'Du bist in ein Rudel eingeladen. Gib deine E-Mail-Adresse ein, um beizutreten.',
     email: 'E-Mail-Adresse',
     emailPlaceholder: 'name@example.com',
     invalidEmail: 'Gib eine Adresse wie name@example.com ein.',
@@ -42,7 +42,7 @@ export const auth: Translation<'auth'> = {
       'Deine Einträge sind auf diesem Handy sicher. Sie werden synchronisiert, sobald du dich als {{email}} anmeldest.',
   },
   errors: {
-    code_incorrect: 'Der Code stimmt nicht. Nimm den aus der neuesten E-Mail.',
+    code_incorrect: 'Der Code stimmt nicht. Nimm den neuesten.',
     code_expired: 'Der Code ist abgelaufen. Fordere einen neuen an.',
     code_locked: 'Zu viele Fehlversuche. Fordere einen neuen Code an.',
     email_unavailable:

@@ -9,7 +9,7 @@ export const dashboard: Translation<'dashboard'> = {
     addDogHint: 'Profil anlegen und dein Rudel einladen',
     join: 'Ich habe einen Einladungscode',
     joinHint: 'Bei einem anderen Hund mithelfen',
-    emptyTitle: 'Füge deinen ersten Hund hinzu',
+    emptyTitle: 'Füge deinen ersten Hund\u00a0hinzu',
     emptyMessage: 'Futter, Gassi und Medikamente an einem Ort – für alle, die mithelfen.',
     firstSyncFailed: 'Deine Hunde erscheinen, sobald Rudel wieder erreichbar ist.',
     archived: 'Archiviert',

@@ -2,7 +2,7 @@ export const auth = {
   welcome: {
     headline: 'Fed? Walked?\nEveryone knows.',
     title: 'Sign up or sign in',
-    invited: 'You’re invited to a pack. Sign in or sign up to join.',
+    invited: 'You’re invited to a pack. Enter your e-mail address to join.',
     email: 'E-mail address',
     emailPlaceholder: 'name@example.com',
     invalidEmail: 'Enter an address such as name@example.com.',
