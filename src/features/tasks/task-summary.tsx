@@ -9,7 +9,7 @@ import { formatDayAndTime, joinDetails, useNow } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useIsPending, useMemberNames, useRecord, useRecords } from '@/core/sync';
 import { findUsualMeal, formatPortion, useLastMeal } from '@/features/meals';
-import { IconTile, Row, RowGroup, spacing, Tag, Text, useIsLargeText } from '@/ui';
+import { IconTile, Row, RowGroup, spacing, Tag, Text, useScaledWidth } from '@/ui';
 
 import type { Task } from './completions';
 import { findLastDoneTask, useSiblingTasks } from './sibling-tasks';
@@ -30,12 +30,12 @@ export function TaskSummary({ task }: { task: Task }): ReactElement {
   const usualPortion = usualMeal ? formatPortion(usualMeal) : '';
   const note = useRecord('medications', task.dog_id, task.medication_id)?.note;
   const lastMeal = useLastMeal(task.dog_id);
-  const isLargeText = useIsLargeText();
+  const isNarrow = useScaledWidth() < 360;
   const icon = useTaskIcon(task);
   return (
     <>
       <View style={styles.header}>
-        {!isLargeText && <IconTile icon={icon} tone={task.category} size={64} />}
+        {!isNarrow && <IconTile icon={icon} tone={task.category} size={64} />}
         <View style={styles.headerTexts}>
           <Text role="heading" aria-level={2} variant="subtitle" style={styles.title}>
             {task.title}
