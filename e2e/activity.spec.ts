@@ -59,6 +59,24 @@ test('the walk timer survives a killed app', async ({ openSignedInPhone }) => {
     .toMatchObject([{ start_at: '2027-01-14T16:00:00Z', duration_min: 42, source: 'timer' }]);
 });
 
+test('a planned walk is done while its entry exists', async ({ openSignedInPhone }) => {
+  const { api, page } = await openSignedInPhone();
+  const dog = await api.createDog();
+  const task = { title: 'Morning round', category: 'activity', due_at: '2027-01-15T09:00:00+01:00' };
+  await api.create(`/dogs/${dog.id}/tasks`, task);
+  const listTasks = () => api.list(`/dogs/${dog.id}/tasks`);
+  await page.goto(`/dogs/${dog.id}/activity`);
+
+  await page.getByRole('button', { name: 'Log an activity' }).click();
+  await expect(page.getByRole('switch', { name: 'Mark Morning round 09:00 as done' })).toBeChecked();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect.poll(listTasks).toMatchObject([{ state: 'done' }]);
+
+  await page.getByRole('button', { name: 'Walk · 30 min' }).click();
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await expect.poll(listTasks).toMatchObject([{ state: 'open' }]);
+});
+
 test('two dogs that earn a badge on one walk share its celebration', async ({ openSignedInPhone }) => {
   const { api, page } = await openSignedInPhone();
   const dog = await api.createDog();

@@ -40,11 +40,15 @@ export function WeekPager({ weekStart, onStep }: WeekPagerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pager: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
-  range: { flex: 1 },
-  // The touch area reaches into the card's padding.
-  button: {
+  // The buttons' touch areas reach into the card's padding.
+  pager: {
+    flexDirection: 'row',
+    alignItems: 'center',
     marginVertical: -spacing.md,
+    marginRight: -spacing.md,
+  },
+  range: { flex: 1, paddingVertical: spacing.md },
+  button: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
     alignItems: 'center',
