@@ -41,8 +41,8 @@ test.each([
 });
 
 test.each([
-  ['en-DE', '8,4 kg', '2,4 km'],
-  ['en-US', '18.5 lb', '1.5 mi'],
+  ['en-DE', '8,4 kg', '2,4\u00a0km'],
+  ['en-US', '18.5 lb', '1.5\u00a0mi'],
 ])('units and separators follow the region of %s', (languageTag, expectedWeight, expectedDistance) => {
   setLocale(languageTag);
 

@@ -61,5 +61,5 @@ export function formatWeight(kg: number): string {
 }
 
 export function formatDistance(km: number): string {
-  return `${formatNumber(convertFromKm(km), 1)} ${getRegion().distanceUnit}`;
+  return `${formatNumber(convertFromKm(km), 1)}\u00a0${getRegion().distanceUnit}`;
 }
