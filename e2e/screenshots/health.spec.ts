@@ -94,7 +94,7 @@ test('long names, offline and failures', async ({ openSignedInPhone, capture, lo
   await api.send('POST', `${dogPath}/documents`, form);
 
   await page.goto(`${dogPath}/health?tab=vaccines`);
-  await page.getByText('Combination vaccine').waitFor();
+  await page.getByText('Combination vaccine').last().waitFor();
   await capture(page, 'health-vaccines-long');
   await selectTab('Vet Visits', 'Tierarzt');
   await capture(page, 'health-visits-long');

@@ -124,7 +124,7 @@ test('nearby help on first use', async ({ openSignedInPhone, capture, localize }
   });
   await api.createDog({ emergency_contact: 'Anna 040 66969 120, Ben +49 (0)40 66969 121' });
   await page.goto('/nearby-help');
-  await page.getByText('Anna').waitFor();
+  await page.getByText('Anna').last().waitFor();
   await capture(page, 'nearby-permission');
 
   await page.getByRole('button', { name: localize('Use my location', 'Meinen Standort verwenden') }).click();
