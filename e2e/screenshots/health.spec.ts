@@ -121,6 +121,8 @@ test('long names, offline and failures', async ({ openSignedInPhone, capture, lo
     .fill('Restlessness and heavy panting during the night');
   await page.getByRole('textbox', { name: localize('Note', 'Notiz') }).fill(note);
   await pressButton('Save', 'Speichern');
+  await page.getByRole('button', { name: localize('Undo', 'Rückgängig') }).waitFor();
+  await page.getByRole('button', { name: localize('Undo', 'Rückgängig') }).waitFor({ state: 'hidden' });
   await capture(page, 'health-symptoms-offline');
 
   await selectTab('Documents', 'Dokumente');

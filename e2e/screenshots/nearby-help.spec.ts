@@ -106,6 +106,7 @@ test('nearby help without a location', async ({ openSignedInPhone, capture, loca
 
   await page.getByRole('textbox').fill('Hamburg');
   await page.keyboard.press('Enter');
+  await page.getByTestId('clinic-card').first().waitFor();
   await page.getByRole('radio', { name: localize('Saved', 'Kontakte') }).click();
   await capture(page, 'nearby-saved-empty');
 

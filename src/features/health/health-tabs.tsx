@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { useTranslation } from '@/core/i18n';
 import { createStyles, PressableScale, radii, spacing, Text, useIsLargeText } from '@/ui';
@@ -13,13 +13,24 @@ interface HealthTabsProps {
   onChange: (tab: HealthTab) => void;
 }
 
-/** A grid of tabs. They are not `Chip`s, whose padding leaves no room for a label at 320 pt. */
+/**
+ * A grid of tabs, or at large text one line that scrolls. They are not `Chip`s, whose padding leaves no room for a
+ * label at 320 pt.
+ */
 export function HealthTabs({ value, onChange }: HealthTabsProps): ReactElement {
   const { t } = useTranslation('health');
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  return (
-    <View role="tablist" style={styles.grid}>
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function revealIfSelected(tab: HealthTab, x: number): void {
+    if (tab === value) {
+      scrollViewRef.current?.scrollTo({ x: x - 2 * spacing.page, animated: false });
+    }
+  }
+
+  const tabList = (
+    <View role="tablist" style={[styles.list, isLargeText ? styles.line : styles.grid]}>
       {HEALTH_TABS.map((tab) => (
         <PressableScale
           key={tab}
@@ -27,9 +38,10 @@ export function HealthTabs({ value, onChange }: HealthTabsProps): ReactElement {
           aria-selected={tab === value}
           haptic="selection"
           onPress={() => onChange(tab)}
-          style={[styles.touchTarget, isLargeText && styles.wideTouchTarget]}
+          onLayout={({ nativeEvent }) => revealIfSelected(tab, nativeEvent.layout.x)}
+          style={[styles.touchTarget, !isLargeText && styles.gridCell]}
         >
-          <View style={[styles.pill, tab === value && styles.selectedPill]}>
+          <View style={[styles.pill, isLargeText && styles.paddedPill, tab === value && styles.selectedPill]}>
             <Text
               variant="label"
               color={tab === value ? 'primary' : 'text'}
@@ -45,12 +57,23 @@ export function HealthTabs({ value, onChange }: HealthTabsProps): ReactElement {
       ))}
     </View>
   );
+  return isLargeText ? (
+    <ScrollView ref={scrollViewRef} horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
+      {tabList}
+    </ScrollView>
+  ) : (
+    tabList
+  );
 }
 
 const useStyles = createStyles(({ colors, tones }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginVertical: spacing.xs },
-  touchTarget: { flexGrow: 1, flexBasis: '30%', paddingVertical: spacing.xs },
-  wideTouchTarget: { flexBasis: '45%' },
+  list: { flexDirection: 'row', columnGap: spacing.sm, marginVertical: spacing.xs },
+  grid: { flexWrap: 'wrap' },
+  line: { paddingHorizontal: spacing.page },
+  scroller: { flexGrow: 0, marginHorizontal: -spacing.page },
+  touchTarget: { paddingVertical: spacing.xs },
+  gridCell: { flexGrow: 1, flexBasis: '30%' },
+  paddedPill: { paddingHorizontal: spacing.md },
   pill: {
     flexGrow: 1,
     minHeight: 36,

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation, type Language } from '@/core/i18n';
 import type { Dog } from '@/core/sync';
-import { createStyles, IconButton, spacing, Text, useBackButton } from '@/ui';
+import { createStyles, IconButton, spacing, Text, useBackButton, useIsLargeText } from '@/ui';
 
 import { LanguageSwitch } from '../language-switch';
 
@@ -25,6 +25,8 @@ export function FullScreenPass({ dog, pass, onLanguageChange, onClose }: FullScr
   const { t } = useTranslation('clinicPass');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The system's large text is as large already, and both together leave no room for a drug's name.
+  const isLargeText = useIsLargeText();
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useBackButton(onClose);
   return (
@@ -34,7 +36,7 @@ export function FullScreenPass({ dog, pass, onLanguageChange, onClose }: FullScr
         <IconButton icon={ArrowsInIcon} accessibilityLabel={t('exitFullScreen')} onPress={onClose} />
       </View>
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
-        <PassCard dog={dog} pass={pass} isLarge />
+        <PassCard dog={dog} pass={pass} isLarge={!isLargeText} />
         <Text color="muted" align="center">
           {pass.lastUpdated}
         </Text>

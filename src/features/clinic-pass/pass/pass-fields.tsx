@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getTranslator } from '@/core/i18n';
-import { createStyles, radii, spacing, Text, useTheme, type TextColor } from '@/ui';
+import { createStyles, radii, spacing, Text, useIsLargeText, useTheme, type TextColor } from '@/ui';
 
 import type { ProfileField, ProfileList } from '../dog-profile';
 
@@ -19,16 +19,16 @@ interface PassFieldsProps {
 
 interface Line {
   text: string;
-  /** Beside `text`, where it fits. */
-  detail?: string;
+  hasBullet?: boolean;
   /** Below `text`. */
-  note?: string | null;
+  details?: (string | null)[];
 }
 
 export function PassFields({ pass, isLarge }: PassFieldsProps): ReactElement {
   const t = getTranslator('clinicPass', pass.language);
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
 
   function renderLines(label: string, lines: Line[], color?: TextColor): ReactElement {
     return (
@@ -41,7 +41,7 @@ export function PassFields({ pass, isLarge }: PassFieldsProps): ReactElement {
   }
 
   function renderList(list: ProfileList, color?: TextColor): ReactElement {
-    const lines = list.items.map((item) => ({ text: `•\u00a0${item}` }));
+    const lines = list.items.map((item) => ({ text: item, hasBullet: true }));
     const isLong = lines.length > 1 && (list.value?.length ?? 0) > MAX_SINGLE_LINE_LENGTH;
     return isLong ? renderLines(list.label, lines, color) : renderField(list, color);
   }
@@ -52,9 +52,11 @@ export function PassFields({ pass, isLarge }: PassFieldsProps): ReactElement {
         renderField(pass.allergies)
       ) : (
         <View style={styles.alert}>
-          <View style={styles.alertIcon}>
-            <WarningIcon color={colors.danger} size={isLarge ? 32 : 24} weight="fill" />
-          </View>
+          {!isLargeText && (
+            <View style={styles.alertIcon}>
+              <WarningIcon color={colors.danger} size={isLarge ? 32 : 24} weight="fill" />
+            </View>
+          )}
           <View style={styles.alertText}>{renderList(pass.allergies, 'danger')}</View>
         </View>
       )}
@@ -67,8 +69,7 @@ export function PassFields({ pass, isLarge }: PassFieldsProps): ReactElement {
         t('medication'),
         pass.medications.map(({ name, dose, schedule, lastGiven }) => ({
           text: `${name}, ${dose}`,
-          detail: schedule,
-          note: lastGiven && t('lastGiven', { time: lastGiven }),
+          details: [schedule, lastGiven && t('lastGiven', { time: lastGiven })],
         })),
       )}
       {renderLines(
@@ -100,28 +101,37 @@ function FieldText({ label, lines, emptyText, color, isLarge }: FieldTextProps):
           {emptyText}
         </Text>
       )}
-      {lines.map(({ text, detail, note }, index) => (
-        <View key={index} style={styles.line}>
-          <Text
-            selectable
-            variant="rowTitle"
-            color={color}
-            style={[styles.lineText, isLarge && styles.largeValue]}
-          >
-            {text}
-          </Text>
-          {detail !== undefined && (
-            <Text variant="caption" color="muted" style={[styles.lineText, isLarge && styles.largeDetail]}>
-              {detail}
-            </Text>
-          )}
-          {note && (
-            <Text variant="caption" color="muted" style={[styles.note, isLarge && styles.largeDetail]}>
-              {note}
-            </Text>
-          )}
-        </View>
+      {lines.map((line, index) => (
+        <FieldLine key={index} line={line} color={color} isLarge={isLarge} />
       ))}
+    </View>
+  );
+}
+
+interface FieldLineProps extends Pick<FieldTextProps, 'color' | 'isLarge'> {
+  line: Line;
+}
+
+function FieldLine({
+  line: { text, hasBullet, details = [] },
+  color,
+  isLarge,
+}: FieldLineProps): ReactElement {
+  const styles = useStyles();
+  const valueProps = { variant: 'rowTitle', color, style: isLarge && styles.largeValue } as const;
+  return (
+    <View style={styles.line}>
+      {hasBullet && <Text {...valueProps}>•</Text>}
+      <View style={styles.lineTexts}>
+        <Text selectable {...valueProps}>
+          {text}
+        </Text>
+        {details.filter(Boolean).map((detail) => (
+          <Text key={detail} variant="caption" color="muted" style={isLarge && styles.largeDetail}>
+            {detail}
+          </Text>
+        ))}
+      </View>
     </View>
   );
 }
@@ -147,9 +157,8 @@ const useStyles = createStyles(({ tones }) => ({
   },
   alertIcon: { paddingTop: spacing.sm },
   alertText: { flex: 1 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  lineText: { flexShrink: 1 },
-  note: { width: '100%', marginBottom: 2 },
+  line: { flexDirection: 'row', gap: 6 },
+  lineTexts: { flexShrink: 1 },
   largeLabel: { fontSize: 14, lineHeight: 19 },
   largeValue: { fontSize: 24, lineHeight: 30 },
   largeDetail: { fontSize: 19, lineHeight: 25 },

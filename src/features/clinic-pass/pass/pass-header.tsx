@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Dog } from '@/core/sync';
 import { DogAvatar } from '@/features/dogs';
-import { brandColors, radii, Text, useScaledWidth } from '@/ui';
+import { brandColors, radii, Text, useIsLargeText, useScaledWidth } from '@/ui';
 
 import type { PassContent } from './pass-content';
 
@@ -18,11 +18,12 @@ interface PassHeaderProps {
 
 export function PassHeader({ dog, pass, isLarge }: PassHeaderProps): ReactElement {
   const isNarrow = useScaledWidth() < 360;
+  const isLargeText = useIsLargeText();
   const photoSize = isNarrow ? 64 : 80;
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, !isLargeText && styles.row]}>
       <DogAvatar dog={dog} size={isLarge ? photoSize * 1.25 : photoSize} radius={radii.card} />
-      <View style={styles.texts}>
+      <View style={!isLargeText && styles.texts}>
         <Text
           role="heading"
           aria-level={2}
@@ -41,13 +42,8 @@ export function PassHeader({ dog, pass, isLarge }: PassHeaderProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 14,
-    padding: 14,
-    backgroundColor: brandColors.forest,
-  },
+  header: { gap: 14, padding: 14, backgroundColor: brandColors.forest },
+  row: { flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1 },
   strong: { color: brandColors.onForest },
   muted: { color: brandColors.onForestMuted },

@@ -6,7 +6,7 @@ import { getLanguage, getTranslator, useTranslation } from '@/core/i18n';
 import type { Dog } from '@/core/sync';
 import { DogGuard } from '@/features/dogs';
 import { SyncBanner } from '@/features/sync-status';
-import { IconButton, spacing, StackScreen, Text } from '@/ui';
+import { IconButton, spacing, StackScreen, Text, useIsLargeText } from '@/ui';
 
 import { LanguageSwitch } from '../language-switch';
 import { SharePdfButton } from '../share-pdf-button';
@@ -25,6 +25,7 @@ function Pass({ dog }: { dog: Dog }): ReactElement {
   const { t } = useTranslation('clinicPass');
   const [language, setLanguage] = useState(getLanguage);
   const [isFullScreen, setIsFullScreen] = useState(false);
+  const isLargeText = useIsLargeText();
   const pass = usePassContent(dog, language);
 
   if (isFullScreen) {
@@ -58,7 +59,11 @@ function Pass({ dog }: { dog: Dog }): ReactElement {
       }
     >
       <View style={styles.toolbar}>
-        <Text variant="caption" color="muted" style={styles.lastUpdated}>
+        <Text
+          variant="caption"
+          color="muted"
+          style={isLargeText ? styles.wideLastUpdated : styles.lastUpdated}
+        >
           {pass.lastUpdated}
         </Text>
         <LanguageSwitch isCompact value={language} onChange={setLanguage} />
@@ -72,10 +77,12 @@ function Pass({ dog }: { dog: Dog }): ReactElement {
 const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     marginTop: -spacing.xs,
     marginBottom: -6,
   },
   lastUpdated: { flex: 1 },
+  wideLastUpdated: { width: '100%' },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatDate, formatPercent, joinDetails } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { getDocumentFile, useDogFile, useIsPending, useRecords, useUploadProgress } from '@/core/sync';
-import { EmptyState, GroupedList, ProgressBar, Row } from '@/ui';
+import { EmptyState, GroupedList, ProgressBar, Row, useIsLargeText } from '@/ui';
 
 import { groupByPeriod, sortNewestFirst } from '../records/sections';
 
@@ -38,6 +38,7 @@ export function DocumentsTab({ dogId }: { dogId: string }): ReactElement {
 function DocumentRow({ document }: { document: HealthDocument }): ReactElement {
   const { t } = useTranslation(['health', 'common']);
   const thumbnail = useDogFile(isPdf(document.mime) ? null : getDocumentFile(document, 'thumbnail')).copy;
+  const isLargeText = useIsLargeText();
   const isPending = useIsPending(document.id);
   const progress = useUploadProgress(document.id);
   const isUploading = progress !== null && !isPending;
@@ -48,7 +49,7 @@ function DocumentRow({ document }: { document: HealthDocument }): ReactElement {
   ]);
   return (
     <Row
-      leading={<FileTile mime={document.mime} uri={thumbnail?.uri} />}
+      leading={!isLargeText && <FileTile mime={document.mime} uri={thumbnail?.uri} />}
       title={document.title}
       subtitle={isUploading ? joinDetails([t('documents.uploading'), formatPercent(progress)]) : details}
       onPress={() => openDocument(document)}

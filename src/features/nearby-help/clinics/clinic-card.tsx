@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { formatDistance } from '@/core/format';
-import { Card, createStyles, PressableScale, sizes, spacing, Text, useTheme } from '@/ui';
+import { Card, createStyles, PressableScale, sizes, spacing, Text, useIsLargeText, useTheme } from '@/ui';
 
 import { getClinicName, getStatusNote, type Clinic } from './clinic';
 import { ClinicActions } from './clinic-actions';
@@ -18,12 +18,13 @@ export interface ClinicCardProps {
 export function ClinicCard({ clinic, isSelected, onPress }: ClinicCardProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const statusNote = getStatusNote(clinic);
   return (
     <Card testID="clinic-card" style={[styles.card, isSelected && styles.selectedCard]}>
       <PressableScale onPress={onPress} style={styles.summary}>
-        <View style={styles.titleRow}>
-          <Text variant="rowTitle" style={styles.name}>
+        <View style={!isLargeText && styles.titleRow}>
+          <Text variant="rowTitle" style={!isLargeText && styles.name}>
             {getClinicName(clinic)}
           </Text>
           <View style={styles.distance}>

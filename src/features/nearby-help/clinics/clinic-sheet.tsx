@@ -58,7 +58,7 @@ export function ClinicSheet({ clinic, onSave, onClose }: ClinicSheetProps): Reac
     <Sheet title={getClinicName(clinic)} onClose={onClose} footer={<ClinicActions clinic={clinic} />}>
       <View style={styles.summary}>
         <Text selectable color="muted">
-          {joinDetails([clinic.address, formatDistance(clinic.distance_km)])}
+          {joinDetails([formatDistance(clinic.distance_km), clinic.address])}
         </Text>
         <ClinicTags clinic={clinic} />
       </View>

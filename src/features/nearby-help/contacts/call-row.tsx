@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/core/i18n';
-import { Button, IconButton, spacing, Text } from '@/ui';
+import { Button, IconButton, spacing, Text, useIsLargeText } from '@/ui';
 
 import { useCallPhone } from '../use-external-links';
 
@@ -21,26 +21,31 @@ interface CallRowProps {
 export function CallRow({ title, subtitle, phones, isLarge = false }: CallRowProps): ReactElement {
   const { t } = useTranslation('nearbyHelp');
   const callPhone = useCallPhone();
-  const onlyPhone = phones.length === 1 ? phones[0] : undefined;
+  const isLargeText = useIsLargeText();
+  const trailingPhone = phones.length === 1 && !isLargeText ? phones[0] : undefined;
+  // Large text leaves no room for a long number on one line.
+  const unwrappedPhones = isLargeText ? [] : phones;
   return (
     <View style={styles.container}>
       <View style={styles.row}>
         <View style={styles.texts}>
-          <Text variant={isLarge ? 'subtitle' : 'rowTitle'}>{preventPhoneWrapping(title, phones)}</Text>
+          <Text variant={isLarge ? 'subtitle' : 'rowTitle'}>
+            {preventPhoneWrapping(title, unwrappedPhones)}
+          </Text>
           <Text variant={isLarge ? 'body' : 'caption'} color="muted">
-            {preventPhoneWrapping(subtitle, phones)}
+            {preventPhoneWrapping(subtitle, unwrappedPhones)}
           </Text>
         </View>
-        {onlyPhone && (
+        {trailingPhone && (
           <IconButton
             icon={PhoneIcon}
             tone="primary"
             accessibilityLabel={t('callLabel', { name: title })}
-            onPress={() => callPhone(onlyPhone)}
+            onPress={() => callPhone(trailingPhone)}
           />
         )}
       </View>
-      {phones.length > 1 && (
+      {!trailingPhone && phones.length > 0 && (
         <View style={styles.buttons}>
           {phones.map((phone) => (
             <Button

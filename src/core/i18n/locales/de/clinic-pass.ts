@@ -49,7 +49,7 @@ export const clinicPass: Translation<'clinicPass'> = {
     visit: 'Wann und wo',
   },
   report: {
-    title: 'Tierarztbericht',
+    title: 'Bericht für die Praxis',
     period: 'Zeitraum',
     periods: {
       week: '7 Tage',
@@ -66,7 +66,7 @@ export const clinicPass: Translation<'clinicPass'> = {
       symptoms: 'Symptome',
       weights: 'Gewicht',
       feedings: 'Fütterung',
-      visits: 'Tierarztbesuche',
+      visits: 'Tierarzt\u00adbesuche',
       vaccinations: 'Impfungen',
     },
     entries_one: '{{value}} Eintrag',

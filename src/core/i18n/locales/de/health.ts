@@ -2,7 +2,7 @@ import type { Translation } from '../translation';
 
 export const health: Translation<'health'> = {
   title: 'Gesundheit',
-  vetReport: 'Tierarztbericht',
+  vetReport: 'Bericht für die Praxis',
   tabs: {
     meds: 'Medizin',
     vaccines: 'Impfungen',

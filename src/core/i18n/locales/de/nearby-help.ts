@@ -8,7 +8,7 @@ export const nearbyHelp: Translation<'nearbyHelp'> = {
   search: {
     open: 'Ort suchen',
     close: 'Suche schließen',
-    label: 'Ort oder Postleitzahl',
+    label: 'Ort oder PLZ',
     near: 'Bei {{city}}',
     useLocation: 'Meinen Standort verwenden',
     lastSearch: 'Letzte Suche',
@@ -20,8 +20,7 @@ export const nearbyHelp: Translation<'nearbyHelp'> = {
     requestMessage: 'Rudel sortiert Praxen mit deinem Standort nach Entfernung und speichert ihn nicht.',
     allow: 'Meinen Standort verwenden',
     deniedTitle: 'Standort ist aus',
-    deniedMessage:
-      'Such nach Ort oder Postleitzahl, oder erlaube den Standort in den Einstellungen, um die nächsten Praxen zu sehen.',
+    deniedMessage: 'Such einen Ort oder erlaube den Standort in den Einstellungen.',
     locating: 'Dein Standort wird ermittelt. Du kannst auch einen Ort suchen.',
     failed: 'Dein Standort ist nicht verfügbar. Such stattdessen einen Ort.',
   },

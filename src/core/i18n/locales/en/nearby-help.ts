@@ -18,7 +18,7 @@ export const nearbyHelp = {
     requestMessage: 'Rudel uses your location to sort vets by distance, and doesn’t store it.',
     allow: 'Use my location',
     deniedTitle: 'Location is off',
-    deniedMessage: 'Search for a town or postcode, or allow location in Settings to see the nearest vets.',
+    deniedMessage: 'Search for a town or postcode, or allow location in Settings.',
     locating: 'Finding your location. You can also search for a place.',
     failed: 'Your location isn’t available. Search for a place instead.',
   },
