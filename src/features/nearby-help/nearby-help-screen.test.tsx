@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { BRUNO, createErrorResponse } from '../../../dev/fakes/api';
+import { BRUNO, createErrorResponse, LUNA } from '../../../dev/fakes/api';
 import { buildClinic } from '../../../dev/fakes/api/routes/clinics';
 import { pressControl, typeText } from '../../../test/interactions';
 import { advanceTime, renderApp, renderElement } from '../../../test/render';
@@ -205,9 +205,9 @@ describe('after the connection is lost', () => {
   });
 });
 
-test("a failed search offers the dog's emergency contact", async () => {
+test('a failed search offers the emergency contact, once for all dogs that share it', async () => {
   await renderScreen({
-    records: { dogs: [{ ...BRUNO, emergency_contact: 'Anna 040 66969 120' }] },
+    records: { dogs: [BRUNO, LUNA].map((dog) => ({ ...dog, emergency_contact: 'Anna 040 66969 120' })) },
     configureApi: (api) => api.addRoute('get', '/clinics', () => createErrorResponse(503, 'server_error')),
   });
 

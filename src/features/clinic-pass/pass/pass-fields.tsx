@@ -126,11 +126,18 @@ function FieldLine({
         <Text selectable {...valueProps}>
           {text}
         </Text>
-        {details.filter(Boolean).map((detail) => (
-          <Text key={detail} variant="caption" color="muted" style={isLarge && styles.largeDetail}>
-            {detail}
-          </Text>
-        ))}
+        <View style={styles.details}>
+          {details.filter(Boolean).map((detail) => (
+            <Text
+              key={detail}
+              variant="caption"
+              color="muted"
+              style={[styles.detail, isLarge && styles.largeDetail]}
+            >
+              {detail}
+            </Text>
+          ))}
+        </View>
       </View>
     </View>
   );
@@ -159,6 +166,8 @@ const useStyles = createStyles(({ tones }) => ({
   alertText: { flex: 1 },
   line: { flexDirection: 'row', gap: 6 },
   lineTexts: { flexShrink: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  detail: { flexShrink: 1 },
   largeLabel: { fontSize: 14, lineHeight: 19 },
   largeValue: { fontSize: 24, lineHeight: 30 },
   largeDetail: { fontSize: 19, lineHeight: 25 },

@@ -5,6 +5,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from '@/core/i18n';
 import { Banner, Button, EmptyState, SkeletonRows } from '@/ui';
 
+import { EmergencyContacts } from '../contacts/emergency-contacts';
 import { SavedContacts } from '../contacts/saved-contacts';
 import { SearchError } from '../search-error';
 import { useSearchInMaps } from '../use-external-links';
@@ -73,6 +74,7 @@ export function ClinicResults({ origin, filter, onSaveClinic }: ClinicResultsPro
       {renderList()}
       {clinics.length === 0 && <SavedContacts />}
       {!listing && !hasNoData && <LastFoundClinics isSearching={!hasFailed} />}
+      {(hasFailed || hasNoData) && <EmergencyContacts />}
       {openedClinic && (
         <ClinicSheet
           clinic={openedClinic}

@@ -52,7 +52,7 @@ export function ContactRow({ contact, showsAddress = false, onPress }: ContactRo
         title={name}
         subtitle={joinDetails([
           kind !== 'other' && t(`contactKinds.${kind}`),
-          isLargeText ? phone : preventPhoneWrapping(phone, [phone]),
+          preventPhoneWrapping(phone, [phone]),
           isPending && t('common:pending'),
         ])}
         onPress={onPress}

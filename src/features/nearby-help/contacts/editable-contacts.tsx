@@ -12,7 +12,7 @@ import { useContactsByDog } from './use-contacts-by-dog';
 
 export function EditableContacts(): ReactElement {
   const { t } = useTranslation('nearbyHelp');
-  const groups = useContactsByDog().filter(({ contacts }) => contacts.length > 0);
+  const groups = useContactsByDog();
   const hasDogs = useDogs().length > 0;
   const [isAdding, setIsAdding] = useState(false);
 

@@ -8,6 +8,7 @@ import { useIsOffline } from '@/core/sync';
 import { EmptyState, Row, RowGroup, SkeletonRows, TextField } from '@/ui';
 
 import { LastFoundClinics } from '../clinics/last-found-clinics';
+import { EmergencyContacts } from '../contacts/emergency-contacts';
 import { SavedContacts } from '../contacts/saved-contacts';
 import { SearchError } from '../search-error';
 
@@ -99,6 +100,7 @@ export function PlaceSearch({
       {hasText ? renderSuggestions() : children}
       {!hasSuggestions && <SavedContacts />}
       {!hasSuggestions && (isOffline || error) && <LastFoundClinics />}
+      {!hasSuggestions && <EmergencyContacts />}
     </>
   );
 }

@@ -79,6 +79,7 @@ export const nearbyHelp: Translation<'nearbyHelp'> = {
   contacts: {
     title: 'Kontakte',
     emergencyContact: 'Notfallkontakt',
+    forDogs: 'Für {{names}}',
     add: 'Kontakt hinzufügen',
     edit: 'Kontakt bearbeiten',
     saveClinic: 'Als Kontakt speichern',

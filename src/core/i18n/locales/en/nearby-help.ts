@@ -77,6 +77,7 @@ export const nearbyHelp = {
   contacts: {
     title: 'Saved contacts',
     emergencyContact: 'Emergency contact',
+    forDogs: 'For {{names}}',
     add: 'Add a contact',
     edit: 'Edit contact',
     saveClinic: 'Save as contact',
