@@ -7,7 +7,7 @@ export const dashboard: Translation<'dashboard'> = {
     addTitle: 'Noch ein Hund',
     addDog: 'Hund hinzufügen',
     addDogHint: 'Profil anlegen und dein Rudel einladen',
-    join: 'Ich habe einen Einladungscode',
+    join: 'Ich habe einen Einladungs\u00adcode',
     joinHint: 'Bei einem anderen Hund mithelfen',
     emptyTitle: 'Füge deinen ersten Hund\u00a0hinzu',
     emptyMessage: 'Futter, Gassi und Medikamente an einem Ort – für alle, die mithelfen.',

@@ -17,7 +17,7 @@ export const members: Translation<'members'> = {
   invite: {
     title: 'Einladen',
     explanation:
-      'Alle im Rudel können Mahlzeiten und Spaziergänge eintragen, Aufgaben abhaken und die Gesundheitsdaten von {{dog}} sehen.',
+      'Alle im Rudel können Mahlzeiten und Spaziergänge eintragen, Aufgaben abhaken und die Gesundheits\u00addaten von {{dog}} sehen.',
     create: 'Jemanden einladen',
     createAnother: 'Weitere Person einladen',
     createForSitter: 'Hundesitter einladen',
