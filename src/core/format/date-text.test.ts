@@ -34,9 +34,9 @@ test.each([
 
 test.each([
   ['2027-01-15T09:50:00+01:00', 'just now'],
-  ['2027-01-15T09:21:00+01:00', '20 min ago'],
-  ['2027-01-15T08:00:00+01:00', '1 h 41 min ago'],
-  ['2027-01-15T07:41:00+01:00', '2 h ago'],
+  ['2027-01-15T09:21:00+01:00', '20\u00a0min ago'],
+  ['2027-01-15T08:00:00+01:00', '1\u00a0h 41\u00a0min ago'],
+  ['2027-01-15T07:41:00+01:00', '2\u00a0h ago'],
   ['2027-01-12T08:00:00+01:00', '3 days ago'],
 ])('formatTimeAgo shows %s as "%s"', (instant, expected) => {
   expect(formatTimeAgo(instant, NOW)).toBe(expected);

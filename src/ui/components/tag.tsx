@@ -17,7 +17,7 @@ export function Tag({ label, tone = 'other', icon: TagIcon }: TagProps): ReactEl
   return (
     <View style={styles.container}>
       <View style={[styles.tag, { backgroundColor: soft }]}>
-        {TagIcon && <TagIcon color={strong} size={13} weight="bold" />}
+        {TagIcon && <TagIcon color={strong} size={13} weight="bold" style={styles.icon} />}
         <Text variant="captionStrong" color={tone} style={styles.label}>
           {label}
         </Text>
@@ -38,5 +38,6 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: radii.tile,
   },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1, fontSize: 12 },
 });

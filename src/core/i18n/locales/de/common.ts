@@ -25,8 +25,8 @@ export const common: Translation<'common'> = {
   timeAgo: 'vor {{duration}}',
   daysAgo_one: 'vor {{count}} Tag',
   daysAgo_other: 'vor {{count}} Tagen',
-  minutes: '{{minutes}} Min.',
-  hours: '{{hours}} Std.',
+  minutes: '{{minutes}}\u00a0Min.',
+  hours: '{{hours}}\u00a0Std.',
   percent: '{{value}}\u00a0%',
   listConjunction: '{{head}} und {{last}}',
   validation: {

@@ -23,8 +23,8 @@ export const common = {
   timeAgo: '{{duration}} ago',
   daysAgo_one: '{{count}} day ago',
   daysAgo_other: '{{count}} days ago',
-  minutes: '{{minutes}} min',
-  hours: '{{hours}} h',
+  minutes: '{{minutes}}\u00a0min',
+  hours: '{{hours}}\u00a0h',
   percent: '{{value}}%',
   listConjunction: '{{head}} and {{last}}',
   validation: {
