@@ -68,7 +68,7 @@ export const settings: Translation<'settings'> = {
       },
       location: {
         title: 'Dein Standort',
-        text: 'Ihn nutzt nur die Suche nach Tierarztpraxen. Dafür geht deine Position, auf etwa 100 m gerundet, oder der eingegebene Ort an den Server, der beides nicht speichert. Rudel zeichnet keine Wege auf.',
+        text: 'Ihn nutzt nur die Suche nach Tierarztpraxen. Dafür geht deine Position, auf etwa 100 m gerundet, oder der eingegebene Ort an den Server, der beides nicht speichert. Die zuletzt gefundenen Praxen und der letzte Ort bleiben auf deinem Handy, bis du dich abmeldest. Rudel zeichnet keine Wege auf.',
       },
       google: {
         title: 'Was an Google geht',

@@ -66,7 +66,7 @@ export const settings = {
       },
       location: {
         title: 'Your location',
-        text: 'Only Nearby Help uses it. Your position, rounded to about 100 m, or the place that you type goes to the server to find vets, and isn’t stored there. Rudel records no routes.',
+        text: 'Only Nearby Help uses it. Your position, rounded to about 100 m, or the place that you type goes to the server to find vets, and isn’t stored there. The vets and the place that you last found stay on your phone until you sign out. Rudel records no routes.',
       },
       google: {
         title: 'What goes to Google',
