@@ -71,7 +71,7 @@ test('calendar before the first sync', async ({ openPhone, server, capture, loca
 
   await page.route('**/api/v1/sync', (route) => route.abort());
   await page.reload();
-  await page.getByText(localize('Your calendar will appear', 'Dein Kalender erscheint')).waitFor();
+  await page.getByText(localize('Your dogs will appear', 'Deine Hunde erscheinen')).waitFor();
   await capture(page, 'calendar-first-sync-failed');
 });
 

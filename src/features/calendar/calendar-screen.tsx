@@ -1,17 +1,16 @@
 import { router } from 'expo-router';
 import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
-import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { ListBulletsIcon } from 'phosphor-react-native/src/icons/ListBullets';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState, type ReactElement } from 'react';
 
 import { formatDate, useToday, type PlainDate } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
-import { useDogs, useHasSynced, useIsOffline, usePull } from '@/core/sync';
+import { useDogs } from '@/core/sync';
 import { PendingScheduleBanner } from '@/features/routines';
-import { SyncBanner } from '@/features/sync-status';
+import { FirstSyncGate, SyncBanner } from '@/features/sync-status';
 import { AddTaskSheet, getTaskDate, type Task } from '@/features/tasks';
-import { Button, EmptyState, ErrorState, IconButton, SkeletonRows, TabScreen } from '@/ui';
+import { Button, EmptyState, IconButton, TabScreen } from '@/ui';
 
 import { DateGrid } from './date-grid';
 import { DayList } from './day-list';
@@ -35,20 +34,12 @@ export function CalendarScreen(): ReactElement {
 
 function NoDogsState(): ReactElement {
   const { t } = useTranslation('calendar');
-  const hasSynced = useHasSynced();
-  const isOffline = useIsOffline();
-  const pull = usePull();
-  if (hasSynced) {
-    return (
+  return (
+    <FirstSyncGate>
       <EmptyState title={t('noDogs.title')} message={t('noDogs.message')}>
         <Button icon={PlusIcon} label={t('noDogs.add')} onPress={() => router.push('/dogs/new')} />
       </EmptyState>
-    );
-  }
-  return isOffline ? (
-    <ErrorState icon={CloudSlashIcon} message={t('firstSyncFailed')} onRetry={pull} />
-  ) : (
-    <SkeletonRows />
+    </FirstSyncGate>
   );
 }
 

@@ -1,4 +1,5 @@
 export { FailedWritesScreen } from './failed-writes-screen';
+export { FirstSyncGate } from './first-sync-gate';
 export { HistoryFooter } from './history-footer';
 export { SyncBanner } from './sync-banner';
 export { useOfflineNote } from './use-offline-note';

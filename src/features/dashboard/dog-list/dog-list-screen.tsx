@@ -1,28 +1,26 @@
 import { router } from 'expo-router';
-import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactElement } from 'react';
 
 import { formatDate, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
-import { useAllDogs, useHasSynced, useIsOffline, usePull, type Dog } from '@/core/sync';
+import { useAllDogs, type Dog } from '@/core/sync';
 import { WalkTimerBanner } from '@/features/activity';
 import { DogAvatar } from '@/features/dogs';
 import { EndedAccessCard } from '@/features/members';
 import { ReminderPromptCard } from '@/features/reminders';
 import { PendingScheduleBanner } from '@/features/routines';
-import { SyncBanner } from '@/features/sync-status';
+import { FirstSyncGate, SyncBanner } from '@/features/sync-status';
 import {
   Button,
   EmptyState,
-  ErrorState,
   radii,
   Row,
   RowGroup,
   Section,
+  sizes,
   Skeleton,
   SkeletonRows,
-  sizes,
   TabScreen,
 } from '@/ui';
 
@@ -66,26 +64,19 @@ export function DogListScreen(): ReactElement {
 
 function NoDogsState(): ReactElement {
   const { t } = useTranslation('dashboard');
-  const hasSynced = useHasSynced();
-  const isOffline = useIsOffline();
-  const pull = usePull();
-
-  if (hasSynced) {
-    return (
-      <EmptyState title={t('list.emptyTitle')} message={t('list.emptyMessage')}>
-        <Button icon={PlusIcon} label={t('list.addDog')} onPress={() => router.push('/dogs/new')} />
-        <Button variant="secondary" label={t('list.join')} onPress={() => router.push('/join')} />
-      </EmptyState>
-    );
-  }
-  if (isOffline) {
-    return <ErrorState icon={CloudSlashIcon} message={t('list.firstSyncFailed')} onRetry={pull} />;
-  }
-  return (
+  const skeleton = (
     <>
       <Skeleton height={COVER_HEIGHT} radius={radii.card} />
       <SkeletonRows rowCount={2} />
     </>
+  );
+  return (
+    <FirstSyncGate skeleton={skeleton}>
+      <EmptyState title={t('list.emptyTitle')} message={t('list.emptyMessage')}>
+        <Button icon={PlusIcon} label={t('list.addDog')} onPress={() => router.push('/dogs/new')} />
+        <Button variant="secondary" label={t('list.join')} onPress={() => router.push('/join')} />
+      </EmptyState>
+    </FirstSyncGate>
   );
 }
 

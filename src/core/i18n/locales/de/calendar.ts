@@ -24,7 +24,6 @@ export const calendar: Translation<'calendar'> = {
   },
   beyondHorizon: 'Routinen und Medikamente erscheinen {{days}} Tage im Voraus.',
   loadFailed: 'Ältere Einträge konnten nicht geladen werden.',
-  firstSyncFailed: 'Dein Kalender erscheint, sobald Rudel wieder erreichbar ist.',
   noDogs: {
     title: 'Ohne Hund keine Termine',
     message: 'Füge deinen Hund hinzu, dann siehst du hier Mahlzeiten, Medikamente und Termine.',

@@ -11,7 +11,6 @@ export const dashboard: Translation<'dashboard'> = {
     joinHint: 'Bei einem anderen Hund mithelfen',
     emptyTitle: 'Füge deinen ersten Hund\u00a0hinzu',
     emptyMessage: 'Futter, Gassi und Medikamente an einem Ort – für alle, die mithelfen.',
-    firstSyncFailed: 'Deine Hunde erscheinen, sobald Rudel wieder erreichbar ist.',
     archived: 'Archiviert',
     archivedOn: 'Seit {{date}}',
     openDog: '{{name}} öffnen',

@@ -15,6 +15,7 @@ export const syncStatus: Translation<'syncStatus'> = {
   olderEntriesFailed: 'Ältere Einträge konnten nicht geladen werden.',
   notice: '{{label}}: {{message}}',
   notSaved: '„{{label}}“ wurde nicht gespeichert. {{message}}',
+  firstSyncFailed: 'Deine Hunde erscheinen, sobald Rudel wieder erreichbar ist.',
   failedWrites: {
     title: 'Nicht gespeichert',
     emptyTitle: 'Alles gespeichert',

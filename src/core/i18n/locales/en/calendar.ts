@@ -22,7 +22,6 @@ export const calendar = {
   },
   beyondHorizon: 'Routines and medication appear {{days}} days ahead.',
   loadFailed: 'Older entries couldn’t be loaded.',
-  firstSyncFailed: 'Your calendar will appear as soon as Rudel can be reached.',
   noDogs: {
     title: 'No dog, no dates',
     message: 'Add your dog to see meals, medication and appointments here.',

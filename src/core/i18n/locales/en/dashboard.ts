@@ -9,7 +9,6 @@ export const dashboard = {
     joinHint: 'Help care for someone else’s dog',
     emptyTitle: 'Add your first dog',
     emptyMessage: 'Meals, walks and medication in one place, for everyone who helps.',
-    firstSyncFailed: 'Your dogs will appear as soon as Rudel can be reached.',
     archived: 'Archived',
     archivedOn: 'Since {{date}}',
     openDog: 'Open {{name}}',

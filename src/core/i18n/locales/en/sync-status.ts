@@ -13,6 +13,7 @@ export const syncStatus = {
   olderEntriesFailed: 'Older entries couldn’t be loaded.',
   notice: '{{label}}: {{message}}',
   notSaved: '“{{label}}” wasn’t saved. {{message}}',
+  firstSyncFailed: 'Your dogs will appear as soon as Rudel can be reached.',
   failedWrites: {
     title: 'Unsaved changes',
     emptyTitle: 'Everything is saved',
