@@ -12,7 +12,11 @@ const PHOSPHOR_ROOT = {
 const AXIOS = { name: 'axios', message: 'Call the API through src/core/api.' };
 
 const layerZones = [
-  { target: './src/ui', from: './src', except: ['./ui', './core/services', './core/i18n', './core/format'] },
+  {
+    target: './src/ui',
+    from: './src',
+    except: ['./ui', './core/services', './core/i18n', './core/format', './core/api/error-message.ts'],
+  },
   { target: './src/core', from: './src', except: ['./core'] },
   { target: './src/platform', from: './src', except: ['./platform', './core', './ui'] },
   { target: ['./src/app', './src/features'], from: './src/platform' },

@@ -5,10 +5,9 @@ import { StyleSheet } from 'react-native';
 
 import { ApiError, getErrorMessage } from '@/core/api';
 import { useTranslation } from '@/core/i18n';
-import { Button, playHaptic, showToast, spacing, Text, useBackButton } from '@/ui';
+import { Button, playHaptic, showErrorToast, showToast, spacing, Text, useBackButton } from '@/ui';
 
 import { CODE_LENGTH, CodeField } from './code-field';
-import { showErrorToast } from './error-toast';
 import { StepScreen } from './step-screen';
 import { useSendCode, useVerifyCode, type SentCode } from './use-email-code';
 import { useRemainingSeconds } from './use-remaining-seconds';

@@ -1,7 +1,6 @@
 export { AccountHost } from './account-host';
 export { CodeCells, CodeField } from './code-field';
 export { displayNameSchema, useSaveDisplayName } from './display-name';
-export { showErrorToast } from './error-toast';
 export { savePendingInvite } from './pending-invite';
 export { SignInAgainScreen } from './sign-in-again-screen';
 export { StepScreen } from './step-screen';

@@ -7,8 +7,8 @@ import type { ReactElement } from 'react';
 import { formatDate, joinDetails } from '@/core/format';
 import { getTranslator, useTranslation } from '@/core/i18n';
 import { useServices } from '@/core/services';
-import { CodeCells, showErrorToast } from '@/features/auth';
-import { Button, Card, Row, showToast, Text } from '@/ui';
+import { CodeCells } from '@/features/auth';
+import { Button, Card, Row, showErrorToast, showToast, Text } from '@/ui';
 
 import { useDogNames } from './use-dog-names';
 import type { Invite } from './use-invites';

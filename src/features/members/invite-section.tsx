@@ -8,7 +8,6 @@ import { getErrorMessage } from '@/core/api';
 import { addDays, useToday } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useDogs, type Dog } from '@/core/sync';
-import { showErrorToast } from '@/features/auth';
 import {
   ActionRow,
   Banner,
@@ -18,6 +17,7 @@ import {
   requestConfirmation,
   Row,
   RowGroup,
+  showErrorToast,
   showToast,
   SkeletonRows,
   Text,

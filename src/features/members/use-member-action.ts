@@ -4,8 +4,7 @@ import { router } from 'expo-router';
 import { useApi } from '@/core/api';
 import { useTranslation } from '@/core/i18n';
 import { usePreference, usePull, type Member } from '@/core/sync';
-import { showErrorToast } from '@/features/auth';
-import { requestConfirmation, showToast } from '@/ui';
+import { requestConfirmation, showErrorToast, showToast } from '@/ui';
 
 import { SHARED_DOG_IDS } from './shared-dog-ids';
 import { useDogNames } from './use-dog-names';

@@ -6,8 +6,7 @@ import { ApiError, useApi } from '@/core/api';
 import { toPlainDate } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useServices } from '@/core/services';
-import { showErrorToast } from '@/features/auth';
-import { ActionRow } from '@/ui';
+import { ActionRow, showErrorToast } from '@/ui';
 
 export function ExportRow(): ReactElement {
   const { t } = useTranslation('settings');

@@ -8,8 +8,8 @@ import { useApi, type Schemas } from '@/core/api';
 import { formatDate } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useServices } from '@/core/services';
-import { PASSKEYS_QUERY_KEY, useRegisterPasskey, showErrorToast } from '@/features/auth';
-import { Banner, Button, EmptyState, RowGroup, showToast, StackScreen } from '@/ui';
+import { PASSKEYS_QUERY_KEY, useRegisterPasskey } from '@/features/auth';
+import { Banner, Button, EmptyState, RowGroup, showErrorToast, showToast, StackScreen } from '@/ui';
 
 import { QueryContent } from './query-content';
 import { RemovableRow } from './removable-row';

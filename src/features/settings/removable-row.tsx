@@ -2,11 +2,11 @@ import { useMutation, useQueryClient, type QueryKey } from '@tanstack/react-quer
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { showErrorToast } from '@/features/auth';
 import {
   Button,
   requestConfirmation,
   Row,
+  showErrorToast,
   showToast,
   spacing,
   useIsLargeText,

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { z } from 'zod';
 
+import { ApiError } from '@/core/api';
 import { createRequiredTextSchema } from '@/core/format';
 
 import { renderElement } from '../../../test/render';
@@ -69,7 +70,9 @@ test('shows a validation error instead of submitting', async () => {
 });
 
 test('stays open with the translated error when the submit fails', async () => {
-  const { onClose } = await renderSheet(jest.fn().mockRejectedValue({ code: 'not_found' }));
+  const { onClose } = await renderSheet(
+    jest.fn().mockRejectedValue(new ApiError({ status: 404, code: 'not_found' })),
+  );
   await typeFood('Kibble');
 
   await pressButton('Save');
@@ -79,7 +82,9 @@ test('stays open with the translated error when the submit fails', async () => {
 });
 
 test('can be submitted again after a failure', async () => {
-  const { onClose } = await renderSheet(jest.fn().mockRejectedValueOnce({ code: 'timeout' }));
+  const { onClose } = await renderSheet(
+    jest.fn().mockRejectedValueOnce(new ApiError({ status: null, code: 'timeout' })),
+  );
   await typeFood('Kibble');
   await pressButton('Save');
 

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 
-import { getTranslator, translateErrorCode } from '@/core/i18n';
+import { getErrorMessage } from '@/core/api/error-message';
+import { getTranslator } from '@/core/i18n';
 
 import { playHaptic } from '../motion';
 import { requestConfirmation } from '../overlays';
@@ -77,9 +78,4 @@ export function confirmDiscard(): Promise<boolean> {
     cancelLabel: t('discardChanges.keepEditing'),
     isDestructive: true,
   });
-}
-
-function getErrorMessage(error: unknown): string {
-  const { code = 'unknown', params } = error as { code?: string; params?: Record<string, unknown> };
-  return translateErrorCode(code, params);
 }

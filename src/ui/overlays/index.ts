@@ -1,3 +1,4 @@
+export * from './error-toast';
 export * from './overlay-provider';
 export { requestConfirmation, showToast, useIsSheetOpen, type ConfirmOptions } from './overlay-store';
 export * from './sheet';

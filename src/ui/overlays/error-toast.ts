@@ -1,5 +1,6 @@
-import { getErrorMessage } from '@/core/api';
-import { showToast } from '@/ui';
+import { getErrorMessage } from '@/core/api/error-message';
+
+import { showToast } from './overlay-store';
 
 export function showErrorToast(error: unknown): void {
   showToast({ kind: 'error', message: getErrorMessage(error) });
