@@ -91,12 +91,7 @@ class Migration(migrations.Migration):
                         to=settings.AUTH_USER_MODEL,
                     ),
                 ),
-                (
-                    "dog",
-                    models.ForeignKey(
-                        on_delete=django.db.models.deletion.CASCADE, related_name="+", to="dogs.dog"
-                    ),
-                ),
+                ("dogs", models.ManyToManyField(related_name="invites", to="dogs.dog")),
                 (
                     "used_by",
                     models.ForeignKey(

@@ -37,7 +37,7 @@ class Migration(migrations.Migration):
                         decimal_places=2,
                         max_digits=7,
                         null=True,
-                        validators=[django.core.validators.MinValueValidator(Decimal("0.01"))],
+                        validators=[django.core.validators.MinValueValidator(Decimal("0"))],
                     ),
                 ),
                 (
