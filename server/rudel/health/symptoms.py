@@ -1,8 +1,6 @@
 from datetime import timedelta
 from typing import Any
 
-from django.utils import timezone
-
 from rudel.common.localization import LocalizedText
 from rudel.dogs.writes import DogWrite
 from rudel.health.models import Symptom
@@ -16,29 +14,26 @@ SYMPTOM_SEVERE = PushTemplate(
     kind="symptom_severe",
     title=LocalizedText(en="{dog}: {symptom}", de="{dog}: {symptom}"),
     body=LocalizedText(
-        en="Logged by {name}, severity {severity} of 5.",
-        de="Eingetragen von {name}, Stärke {severity} von 5.",
+        en="Logged by {user_names}, severity {severity} of 5.",
+        de="Eingetragen von {user_names}, Stärke {severity} von 5.",
     ),
 )
 
 
 def create_symptom(write: DogWrite, *, fields: dict[str, Any]) -> Symptom:
     symptom = write.create_record(Symptom, user=write.user, **fields)
-    if is_urgent(symptom):
-        values = {
-            "dog": write.dog.name,
-            "symptom": symptom.kind,
-            "name": write.user.display_name,
-            "severity": symptom.severity,
-        }
-        queue_push(write, SYMPTOM_SEVERE, values=values, record_id=symptom.id)
+    if is_urgent(write, symptom):
+        notify_symptom(write, symptom)
     return symptom
 
 
 def update_symptom(write: DogWrite, symptom: Symptom, *, fields: dict[str, Any]) -> Symptom:
+    was_urgent = is_urgent(write, symptom)
     write.update_record(symptom, **fields)
-    if not is_urgent(symptom):
+    if not is_urgent(write, symptom):
         withdraw_pushes(write, record_id=symptom.id)
+    elif not was_urgent:
+        notify_symptom(write, symptom)
     return symptom
 
 
@@ -47,5 +42,10 @@ def delete_symptom(write: DogWrite, symptom: Symptom) -> None:
     write.delete_record(symptom)
 
 
-def is_urgent(symptom: Symptom) -> bool:
-    return symptom.severity >= MIN_PUSHED_SEVERITY and timezone.now() - symptom.at <= MAX_PUSHED_AGE
+def is_urgent(write: DogWrite, symptom: Symptom) -> bool:
+    return symptom.severity >= MIN_PUSHED_SEVERITY and write.now - symptom.at <= MAX_PUSHED_AGE
+
+
+def notify_symptom(write: DogWrite, symptom: Symptom) -> None:
+    values = {"dog": write.dog.name, "symptom": symptom.kind, "severity": symptom.severity}
+    queue_push(write, SYMPTOM_SEVERE, values=values, record_id=symptom.id, named_users=[write.user])

@@ -27,6 +27,8 @@ class PushContent(models.Model):
     record_id = models.UUIDField(null=True)
     title = models.TextField()
     body = models.TextField()
+    # The users whose display name is in the text, so that deleting an account can delete the push.
+    named_user_ids = models.JSONField(default=list)
     created_at = models.DateTimeField(default=timezone.now, db_index=True)
 
     class Meta:

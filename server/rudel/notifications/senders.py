@@ -31,7 +31,8 @@ class DeviceQueueSender:
 
     def send(self, user_id: UUID, title: str, body: str, subject: PushSubject) -> None:
         # The lock lasts until the job commits, so delete_pushes either precedes the insert or sees it.
-        if not PushMessage.objects.select_for_update().filter(id=subject.message_id).exists():
+        message = PushMessage.objects.select_for_update().filter(id=subject.message_id).first()
+        if message is None:
             return
         DeviceNotification.objects.bulk_create(
             DeviceNotification(
@@ -41,6 +42,7 @@ class DeviceQueueSender:
                 record_id=subject.record_id,
                 title=title,
                 body=body,
+                named_user_ids=message.named_user_ids,
             )
             for device in Device.objects.filter_active().filter(user_id=user_id)
         )

@@ -24,6 +24,8 @@ def complete_task(
             completion.is_deducted = True
             change_supply(write, task.medication, dose_count=-1)
         completion.save(force_insert=True)
+        if task.state == Task.State.SKIPPED:
+            withdraw_pushes(write, record_id=task.id)
         apply_completions(write, task, [*task.ordered_completions, completion])
         notify_completion(write, task, completion)
     effective = select_effective_completion(task)
@@ -39,8 +41,8 @@ def skip_task(write: DogWrite, task: Task, *, completion_id: UUID, done_at: date
         completion.state = Completion.State.SKIPPED
         completion.save(force_insert=True)
         apply_completions(write, task, [*task.ordered_completions, completion])
-        if len(task.ordered_completions) == 1:
-            queue_push(write, pushes.TASK_SKIPPED, values=build_push_values(write, task), record_id=task.id)
+        if len(task.ordered_completions) == 1 and not task.is_deleted:
+            notify_state(write, task)
     return True
 
 
@@ -55,9 +57,11 @@ def reopen_task(write: DogWrite, task: Task, *, completion_ids: Collection[UUID]
         change_supply(write, task.medication, dose_count=dose_count)
     was_done = task.state == Task.State.DONE
     apply_completions(write, task, [item for item in completions if item.id not in completion_ids])
-    if was_done or task.state == Task.State.OPEN:
-        withdraw_pushes(write, record_id=task.id)
+    withdraw_pushes(write, record_id=task.id)
     if was_done and task.state != Task.State.DONE and task.category == Category.MEDICATION:
+        if task.medication:
+            # The removed completion may have had a one-off dose.
+            write.update_record(task, dose=task.medication.dose)
         # A member who has read that the dose was given would otherwise leave it out.
         queue_push(write, pushes.DOSE_UNDONE, values=build_push_values(write, task), record_id=task.id)
 
@@ -77,8 +81,7 @@ def update_completion(
     apply_completions(write, task, task.completions.all())
     if task.state != previous_state:
         withdraw_pushes(write, record_id=task.id)
-        template = pushes.TASK_DONE if task.state == Task.State.DONE else pushes.TASK_SKIPPED
-        queue_push(write, template, values=build_push_values(write, task), record_id=task.id)
+        notify_state(write, task)
 
 
 def has_completion(task: Task, completion_id: UUID) -> bool:
@@ -112,30 +115,51 @@ def apply_completions(write: DogWrite, task: Task, completions: Iterable[Complet
             dose=effective.dose or task.dose,
         )
     else:
-        # The removed completion may have had a one-off dose.
-        dose = task.medication.dose if task.medication else task.dose
-        write.update_record(task, state=Task.State.OPEN, done_by_id=None, done_at=None, dose=dose)
+        write.update_record(task, state=Task.State.OPEN, done_by_id=None, done_at=None)
     if task.medication:
         refresh_supply_warning(write, task.medication)
 
 
 def build_push_values(write: DogWrite, task: Task) -> dict[str, object]:
-    return {"dog": write.dog.name, "title": task.title, "member": write.user.display_name}
+    return {"dog": write.dog.name, "title": task.title, "dose": task.dose}
+
+
+def notify_state(write: DogWrite, task: Task) -> None:
+    """Tells the other members who has done or skipped `task`."""
+    if task.state == Task.State.SKIPPED:
+        template = pushes.TASK_SKIPPED
+    else:
+        template = pushes.DOSE_GIVEN if task.dose else pushes.TASK_DONE
+    # `done_by` is None when the actor edits the meal of a deleted account.
+    named_user = task.done_by or write.user
+    queue_push(
+        write, template, values=build_push_values(write, task), record_id=task.id, named_users=[named_user]
+    )
 
 
 def notify_completion(write: DogWrite, task: Task, completion: Completion) -> None:
-    values = build_push_values(write, task) | {"dose": completion.dose}
+    values = build_push_values(write, task)
     done_completions = [item for item in task.ordered_completions if item.state == Completion.State.DONE]
     involved_user_ids = {item.user_id for item in done_completions if item.user_id}
     member_ids = {membership.user_id for membership in write.memberships}
 
     if len(done_completions) == 1:
-        template = pushes.DOSE_GIVEN if completion.dose else pushes.TASK_DONE
-        queue_push(write, template, values=values, record_id=task.id)
+        notify_state(write, task)
     elif task.category == Category.MEDICATION:
-        users = User.objects.filter(id__in=involved_user_ids).order_by("display_name")
-        values |= {"count": len(done_completions), "members": ", ".join(user.display_name for user in users)}
-        queue_push(write, pushes.DOUBLE_DOSE, values=values, record_id=task.id, user_ids=member_ids)
+        queue_push(
+            write,
+            pushes.DOUBLE_DOSE,
+            values=values | {"count": len(done_completions)},
+            record_id=task.id,
+            user_ids=member_ids,
+            named_users=list(User.objects.filter(id__in=involved_user_ids).order_by("display_name")),
+        )
     elif select_effective_completion(task) is completion:
-        user_ids = (member_ids & involved_user_ids) - {write.user.id}
-        queue_push(write, pushes.TASK_ALREADY_DONE, values=values, record_id=task.id, user_ids=user_ids)
+        queue_push(
+            write,
+            pushes.TASK_ALREADY_DONE,
+            values=values,
+            record_id=task.id,
+            user_ids=(member_ids & involved_user_ids) - {write.user.id},
+            named_users=[write.user],
+        )

@@ -7,7 +7,7 @@ from django.db.models import Q
 
 from rudel.common.errors import FieldError
 from rudel.dogs.writes import DogWrite
-from rudel.notifications.services import queue_push
+from rudel.notifications.services import queue_push, withdraw_pushes
 from rudel.schedule import pushes
 from rudel.schedule.completions import complete_task
 from rudel.schedule.due_times import DueTime
@@ -44,8 +44,8 @@ def update_medication(write: DogWrite, medication: Medication, *, fields: dict[s
 def notify_change(write: DogWrite, medication: Medication, *, previous_dose: str, was_stopped: bool) -> None:
     """Members give a familiar dose from memory, so the others are told of a new dose, a stop and a resume."""
     is_stopped = medication.stopped_at is not None
-    # Stopping a taper stops its later steps too, and would send one push for each.
-    if is_stopped != was_stopped and not has_earlier_unfinished_step(write, medication):
+    # Stopping a taper stops its upcoming steps too, and would send one push for each.
+    if is_stopped != was_stopped and not is_upcoming_step(write, medication):
         template = pushes.MEDICATION_STOPPED if is_stopped else pushes.MEDICATION_RESUMED
     elif medication.dose != previous_dose and is_in_effect(write, medication):
         template = pushes.DOSE_CHANGED
@@ -54,11 +54,12 @@ def notify_change(write: DogWrite, medication: Medication, *, previous_dose: str
     values: dict[str, object] = {
         "dog": write.dog.name,
         "title": medication.name,
-        "member": write.user.display_name,
         "dose": medication.dose,
         "previous_dose": previous_dose,
     }
-    queue_push(write, template, values=values, record_id=medication.id)
+    # A retry could deliver an earlier change after this one.
+    withdraw_pushes(write, record_id=medication.id, kind=pushes.MEDICATION_CHANGE_KIND)
+    queue_push(write, template, values=values, record_id=medication.id, named_users=[write.user])
 
 
 def is_in_effect(write: DogWrite, medication: Medication) -> bool:
@@ -66,19 +67,18 @@ def is_in_effect(write: DogWrite, medication: Medication) -> bool:
     return is_in_period and medication.stopped_at is None
 
 
-def has_earlier_unfinished_step(write: DogWrite, medication: Medication) -> bool:
-    return Medication.objects.filter(
-        end_date__gte=write.today,
-        start_date__lt=medication.start_date,
-        dog=write.dog,
-        course_id=medication.course_id,
-        is_deleted=False,
-    ).exists()
+def is_upcoming_step(write: DogWrite, medication: Medication) -> bool:
+    """Returns whether `medication` has not begun and follows a step of its course that has not ended."""
+    earlier_steps = Medication.objects.filter(
+        dog=write.dog, course_id=medication.course_id, start_date__lt=medication.start_date, is_deleted=False
+    )
+    return medication.start_date > write.today and earlier_steps.filter(end_date__gte=write.today).exists()
 
 
 def delete_medication(write: DogWrite, medication: Medication) -> None:
     """The doses that were given stay, with their name and dose."""
     write.update_record(medication, is_deleted=True)
+    withdraw_pushes(write, record_id=medication.id)
     routines = list(medication.routines.filter(is_deleted=False))
     for routine in routines:
         routine.is_deleted = True

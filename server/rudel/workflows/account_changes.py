@@ -14,7 +14,6 @@ from rudel.accounts.sessions import lock_user
 from rudel.common.live_updates import disconnect_devices
 from rudel.dogs.writes import DogWrite, lock_dogs, open_dog_write
 from rudel.notifications.services import delete_pushes
-from rudel.schedule.models import Completion
 from rudel.workflows.dogs import delete_dog
 
 
@@ -54,13 +53,7 @@ def delete_account(user: User) -> None:
             else:
                 # SET_NULL changes every entry of `user` outside the change log.
                 write.invalidate_cursors()
-        delete_pushes_naming(user, dog_ids=list(writes))
+        delete_pushes(Q(dog_id__in=list(writes), named_user_ids__contains=str(user.id)))
         EmailCode.objects.filter(email_hash=hash_email(user.email)).delete()
         disconnect_devices(user.devices.values_list("id", flat=True))
         User.objects.filter(id=user.id).delete()
-
-
-def delete_pushes_naming(user: User, *, dog_ids: list[UUID]) -> None:
-    """A push names only members who have a completion of its task, since an undo withdraws it."""
-    task_ids = Completion.objects.filter(user=user).values("task_id")
-    delete_pushes(Q(dog_id__in=dog_ids, record_id__in=task_ids))

@@ -85,6 +85,37 @@ def test_no_push_holds_the_name_after_its_task_was_deleted(owner_client, leaving
     assert "Quirin" not in dump_database()
 
 
+def log_severe_symptom(member):
+    member.post("symptoms", at="2027-02-01T05:30+01:00", kind="Seizure", severity=5)
+
+
+def change_dose(member):
+    member.patch("medications", member.create_medication(), dose="5 mg")
+
+
+@pytest.mark.parametrize("send_push", [log_severe_symptom, change_dose])
+def test_no_health_push_holds_the_name(owner_client, leaving_client, dog, settings, send_push):
+    settings.PUSH_SENDER = "rudel.notifications.senders.DeviceQueueSender"
+    send_push(ScheduleClient(leaving_client, dog))
+
+    leaving_client.delete("/me")
+
+    assert "Quirin" not in dump_database()
+
+
+def test_double_dose_push_is_deleted_with_the_member_who_gave_the_first(
+    owner_client, leaving_client, dog, settings
+):
+    settings.PUSH_SENDER = "rudel.notifications.senders.DeviceQueueSender"
+    medication = ScheduleClient(owner_client, dog).create_medication()
+    for client in (leaving_client, owner_client):
+        ScheduleClient(client, dog).give_dose(medication, "2027-02-01T06:00+01:00")
+
+    leaving_client.delete("/me")
+
+    assert "Quirin" not in dump_database()
+
+
 def test_push_that_only_resembles_the_name_stays(owner_client, caregiver_client, dog, settings):
     settings.PUSH_SENDER = "rudel.notifications.senders.DeviceQueueSender"
     ScheduleClient(owner_client, dog).create_medication(name="Benazepril", supply_count=1)

@@ -122,6 +122,14 @@ def test_meal_that_is_later_refused_sends_a_second_push(anna, caregiver, task, s
     assert [push.body for push in sent_pushes] == ["Done by Anna.", "Skipped by Anna."]
 
 
+def test_push_after_an_edit_names_the_member_who_fed(anna, caregiver_client, dog, task, sent_pushes):
+    meal = log_meal(anna, task, amount=0)
+
+    ScheduleClient(caregiver_client, dog).patch("feedings", meal, amount=90)
+
+    assert sent_pushes[-1].body == "Done by Anna."
+
+
 def test_negative_amount_is_a_field_error(anna):
     response = anna.post("feedings", kind="meal", at="2027-02-01T05:00+01:00", amount=-1)
 

@@ -2,7 +2,6 @@ from uuid import uuid4
 
 import pytest
 
-from rudel.accounts.models import User
 from rudel.notifications.models import PushMessage
 
 
@@ -27,8 +26,6 @@ def undelivered_symptom_path(log_symptom, settings):
 
 
 def test_severe_symptom_is_pushed_to_the_other_members(owner, log_symptom, sent_pushes):
-    User.objects.filter(id=owner.id).update(locale="en")
-
     log_symptom()
 
     assert [(push.user_id, push.title, push.body) for push in sent_pushes] == [
@@ -55,3 +52,15 @@ def test_lowering_the_severity_withdraws_the_push(caregiver_client, undelivered_
     caregiver_client.patch(undelivered_symptom_path, {"severity": 2})
 
     assert not PushMessage.objects.exists()
+
+
+def test_raising_the_severity_sends_a_push(caregiver_client, log_symptom, sent_pushes):
+    caregiver_client.patch(log_symptom(severity=2), {"severity": 5})
+
+    assert [push.body for push in sent_pushes] == ["Logged by Ben, severity 5 of 5."]
+
+
+def test_editing_a_severe_symptom_sends_no_second_push(caregiver_client, log_symptom, sent_pushes):
+    caregiver_client.patch(log_symptom(), {"note": "Two minutes"})
+
+    assert len(sent_pushes) == 1

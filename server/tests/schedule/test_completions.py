@@ -155,6 +155,34 @@ def test_undoing_a_skip_withdraws_its_push(anna, ben, task, settings):
     assert anna.client.post("/sync", {}).json()["notifications"] == []
 
 
+def test_completing_a_skipped_task_withdraws_the_push_of_the_skip(ben, task, settings):
+    settings.PUSH_SENDER = "tests.support.push.FailingPushSender"
+    ben.skip(task)
+
+    ben.complete(task)
+
+    assert list(PushMessage.objects.values_list("body", flat=True)) == ["Done by Ben."]
+
+
+def test_undoing_the_first_of_two_skips_withdraws_its_push(anna, ben, task, settings):
+    settings.PUSH_SENDER = "tests.support.push.FailingPushSender"
+    skipped_task = ben.skip(task).json()
+    anna.skip(task)
+
+    ben.reopen(skipped_task)
+
+    assert not PushMessage.objects.exists()
+
+
+def test_skipping_a_removed_task_sends_no_push(anna, ben, sent_pushes):
+    task = anna.create_task(due_on="2027-02-01")
+    anna.delete("tasks", task)
+
+    ben.skip(task)
+
+    assert sent_pushes == []
+
+
 def test_skipping_a_done_task_changes_nothing(anna, ben, task):
     done_task = anna.complete(task).json()
 

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 
@@ -118,6 +120,24 @@ def test_undoing_a_skipped_dose_sends_no_push(ben, insulin, sent_pushes):
 def test_undoing_a_different_dose_restores_the_prescribed_one(anna, insulin, set_clock):
     set_clock("2027-02-01T07:20+01:00")
     task = anna.complete(anna.list_tasks()[0], dose="4 IU").json()
+
+    assert anna.reopen(task).json()["dose"] == "8 IU"
+
+
+def test_undoing_a_different_dose_after_a_skip_restores_the_prescribed_one(anna, insulin):
+    task = anna.skip(anna.list_tasks()[0]).json()
+    completion_id = str(uuid4())
+    anna.complete(task, id=completion_id, dose="4 IU")
+
+    task = anna.post(f"tasks/{task['id']}/reopen", completion_ids=[completion_id]).json()
+
+    assert (task["state"], task["dose"]) == ("skipped", "8 IU")
+
+
+def test_undoing_a_skip_keeps_the_dose_of_a_past_task(anna, insulin, set_clock):
+    task = anna.skip(anna.list_tasks()[0]).json()
+    set_clock("2027-02-03T12:00+01:00")
+    anna.patch("medications", insulin, dose="6 IU")
 
     assert anna.reopen(task).json()["dose"] == "8 IU"
 

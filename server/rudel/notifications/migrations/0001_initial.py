@@ -25,6 +25,7 @@ class Migration(migrations.Migration):
                 ("record_id", models.UUIDField(null=True)),
                 ("title", models.TextField()),
                 ("body", models.TextField()),
+                ("named_user_ids", models.JSONField(default=list)),
                 ("created_at", models.DateTimeField(db_index=True, default=django.utils.timezone.now)),
                 ("id", models.UUIDField(default=uuid.uuid4, primary_key=True, serialize=False)),
                 (
@@ -63,6 +64,7 @@ class Migration(migrations.Migration):
                 ("record_id", models.UUIDField(null=True)),
                 ("title", models.TextField()),
                 ("body", models.TextField()),
+                ("named_user_ids", models.JSONField(default=list)),
                 ("created_at", models.DateTimeField(db_index=True, default=django.utils.timezone.now)),
                 ("attempt_count", models.PositiveIntegerField(default=0)),
                 ("next_attempt_at", models.DateTimeField(db_index=True, default=django.utils.timezone.now)),
