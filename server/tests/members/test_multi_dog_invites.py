@@ -64,6 +64,15 @@ def test_full_dog_cannot_be_included_and_is_named(owner_client, dog, other_dog):
     assert (error["code"], error["params"]["dog_name"]) == ("member_limit_reached", "Luna")
 
 
+def test_dog_with_20_open_invites_cannot_be_included(owner_client, dog, other_dog):
+    for _ in range(20):
+        create_invite(owner_client, other_dog)
+
+    response = create_invite(owner_client, dog, other_dog_ids=[other_dog.id])
+
+    assert response.json()["code"] == "invite_limit_reached"
+
+
 def test_dog_that_has_filled_up_prevents_the_whole_join(non_member_client, other_dog, invite):
     add_caregivers(other_dog, 9)
 
@@ -71,6 +80,14 @@ def test_dog_that_has_filled_up_prevents_the_whole_join(non_member_client, other
 
     assert response.json()["code"] == "member_limit_reached"
     assert list_dog_names(non_member_client) == []
+
+
+def test_failed_join_leaves_the_invite_open(owner_client, non_member_client, dog, other_dog, invite):
+    add_caregivers(other_dog, 9)
+
+    accept_invite(non_member_client, invite["code"])
+
+    assert list_invites(owner_client, dog).json()["results"] == [invite]
 
 
 def test_user_with_49_dogs_cannot_join_two(non_member_client, owner, invite):
