@@ -42,7 +42,7 @@ def skip_task(write: DogWrite, task: Task, *, completion_id: UUID, done_at: date
         completion.save(force_insert=True)
         apply_completions(write, task, [*task.ordered_completions, completion])
         if len(task.ordered_completions) == 1 and not task.is_deleted:
-            notify_state(write, task)
+            notify_state(write, task, done_by=write.user)
     return True
 
 
@@ -81,7 +81,8 @@ def update_completion(
     apply_completions(write, task, task.completions.all())
     if task.state != previous_state:
         withdraw_pushes(write, record_id=task.id)
-        notify_state(write, task)
+        # `task.done_by` is None when the actor edits the meal of a deleted account.
+        notify_state(write, task, done_by=task.done_by or write.user)
 
 
 def has_completion(task: Task, completion_id: UUID) -> bool:
@@ -124,16 +125,14 @@ def build_push_values(write: DogWrite, task: Task) -> dict[str, object]:
     return {"dog": write.dog.name, "title": task.title, "dose": task.dose}
 
 
-def notify_state(write: DogWrite, task: Task) -> None:
-    """Tells the other members who has done or skipped `task`."""
+def notify_state(write: DogWrite, task: Task, *, done_by: User) -> None:
+    """Tells the other members that `done_by` has done or skipped `task`."""
     if task.state == Task.State.SKIPPED:
         template = pushes.TASK_SKIPPED
     else:
         template = pushes.DOSE_GIVEN if task.dose else pushes.TASK_DONE
-    # `done_by` is None when the actor edits the meal of a deleted account.
-    named_user = task.done_by or write.user
     queue_push(
-        write, template, values=build_push_values(write, task), record_id=task.id, named_users=[named_user]
+        write, template, values=build_push_values(write, task), record_id=task.id, named_users=[done_by]
     )
 
 
@@ -144,7 +143,7 @@ def notify_completion(write: DogWrite, task: Task, completion: Completion) -> No
     member_ids = {membership.user_id for membership in write.memberships}
 
     if len(done_completions) == 1:
-        notify_state(write, task)
+        notify_state(write, task, done_by=write.user)
     elif task.category == Category.MEDICATION:
         queue_push(
             write,
