@@ -50,6 +50,10 @@ class Activity(DogRecord):
         constraints = [models.UniqueConstraint(fields=["dog", "health_sample_id"], name="unique_sample")]
         indexes = [models.Index(fields=["dog", "start_at"])]
 
+    @property
+    def end_at(self) -> datetime:
+        return self.start_at + timedelta(minutes=self.duration_min)
+
 
 class Streak(models.Model):
     """A maximal range of consecutive days on which the dog met its goal. Both dates are inclusive."""

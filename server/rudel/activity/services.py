@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 from rudel.activity.challenges import CHALLENGES_BY_CODE, FIRST_CHALLENGE_CODE
 from rudel.activity.models import ONE_DAY, Activity, ActivitySummary, ChallengeProgress
 from rudel.activity.notes import join_note, split_note
+from rudel.activity.planned_tasks import reopen_planned_task, update_planned_task
 from rudel.activity.progress import open_progress_update
 from rudel.common.errors import ApiError, FieldError
 from rudel.common.fields import MAX_LOG_LEAD
@@ -42,6 +43,7 @@ def update_activity(write: DogWrite, activity: Activity, *, fields: dict[str, An
     activity.dog = write.dog
     previous_activity = copy(activity)
     write.update_record(activity, **fields)
+    update_planned_task(write, activity, previous_activity=previous_activity)
     with open_progress_update(write) as progress:
         progress.remove_activity(previous_activity)
         progress.add_activity(activity)
@@ -49,6 +51,7 @@ def update_activity(write: DogWrite, activity: Activity, *, fields: dict[str, An
 
 
 def delete_activity(write: DogWrite, activity: Activity) -> None:
+    reopen_planned_task(write, activity)
     write.delete_record(activity)
     with open_progress_update(write) as progress:
         progress.remove_activity(activity)
