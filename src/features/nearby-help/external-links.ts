@@ -6,10 +6,13 @@ export interface Destination {
   address: string | null;
 }
 
+// People keep the trunk prefix after the codes of Switzerland, Austria, the UK and Germany. Italy needs its 0.
+const TRUNK_PREFIX_PATTERN = /^((?:\+|00)4[1349])0/;
+
 /** Reduces `phone` to what is dialled. The "(0)" in "+49 (0)40" applies only without the country code. */
 export function toDialString(phone: string): string {
   const dialString = phone.replace(/^(\W*(?:\+|00)\d+\W*?)\(0\)/, '$1').replace(/[^\d+]/g, '');
-  return dialString.replace(/(?!^)\+/g, '');
+  return dialString.replace(/(?!^)\+/g, '').replace(TRUNK_PREFIX_PATTERN, '$1');
 }
 
 export function buildCallUrl(phone: string): string {
