@@ -7,6 +7,7 @@ import { getTranslator } from '@/core/i18n';
 import { playHaptic } from '../motion';
 import { requestConfirmation } from '../overlays';
 
+import { useTrackUnsavedForm } from './unsaved-forms';
 import type { Form } from './use-zod-form';
 
 export interface FormSubmitOptions<Input extends FieldValues, Output> {
@@ -32,6 +33,7 @@ export function useFormSubmit<Input extends FieldValues, Output>({
   const { isDirty, isSubmitting, isSubmitSuccessful, submitCount, errors } = useFormState({
     control: form.control,
   });
+  useTrackUnsavedForm(isSubmitting || (isDirty && !isSubmitSuccessful));
   // A ref, because several taps can arrive before the render that disables the button.
   const isLockedRef = useRef(false);
 
