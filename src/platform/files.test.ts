@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 
-import { files } from './files';
+import { files, getTemporaryDirectory } from './files';
 
 jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn() } }));
 
@@ -8,6 +8,13 @@ function createSource(content: string) {
   const source = new File(Paths.cache, 'source');
   source.write(content);
   return source.uri;
+}
+
+function interruptDownloads() {
+  jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, destination) => {
+    (destination as File).write('partial');
+    throw new Error('Connection reset');
+  });
 }
 
 beforeEach(() => files.removePath('user'));
@@ -35,14 +42,20 @@ test('downloadFile stores the response at its path', async () => {
 });
 
 test('an interrupted download leaves no file at its path', async () => {
-  jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, destination) => {
-    (destination as File).write('partial');
-    throw new Error('Connection reset');
-  });
+  interruptDownloads();
 
   await expect(files.downloadFile('https://rudel.example/photo', {}, 'user/photo.jpg')).rejects.toThrow();
 
   expect(await files.findUri('user/photo.jpg')).toBeNull();
+});
+
+test('an interrupted download leaves no partial file in the cache', async () => {
+  await files.removeTemporaryFiles();
+  interruptDownloads();
+
+  await expect(files.downloadFile('https://rudel.example/photo', {}, 'user/photo.jpg')).rejects.toThrow();
+
+  expect(getTemporaryDirectory('Download').list()).toEqual([]);
 });
 
 test.each(['user/dog/photo.jpg', 'user/dog'])('removePath removes %s', async (path) => {

@@ -43,8 +43,16 @@ export const files: FileStore = {
     const directory = getTemporaryDirectory('Download');
     directory.create({ idempotent: true });
     // Android streams into the destination and leaves a partial file there when the connection drops.
-    const download = await File.downloadFileAsync(url, new File(directory, randomUUID()), { headers });
-    await download.move(prepareDestination(path), { overwrite: true });
+    const temporaryFile = new File(directory, randomUUID());
+    try {
+      const download = await File.downloadFileAsync(url, temporaryFile, { headers });
+      await download.move(prepareDestination(path), { overwrite: true });
+    } catch (error) {
+      if (temporaryFile.exists) {
+        temporaryFile.delete();
+      }
+      throw error;
+    }
   },
 
   async findUri(path) {

@@ -1,5 +1,5 @@
 import { ApiError } from '@/core/api/api-error';
-import { compareInstants } from '@/core/format/dates';
+import { compareInstants, MINUTE_MS } from '@/core/format/dates';
 
 import type { EngineContext } from './engine-context';
 import { indexById } from './merge-changes';
@@ -9,6 +9,8 @@ import type { SyncState } from './sync-store';
 
 // With at most 10 MB each, this bounds what a new member downloads over mobile data.
 const PREFETCHED_DOCUMENT_COUNT = 5;
+// A pull can run every 5 s, and an interrupted download starts again from its first byte.
+const PREFETCH_RETRY_DELAY_MS = 10 * MINUTE_MS;
 
 /** A file of the server that belongs to a record. Its copy is removed with the record, the dog or the user. */
 export interface DogFile {
@@ -64,22 +66,28 @@ function listPrefetchedFiles(documents: readonly RecordOf<'documents'>[]): DogFi
     ]);
 }
 
-export function createDogFiles({ api, files, fileDirectory, signal, store }: EngineContext): DogFiles {
+export function createDogFiles({ api, clock, files, fileDirectory, signal, store }: EngineContext): DogFiles {
   const runningFetches = new Map<string, Promise<string>>();
+  const retryTimesByApiPath = new Map<string, number>();
 
   function getRecordDirectory(dogId: string, recordId: string): string {
     return `${getDogDirectory(fileDirectory, dogId)}/${recordId}`;
   }
 
-  async function downloadIfMissing({ dogId, apiPath }: DogFile, path: string): Promise<string> {
+  function hasRecord({ dogId, recordId }: DogFile): boolean {
+    const { dogs = [], documents = [] } = store.getState().serverDogs[dogId]?.records ?? {};
+    return [...dogs, ...documents].some(({ id }) => id === recordId);
+  }
+
+  async function downloadIfMissing(file: DogFile, path: string): Promise<string> {
     if (await files.findUri(path)) {
       return path;
     }
-    const { url, headers } = api.getDownloadSource(apiPath);
+    const { url, headers } = api.getDownloadSource(file.apiPath);
     await files.downloadFile(url, headers, path).catch(() => {
       throw new ApiError({ status: null, code: 'network_error' });
     });
-    if (signal.aborted || !store.getState().dogs[dogId]) {
+    if (signal.aborted || !hasRecord(file)) {
       await files.removePath(path);
       throw new ApiError({ status: 404, code: 'not_found' });
     }
@@ -97,8 +105,11 @@ export function createDogFiles({ api, files, fileDirectory, signal, store }: Eng
   /** One at a time, which leaves bandwidth for the sync. */
   async function prefetchFiles(dogFiles: DogFile[]): Promise<void> {
     for (const file of dogFiles) {
-      if (!signal.aborted) {
-        await fetchFile(file).catch(() => null);
+      const isDue = clock.getTime() >= (retryTimesByApiPath.get(file.apiPath) ?? 0);
+      if (isDue && !signal.aborted && hasRecord(file)) {
+        await fetchFile(file).catch(() =>
+          retryTimesByApiPath.set(file.apiPath, clock.getTime() + PREFETCH_RETRY_DELAY_MS),
+        );
       }
     }
   }

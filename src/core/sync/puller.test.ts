@@ -132,6 +132,44 @@ test('the five newest documents are on the phone after a pull', async () => {
   expect(uris.map(Boolean)).toEqual([false, true, true, true, true, true]);
 });
 
+test.each([
+  [9, 1],
+  [10, 2],
+])(
+  'after a failed document download and a pull %i minutes later, the attempt count is %i',
+  async (minutes, expectedCount) => {
+    const phone = await startHeadlessPhone();
+    const downloadFile = jest
+      .spyOn(phone.services.files, 'downloadFile')
+      .mockRejectedValue(new Error('Reset'));
+    phone.api.records.put({ documents: [buildDocument()] });
+    await phone.engine.pull();
+    await jest.advanceTimersByTimeAsync(minutes * 60_000);
+
+    await phone.engine.pull();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(downloadFile).toHaveBeenCalledTimes(expectedCount);
+  },
+);
+
+test('a document that is deleted during its download leaves no file', async () => {
+  const phone = await startHeadlessPhone();
+  const { files } = phone.services;
+  const document = buildDocument();
+  jest.spyOn(files, 'downloadFile').mockImplementation(async (url, _headers, path) => {
+    phone.api.records.remove('documents', document.id);
+    await phone.engine.pull();
+    await files.copyFile(url, path);
+  });
+  phone.api.records.put({ documents: [document] });
+
+  await phone.engine.pull();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(await files.findUri(`${BRUNO_PREFIX}/${document.id}/file.pdf`)).toBeNull();
+});
+
 test('a dog that is missing from the response is purged with its files', async () => {
   const phone = await startHeadlessPhone({ dogs: [{ ...BRUNO, photo_path: 'photos/a.jpg' }, LUNA] });
   phone.api.records.remove('dogs', BRUNO.id);
