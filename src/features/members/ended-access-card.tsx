@@ -1,12 +1,13 @@
 import { HandWavingIcon } from 'phosphor-react-native/src/icons/HandWaving';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { useCurrentUser } from '@/core/auth';
 import { useTranslation } from '@/core/i18n';
-import { useAllDogs, useHasSynced, usePreference } from '@/core/sync';
+import { useAllDogs, useHasSynced, usePreference, type Dog } from '@/core/sync';
 import { PromptActions, PromptCard } from '@/ui';
 
-import { SHARED_DOG_IDS } from './shared-dog-ids';
+import { buildSharedDogs, selectLostDogIds, SHARED_DOGS } from './shared-dogs';
 
 /** Explains why another owner's dog has gone from the Dog List. */
 export function EndedAccessCard(): ReactElement | null {
@@ -14,29 +15,31 @@ export function EndedAccessCard(): ReactElement | null {
   const userId = useCurrentUser().id;
   const dogs = useAllDogs();
   const hasSynced = useHasSynced();
-  const [sharedDogIds, setSharedDogIds] = usePreference(SHARED_DOG_IDS);
+  const [sharedDogs, setSharedDogs] = usePreference(SHARED_DOGS);
+  const lostDogIds = selectLostDogIds(sharedDogs, dogs);
 
-  useEffect(() => {
-    const currentIds = dogs.filter(({ owner_id }) => owner_id !== userId).map(({ id }) => id);
-    if (currentIds.length > 0) {
-      void setSharedDogIds((ids) => [...new Set([...ids, ...currentIds])]);
+  const storeDogs = useEffectEvent((currentDogs: Dog[]) => {
+    const newValue = buildSharedDogs(sharedDogs, { dogs: currentDogs, userId, lostDogIds });
+    if (!shallow(newValue, sharedDogs)) {
+      void setSharedDogs(newValue);
     }
-  }, [dogs, userId, setSharedDogIds]);
+  });
+  useEffect(() => storeDogs(dogs), [dogs]);
 
-  const remainingIds = sharedDogIds.filter((dogId) => dogs.some(({ id }) => id === dogId));
-  const lostCount = sharedDogIds.length - remainingIds.length;
-  if (!hasSynced || lostCount === 0) {
+  function dismissCard(): void {
+    void setSharedDogs(buildSharedDogs(sharedDogs, { dogs, userId, lostDogIds: [] }));
+  }
+
+  if (!hasSynced || lostDogIds.length === 0) {
     return null;
   }
   return (
     <PromptCard
       icon={HandWavingIcon}
-      title={t('endedAccess.title', { count: lostCount })}
+      title={t('endedAccess.title', { count: lostDogIds.length })}
       message={t('endedAccess.message')}
     >
-      <PromptActions
-        action={{ label: t('endedAccess.dismiss'), onPress: () => void setSharedDogIds(remainingIds) }}
-      />
+      <PromptActions action={{ label: t('endedAccess.dismiss'), onPress: dismissCard }} />
     </PromptCard>
   );
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { ANNA, BEN, BRUNO, buildMember, LUNA } from '../../../dev/fakes/api';
 import { pressControl } from '../../../test/interactions';
-import { renderApp } from '../../../test/render';
+import { advanceTime, renderApp } from '../../../test/render';
 
 const PACK_URL = `/dogs/${BRUNO.id}/pack`;
 
@@ -133,6 +133,18 @@ describe('with two dogs', () => {
     await pressControl('Remove');
 
     expect(listBensMemberships(api).map(({ is_former }) => is_former)).toEqual(expectedFlags);
+  });
+
+  test('a removal from all packs that fails for the other dog can be repeated', async () => {
+    const { api } = await renderApp(PACK_URL, { records });
+    api.addRoute('delete', `/dogs/${LUNA.id}/members/{id}`, () => ({ status: 503 }));
+    await pressControl(/Ben/);
+
+    await pressControl(/Remove from all packs/);
+    await pressControl('Remove');
+    await advanceTime(1000);
+
+    expect(screen.getByRole('button', { name: /Remove from all packs/ })).toBeOnTheScreen();
   });
 
   test('a changed last day applies to the other dog with the same last day', async () => {

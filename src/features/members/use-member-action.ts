@@ -6,7 +6,7 @@ import { useTranslation } from '@/core/i18n';
 import { usePreference, usePull, type Member } from '@/core/sync';
 import { requestConfirmation, showErrorToast, showToast } from '@/ui';
 
-import { SHARED_DOG_IDS } from './shared-dog-ids';
+import { SHARED_DOGS } from './shared-dogs';
 import { useDogNames } from './use-dog-names';
 
 export interface MemberAction {
@@ -27,9 +27,8 @@ export function useMemberAction(
   const { t } = useTranslation('members');
   const api = useApi();
   const pull = usePull();
-  const [, setSharedDogIds] = usePreference(SHARED_DOG_IDS);
-  const dogIds = memberships.map(({ dog_id }) => dog_id);
-  const dogNames = useDogNames(dogIds);
+  const [, setSharedDogs] = usePreference(SHARED_DOGS);
+  const dogNames = useDogNames(memberships.map(({ dog_id }) => dog_id));
   const names = { name: member.display_name, dog: dogNames };
 
   function sendRequest({ dog_id, id }: Member): Promise<unknown> {
@@ -41,11 +40,15 @@ export function useMemberAction(
 
   const mutation = useMutation({
     async mutationFn() {
-      await Promise.all(memberships.map(sendRequest));
+      // `member` is last, so that a failure for another dog leaves this screen open for a retry.
+      for (const membership of [...memberships.filter(({ id }) => id !== member.id), member]) {
+        await sendRequest(membership);
+        if (action === 'leave') {
+          await setSharedDogs((sharedDogs) => ({ ...sharedDogs, [membership.dog_id]: 'left' }));
+        }
+      }
       if (action === 'leave') {
         router.dismissTo('/');
-        // A user who leaves needs no `EndedAccessCard`.
-        await setSharedDogIds((ids) => ids.filter((id) => !dogIds.includes(id)));
       }
       await pull();
     },
