@@ -80,7 +80,7 @@ export const members: Translation<'members'> = {
     },
     owner: {
       title: 'Deine eigene Einladung',
-      message: 'Schick sie der Person, die du einladen willst. Das Öffnen verbraucht sie nicht.',
+      message: 'Schick sie der Person, die du einladen willst. Sie bleibt gültig, auch wenn du sie öffnest.',
     },
     incomplete: 'Ein Einladungscode hat 6 Buchstaben und Ziffern.',
     submit: 'Dem Rudel beitreten',

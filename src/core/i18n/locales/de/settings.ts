@@ -64,11 +64,11 @@ export const settings: Translation<'settings'> = {
       },
       health: {
         title: 'Deine Schritte und Workouts',
-        text: 'Wenn du Apple Health oder Health Connect verbindest, liest Rudel deine Schritte, deine Workouts und deren Strecke, um sie neben der Woche deines Hundes zu zeigen. Rudel schreibt dort nichts.\n\nSchritte verlassen dein Handy nie. Ein Workout nur, wenn du es einem Hund zuordnest: Art, Beginn, Dauer, Strecke und Kennung werden dann zu einem Eintrag, den das Rudel sieht.',
+        text: 'Wenn du Apple Health oder Health Connect verbindest, liest Rudel deine Schritte, deine Workouts und deren Strecke, um sie neben der Woche deines Hundes zu zeigen. Rudel schreibt dort nichts.\n\nDeine Schritte bleiben auf deinem Handy. Ein Workout wird nur übertragen, wenn du es einem Hund zuordnest: Art, Beginn, Dauer, Strecke und Kennung werden dann zu einem Eintrag, den das Rudel sieht.',
       },
       location: {
         title: 'Dein Standort',
-        text: 'Ihn nutzt nur die Suche nach Tierarztpraxen. Dafür geht deine Position, auf etwa 100 m gerundet, oder der eingegebene Ort an den Server, der beides nicht speichert. Die zuletzt gefundenen Praxen und der letzte Ort bleiben auf deinem Handy, bis du dich abmeldest. Rudel zeichnet keine Wege auf.',
+        text: 'Rudel nutzt deinen Standort nur für die Suche nach Tierarztpraxen. Dafür geht deine Position, auf etwa 100 m gerundet, oder der eingegebene Ort an den Server, der beides nicht speichert. Die zuletzt gefundenen Praxen und der letzte Ort bleiben auf deinem Handy, bis du dich abmeldest. Rudel zeichnet keine Wege auf.',
       },
       google: {
         title: 'Was an Google geht',
@@ -76,7 +76,7 @@ export const settings: Translation<'settings'> = {
       },
       control: {
         title: 'Export und Löschung',
-        text: 'Dein Handy behält die Einträge deiner Hunde und die zuletzt gefundenen Praxen, damit du sie offline hast. Beim Abmelden werden sie davon entfernt.\n\nIn den Einstellungen kannst du deine Daten exportieren oder dein Konto samt deinen eigenen Hunden löschen. Deine Einträge für Hunde anderer bleiben dann ohne deinen Namen erhalten.',
+        text: 'Dein Handy behält die Einträge deiner Hunde und die zuletzt gefundenen Praxen, damit du sie offline hast. Beim Abmelden werden sie vom Handy gelöscht.\n\nIn den Einstellungen kannst du deine Daten exportieren oder dein Konto samt deinen eigenen Hunden löschen. Deine Einträge für Hunde anderer bleiben dann ohne deinen Namen erhalten.',
       },
     },
   },
