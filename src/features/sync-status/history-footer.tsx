@@ -18,7 +18,7 @@ export function HistoryFooter({ history }: { history: RecordHistory<unknown> }):
       />
     );
   }
-  return hasMore ? (
+  return hasMore || isLoading ? (
     <Button variant="plain" label={t('common:loadOlder')} isLoading={isLoading} onPress={loadMore} />
   ) : null;
 }

@@ -6,6 +6,7 @@ import { buildFeeding, createErrorResponse } from '../../../dev/fakes/api';
 import { advanceTime, renderElement } from '../../../test/render';
 
 import { FailedWritesScreen } from './failed-writes-screen';
+import { HistoryFooter } from './history-footer';
 import { SyncBanner } from './sync-banner';
 
 const FEEDINGS_ROUTE = '/dogs/{dog_id}/feedings';
@@ -79,4 +80,12 @@ test('a change that is retried offline is shown as waiting, not as saved', async
   await advanceTime();
 
   expect(screen.getByText('1 change waiting')).toBeOnTheScreen();
+});
+
+test('the history footer is busy while the first page loads', async () => {
+  const history = { records: [], hasMore: false, isLoading: true, error: null, loadMore: jest.fn() };
+
+  await renderElement(<HistoryFooter history={history} />);
+
+  expect(screen.getByRole('button')).toBeBusy();
 });
