@@ -17,8 +17,16 @@ CLOSE_CODE_UNAUTHORIZED = 4401
 class ChangeSignalConsumer(AsyncWebsocketConsumer):
     """Takes `{"token": …}` as its first message, then tells the phone whenever it should pull."""
 
-    is_subscribed = False
+    group_names: tuple[str, ...] = ()
     is_revoked = False
+
+    async def __call__(self, *args: Any, **kwargs: Any) -> None:
+        try:
+            await super().__call__(*args, **kwargs)
+        finally:
+            # A send to a closing socket raises, and the consumer then ends without `disconnect`.
+            for group_name in self.group_names:
+                await self.channel_layer.group_discard(group_name, self.channel_name)
 
     async def connect(self) -> None:
         await self.accept()
@@ -32,7 +40,7 @@ class ChangeSignalConsumer(AsyncWebsocketConsumer):
         await self.close(CLOSE_CODE_UNAUTHORIZED)
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
-        if self.is_subscribed:
+        if self.group_names:
             return
         try:
             raw_token = str(json.loads(text_data or "")["token"])
@@ -42,11 +50,9 @@ class ChangeSignalConsumer(AsyncWebsocketConsumer):
             return
 
         self.authentication_timer.cancel()
-        # The base class leaves `groups` on disconnect.
-        self.groups = [get_user_group(device.user_id), get_device_group(device.id)]
-        for group in self.groups:
-            await self.channel_layer.group_add(group, self.channel_name)
-        self.is_subscribed = True
+        self.group_names = (get_user_group(device.user_id), get_device_group(device.id))
+        for group_name in self.group_names:
+            await self.channel_layer.group_add(group_name, self.channel_name)
         await self.send(json.dumps({"type": "subscribed"}))
 
     async def send_change_signal(self, event: dict[str, Any]) -> None:

@@ -1,11 +1,15 @@
 from contextlib import asynccontextmanager
+from unittest.mock import patch
 
 import pytest
 from asgiref.sync import async_to_sync, sync_to_async
+from channels.layers import get_channel_layer
 from channels.testing import WebsocketCommunicator
 
 from config.asgi import application
 from rudel.accounts.tokens import create_token
+from rudel.common.live_updates import get_user_group
+from rudel.sync.consumers import ChangeSignalConsumer
 from tests.support.feedings import post_meal
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -64,3 +68,24 @@ def test_socket_without_a_valid_token_is_closed(first_message):
             return await socket.receive_output(RECEIVE_TIMEOUT_SECONDS)
 
     assert receive_first_output() == {"type": "websocket.close", "code": 4401}
+
+
+def test_disconnect_discards_the_groups(owner, owner_client):
+    receive_after(owner_client, lambda: owner_client.post("/auth/sign-out"))
+
+    assert get_user_group(owner.id) not in get_channel_layer().groups
+
+
+def test_failed_send_discards_the_groups(owner, owner_client):
+    @async_to_sync
+    async def subscribe():
+        async with open_subscribed_socket(owner_client):
+            pass
+
+    with (
+        patch.object(ChangeSignalConsumer, "send", side_effect=ConnectionError),
+        pytest.raises(ConnectionError),
+    ):
+        subscribe()
+
+    assert get_user_group(owner.id) not in get_channel_layer().groups
