@@ -47,6 +47,12 @@ test('calendar with a long name and filters', async ({ openSignedInPhone, captur
   const dog = await api.createDog({ name: 'Sir Maximilian vom Tannenhof' });
   const title = localize('Follow-up with the physiotherapist', 'Nachuntersuchung bei der Physiotherapie');
   await api.create(`/dogs/${dog.id}/tasks`, { title, category: 'feeding', due_on: '2027-01-15' });
+  await api.create(`/dogs/${dog.id}/feedings`, {
+    kind: 'meal',
+    at: '2027-01-15T08:00:00+01:00',
+    amount: 0,
+    unit: 'g',
+  });
   await page.goto('/calendar');
   await page.getByRole('button', { name: localize('Dog filter', 'Hundefilter') }).click();
   await page.getByRole('dialog').getByRole('checkbox', { name: 'Bruno' }).click();

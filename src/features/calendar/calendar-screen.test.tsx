@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { BRUNO, buildTask, LUNA } from '../../../dev/fakes/api';
+import { CheckCircle } from '@/ui';
+
+import { BRUNO, buildFeeding, buildTask, LUNA } from '../../../dev/fakes/api';
 import { pressControl, typeText } from '../../../test/interactions';
 import { renderElement } from '../../../test/render';
 
@@ -20,6 +22,12 @@ test('a day names the categories behind its dots', async () => {
   await renderScreen();
 
   expect(screen.getByRole('radio', { name: /^Today, .*15 January, Feeding, Medication$/ })).toBeChecked();
+});
+
+test('a refused meal has no check mark', async () => {
+  await renderScreen({ tasks: [], feedings: [buildFeeding({ at: '2027-01-15T08:00:00+01:00', amount: 0 })] });
+
+  expect(screen.UNSAFE_getByType(CheckCircle).props.state).toBe('skipped');
 });
 
 test('a category filter hides its entries', async () => {

@@ -62,6 +62,20 @@ test('a meal that completed a task is one entry', () => {
   expect(listIds({ tasks: [task], feedings: [meal] }, '2027-01-15')).toEqual(['task']);
 });
 
+test('an activity that completed a task is one entry', () => {
+  const walk = { id: 'walk', start_at: '2027-01-15T08:05:00+01:00' };
+  const completion = {
+    id: 'walk',
+    user_id: null,
+    state: 'done',
+    done_at: walk.start_at,
+    dose: null,
+  } as const;
+  const task = buildTask({ id: 'task', due_at: '2027-01-15T08:00:00+01:00', completions: [completion] });
+
+  expect(listIds({ tasks: [task], activities: [walk] }, '2027-01-15')).toEqual(['task']);
+});
+
 test('a routine has a marker on a next date that has no task', () => {
   expect(listIds({ routines: [ROUTINE] }, '2027-04-01')).toEqual(['routine']);
 });

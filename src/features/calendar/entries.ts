@@ -51,15 +51,17 @@ function listTaskEntries({ tasks }: EntrySources): CalendarEntry[] {
 }
 
 function listLogEntries({ tasks, feedings, activities, vet_visits }: EntrySources): CalendarEntry[] {
-  // A meal that completed a task has the id of that completion, and the task's row stands for both.
+  // A meal or an activity that completed a task has the id of that completion, and the task's row stands for both.
   const completionIds = new Set(tasks.flatMap((task) => task.completions.map(({ id }) => id)));
   return [
     ...feedings
       .filter((feeding) => !completionIds.has(feeding.id))
       .map((feeding) => createEntry('feedings', feeding, buildTimedPosition('feeding', feeding.at))),
-    ...activities.map((activity) =>
-      createEntry('activities', activity, buildTimedPosition('activity', activity.start_at)),
-    ),
+    ...activities
+      .filter((activity) => !completionIds.has(activity.id))
+      .map((activity) =>
+        createEntry('activities', activity, buildTimedPosition('activity', activity.start_at)),
+      ),
     ...vet_visits.map((visit) =>
       createEntry('vet_visits', visit, buildTimedPosition('appointment', visit.at)),
     ),

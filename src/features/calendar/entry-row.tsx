@@ -10,7 +10,7 @@ import { DogAvatar } from '@/features/dogs';
 import { FeedingRow } from '@/features/feeding';
 import { getVaccineLabel } from '@/features/health';
 import { CATEGORY_ICONS, TaskRow } from '@/features/tasks';
-import { CheckCircle, Row, useScaledWidth } from '@/ui';
+import { Row, useScaledWidth } from '@/ui';
 
 import type { CalendarEntry } from './entries';
 
@@ -29,19 +29,7 @@ export function EntryRow({ entry, showsDog }: { entry: CalendarEntry; showsDog: 
     case 'tasks':
       return <TaskRow task={entry.record} dogName={dogName} dogAvatar={avatar} />;
     case 'feedings':
-      return (
-        <FeedingRow
-          key={entry.id}
-          feeding={entry.record}
-          dogName={dogName}
-          trailing={
-            <>
-              {avatar}
-              <CheckCircle state="done" />
-            </>
-          }
-        />
-      );
+      return <FeedingRow key={entry.id} feeding={entry.record} dogName={dogName} trailing={avatar} />;
     case 'activities':
       return <ActivityRow activity={entry.record} dogName={dogName} trailing={avatar} />;
     case 'vet_visits':

@@ -43,14 +43,19 @@ export function FeedingLogRow({
   );
 }
 
-/** A timeline's row, which opens its own edit sheet. */
+/** A timeline's row, which opens its own edit sheet. `trailing` precedes its check circle. */
 export const FeedingRow = memo(function FeedingRow({ trailing, ...props }: FeedingRowProps): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   return (
     <>
       <FeedingLogRow
         {...props}
-        trailing={trailing ?? <CheckCircle state={isRefused(props.feeding) ? 'skipped' : 'done'} />}
+        trailing={
+          <>
+            {trailing}
+            <CheckCircle state={isRefused(props.feeding) ? 'skipped' : 'done'} />
+          </>
+        }
         onPress={() => setIsEditing(true)}
       />
       {isEditing && <EditFeedingSheet feeding={props.feeding} onClose={() => setIsEditing(false)} />}
