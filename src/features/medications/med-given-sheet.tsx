@@ -76,6 +76,11 @@ function DoseSheet({ courses, course, onSelectCourse, onClose }: DoseSheetProps)
   // Last night's time with today's date would complete tonight's dose.
   const isFutureTime = at.getTime() - useNow().getTime() > FUTURE_TOLERANCE_MS;
 
+  function selectCourse(courseId: string): void {
+    form.resetField('dose');
+    onSelectCourse(courseId);
+  }
+
   return (
     <FormSheet
       title={t('given.title')}
@@ -101,7 +106,7 @@ function DoseSheet({ courses, course, onSelectCourse, onClose }: DoseSheetProps)
             tone: 'medication',
           }))}
           value={course.id}
-          onChange={onSelectCourse}
+          onChange={selectCourse}
         />
       )}
       <DosePreview plan={plan} />

@@ -130,6 +130,17 @@ describe('Med given', () => {
     expect(listWrites(api)).toMatchObject([{ body: { dose: '4 IU' } }]);
   });
 
+  test('a different dose does not carry over to another medication', async () => {
+    const medications = [INSULIN, buildMedication({ name: 'Carprofen', dose: '50 mg' })];
+    const { api } = await renderSheet({ medications, tasks: [buildTask(MORNING_FIELDS)] });
+    await typeText('Different dose', '4 IU');
+
+    await pressControl('Carprofen', 'radio');
+    await pressControl('Save dose');
+
+    expect(listWrites(api)[0].body.dose).toBe('50 mg');
+  });
+
   test('offline, the warning says when the phone last synced', async () => {
     const { setOnline } = await renderSheet({ tasks: [GIVEN_BY_BEN] });
 
