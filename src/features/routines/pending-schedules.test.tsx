@@ -34,6 +34,21 @@ test('a routine that was added and deleted is not pending', () => {
   expect(listPendingNames(buildCreateWrite(DINNER), buildDeleteWrite(DINNER))).toEqual([]);
 });
 
+test.each([
+  ['paused', DINNER, { active: false }],
+  ['stopped', INSULIN, { stopped_at: '2027-01-15T09:00:00+01:00' }],
+  ['changed to as needed', INSULIN, { times: [] }],
+])('a schedule that was added and %s is not pending', (_, options, changes) => {
+  expect(listPendingNames(buildCreateWrite(options), buildUpdateWrite({ ...options, changes }))).toEqual([]);
+});
+
+test('an end that removes tasks is not pending', () => {
+  const effects = [{ type: 'remove', collection: 'tasks', id: 'task-1' }];
+  const write = buildUpdateWrite({ ...INSULIN, changes: { end_date: '2027-01-20' }, effects });
+
+  expect(listPendingNames(write)).toEqual([]);
+});
+
 test('offline, a form says before saving that the reminders have to wait', async () => {
   const { setOnline } = await renderElement(<OfflineScheduleBanner />);
 

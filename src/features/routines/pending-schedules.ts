@@ -9,30 +9,42 @@ export interface PendingSchedule {
   name: string;
 }
 
-const SCHEDULE_FIELDS = ['rrule', 'time', 'times', 'starts_on', 'start_date', 'end_date'];
+type Fields = Record<string, unknown>;
 
-/** False for what applies to the phone's tasks at once: a pause, a stop, a new dose, and "as needed". */
-function requiresNewTasks(fields: Record<string, unknown>): boolean {
-  const hasNoTimes = Array.isArray(fields.times) && fields.times.length === 0;
-  if (hasNoTimes || fields.active === false) {
-    return false;
+const SCHEDULE_COLLECTIONS = ['routines', 'medications'];
+const SCHEDULE_FIELDS = ['rrule', 'time', 'times', 'starts_on', 'start_date'];
+
+function getWrittenFields(effect: Write['effects'][number]): Fields {
+  if (effect.type === 'insert') {
+    return effect.record;
   }
+  return effect.type === 'patch' ? effect.changes : {};
+}
+
+/** True for a pause, a stop and "as needed". */
+function isUnscheduled({ active, stopped_at, times }: Fields): boolean {
+  return active === false || Boolean(stopped_at) || (Array.isArray(times) && times.length === 0);
+}
+
+/** False for what applies to the phone's tasks at once, such as a new dose or an end that removes tasks. */
+function requiresNewTasks(fields: Fields, { effects }: Write): boolean {
   const isResumed = fields.active === true || fields.stopped_at === null;
-  return isResumed || SCHEDULE_FIELDS.some((field) => field in fields);
+  const isExtended = 'end_date' in fields && !effects.some(({ type }) => type === 'remove');
+  return isResumed || isExtended || SCHEDULE_FIELDS.some((field) => field in fields);
 }
 
 export function listPendingSchedules(writes: readonly Write[]): PendingSchedule[] {
   const schedulesById = new Map<string, PendingSchedule>();
-  for (const { dogId, label, effects } of writes.filter(({ status }) => status === 'queued')) {
-    for (const effect of effects.filter(({ collection }) =>
-      ['routines', 'medications'].includes(collection),
+  for (const write of writes.filter(({ status }) => status === 'queued')) {
+    for (const effect of write.effects.filter(({ collection }) =>
+      SCHEDULE_COLLECTIONS.includes(collection),
     )) {
-      if (effect.type === 'insert' && requiresNewTasks(effect.record)) {
-        schedulesById.set(effect.record.id, { recordId: effect.record.id, dogId, name: label });
-      } else if (effect.type === 'patch' && requiresNewTasks(effect.changes)) {
-        schedulesById.set(effect.id, { recordId: effect.id, dogId, name: label });
-      } else if (effect.type === 'remove') {
-        schedulesById.delete(effect.id);
+      const recordId = effect.type === 'insert' ? effect.record.id : effect.id;
+      const fields = getWrittenFields(effect);
+      if (effect.type === 'remove' || isUnscheduled(fields)) {
+        schedulesById.delete(recordId);
+      } else if (requiresNewTasks(fields, write)) {
+        schedulesById.set(recordId, { recordId, dogId: write.dogId, name: write.label });
       }
     }
   }
