@@ -34,6 +34,23 @@ test('feeding sheet and log', async ({ openSignedInPhone, household, capture, lo
   await capture(page, 'feeding-log-refused-offline');
 });
 
+test('older entries that load', async ({ openSignedInPhone, capture, localize }) => {
+  const { api, page } = await openSignedInPhone();
+  const dog = await api.createDog();
+  const meal = { kind: 'meal', at: '2027-01-15T08:00:00+01:00', amount: 180, unit: 'g' };
+  await api.create(`/dogs/${dog.id}/feedings`, meal);
+  // The first page names a second one, whose request stays unanswered.
+  await page.route('**/feedings?*', (route) => {
+    const url = route.request().url();
+    return url.includes('cursor=')
+      ? undefined
+      : route.fulfill({ json: { next: `${url}&cursor=2`, results: [] } });
+  });
+  await page.goto(`/dogs/${dog.id}/feeding`);
+  await page.getByRole('button', { name: localize('older', 'Ältere') }).click();
+  await capture(page, 'feeding-log-loading');
+});
+
 test('empty log', async ({ openSignedInPhone, capture, localize }) => {
   const { api, page } = await openSignedInPhone();
   const dog = await api.createDog();
