@@ -41,7 +41,7 @@ export const activity: Translation<'activity'> = {
     optional: 'Optional',
     start: 'Beginn',
     note: 'Notiz',
-    alreadyLogged: '{{name}} hat schon {{duration}} ab {{time}} eingetragen. Beides würde zählen.',
+    alreadyLogged: '{{name}} hat ab {{time}} schon {{duration}} eingetragen. Beide Einträge würden zählen.',
     completeTasks: '{{tasks}} abhaken',
     saved: {
       walk: 'Spaziergang gespeichert',
