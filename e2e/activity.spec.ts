@@ -77,6 +77,27 @@ test('a planned walk is done while its entry exists', async ({ openSignedInPhone
   await expect.poll(listTasks).toMatchObject([{ state: 'open' }]);
 });
 
+test("editing an entry's duration moves its completion", async ({ openSignedInPhone }) => {
+  const { api, page } = await openSignedInPhone();
+  const dog = await api.createDog();
+  const task = { title: 'Morning round', category: 'activity', due_at: '2027-01-15T09:00:00+01:00' };
+  await api.create(`/dogs/${dog.id}/tasks`, task);
+  await page.goto(`/dogs/${dog.id}/activity`);
+  await page.getByRole('button', { name: 'Log an activity' }).click();
+  await page.getByRole('switch', { name: 'Mark Morning round 09:00 as done' }).waitFor();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await page.getByRole('button', { name: 'Walk · 30 min' }).click();
+  await page.getByRole('textbox', { name: 'Duration' }).fill('10');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(async () => {
+    const [activity] = await api.list<{ start_at: string }>(`/dogs/${dog.id}/activities`);
+    const [doneTask] = await api.list<{ done_at: string }>(`/dogs/${dog.id}/tasks`);
+    expect(Date.parse(doneTask!.done_at) - Date.parse(activity!.start_at)).toBe(10 * 60_000);
+  }).toPass({ timeout: 10_000 });
+});
+
 test('two dogs that earn a badge on one walk share its celebration', async ({ openSignedInPhone }) => {
   const { api, page } = await openSignedInPhone();
   const dog = await api.createDog();

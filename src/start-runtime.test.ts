@@ -89,6 +89,16 @@ describe('reminders', () => {
     expect(getReminderTitles()).toEqual([]);
   });
 
+  test('the follow-up omits a dose that changed after it was due', async () => {
+    const medication = buildMedication();
+    const tasks = [buildTask(getDoseFields(medication, '2027-01-15T09:30:00+01:00'))];
+    const medications = [{ ...medication, dose: '6 IU' }];
+
+    const { getReminderTitles } = await startApp({ records: { medications, tasks } });
+
+    expect(getReminderTitles().at(-1)).toBe('Bruno: Insulin');
+  });
+
   test("a sitter's reminders end with the membership", async () => {
     const members = [{ ...buildMember(BRUNO, ANNA), ends_on: '2027-01-15' }];
     const tasks = [DINNER, buildTask({ title: 'Breakfast', due_at: '2027-01-16T08:00:00+01:00' })];

@@ -112,7 +112,7 @@ function toggleTask({
   const [completion] = task.completions;
   if (completion) {
     return {
-      write: { ...buildReopenWrite(task, [completion.id]), label },
+      write: { ...buildReopenWrite(state, task, completion.id), label },
       targetId: completion.id,
       intent: { type: 'delete' },
     };

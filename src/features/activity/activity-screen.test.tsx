@@ -1,5 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { selectRecords } from '@/core/sync';
+
 import { BEN, BRUNO, buildTask, LUNA } from '../../../dev/fakes/api';
 import { buildActivitySummary, buildStreak, buildWalk } from '../../../dev/fakes/api/activity-builders';
 import { pressControl, typeText } from '../../../test/interactions';
@@ -216,6 +218,33 @@ describe('a planned walk', () => {
     await pressControl('Delete');
 
     expect(api.records.list('tasks')).toMatchObject([{ state: 'open' }]);
+  });
+
+  describe('after an offline edit of that entry', () => {
+    let getTask;
+
+    beforeEach(async () => {
+      const { runtime, setOnline } = await openEntrySheet();
+      await pressControl('Save');
+      await setOnline(false);
+      await pressControl(/Walk · 30 min/);
+      getTask = () => selectRecords(runtime.sync.store.getState(), 'tasks', BRUNO.id)[0];
+    });
+
+    test('is done at the new end', async () => {
+      await typeText('Duration', '10');
+      await pressControl('Save');
+
+      expect(getTask().done_at).toBe('2027-01-15T08:21:00.000Z');
+    });
+
+    test('reopens if the entry is on another day', async () => {
+      await pressControl(/^Date, /);
+      fireEvent.changeText(screen.getByTestId('date-picker'), '2027-01-14');
+      await pressControl('Save');
+
+      expect(getTask().state).toBe('open');
+    });
   });
 
   test('is completed again when the deletion is undone', async () => {

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@/core/format';
 import { findNearestTask, type Task } from '@/features/tasks';
 
-import { getEndMs, type Activity, type ActivityPeriod } from './activity';
+import { getEndMs, type ActivityPeriod } from './activity';
 
 const MAX_DELAY_MS = 2 * HOUR_MS;
 // Short, since completing a task that is not yet due cancels its reminder.
@@ -17,9 +17,4 @@ export function findPlannedTask(tasks: readonly Task[], activity: ActivityPeriod
     return dog_id === activity.dog_id && category === 'activity' && state === 'open' && isInWindow;
   });
   return findNearestTask(candidates, new Date(startMs), Infinity);
-}
-
-/** The task that `activity` completed. As for a meal, the completion has the id of the entry. */
-export function findCompletedTask(tasks: readonly Task[], activity: Activity): Task | undefined {
-  return tasks.find((task) => task.completions.some(({ id }) => id === activity.id));
 }

@@ -3,7 +3,7 @@ import type { Task } from '@/features/tasks';
 import { showToast } from '@/ui';
 
 import type { Activity } from './activity';
-import { buildDeleteWrites, buildLogWrites } from './activity-writes';
+import { buildCreateActivityWrites, buildDeleteActivityWrite } from './activity-writes';
 
 export interface ActivityLog {
   activities: Activity[];
@@ -19,12 +19,14 @@ export function useLogActivities(): (log: ActivityLog) => Promise<void> {
   const submitWrites = useSubmitWrites();
 
   return async ({ activities, tasks, message, onUndone }) => {
-    await submitWrites(...buildLogWrites(activities, tasks));
+    await submitWrites(...buildCreateActivityWrites(activities, tasks));
     showToast({
       message,
-      // WriteNoticeHost reports a storage failure.
-      onUndo: () =>
-        void submitWrites(...buildDeleteWrites(store.getState(), activities)).then(onUndone, () => undefined),
+      onUndo() {
+        const writes = activities.map((activity) => buildDeleteActivityWrite(store.getState(), activity));
+        // WriteNoticeHost reports a storage failure.
+        submitWrites(...writes).then(onUndone, () => undefined);
+      },
     });
   };
 }

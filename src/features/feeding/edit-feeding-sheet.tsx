@@ -6,17 +6,13 @@ import { useTranslation } from '@/core/i18n';
 import { createId } from '@/core/id';
 import { useMemberNames, useSubmitWrites, useSyncClient } from '@/core/sync';
 import { useUndoableWrites } from '@/features/sync-status';
+import { selectCompletedTask } from '@/features/tasks';
 import { FormSheet, requestConfirmation, useZodForm } from '@/ui';
 
 import { FeedingFields, KindField } from './feeding-fields';
 import { feedingFormSchema, toFeedingFields, toFormInput, type FeedingFormValues } from './feeding-form';
 import { formatFeedingTitle } from './feeding-text';
-import {
-  buildCreateFeedingWrite,
-  buildDeleteFeedingWrite,
-  buildUpdateFeedingWrite,
-  findCompletedTask,
-} from './feeding-writes';
+import { buildCreateFeedingWrite, buildDeleteFeedingWrite, buildUpdateFeedingWrite } from './feeding-writes';
 import type { Feeding } from './feedings';
 
 export function EditFeedingSheet(props: { feeding: Feeding; onClose: () => void }): ReactElement {
@@ -54,7 +50,7 @@ export function EditFeedingSheet(props: { feeding: Feeding; onClose: () => void 
     const copy = {
       ...feeding,
       id: createId(),
-      task_id: findCompletedTask(store.getState(), feeding)?.id ?? null,
+      task_id: selectCompletedTask(store.getState(), feeding)?.id ?? null,
     };
     props.onClose();
     await runWrites({

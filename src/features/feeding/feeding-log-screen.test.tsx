@@ -1,6 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { BEN, BRUNO, buildFeeding } from '../../../dev/fakes/api';
+import { selectRecords } from '@/core/sync';
+
+import { ANNA, BEN, BRUNO, buildDoneTask, buildFeeding } from '../../../dev/fakes/api';
 import { pressControl, typeText } from '../../../test/interactions';
 import { renderApp } from '../../../test/render';
 
@@ -60,4 +62,45 @@ test("deleting another member's entry asks first", async () => {
   await pressControl('Delete');
 
   expect(screen.getByText('Ben logged this entry.')).toBeOnTheScreen();
+});
+
+describe('an offline edit of a meal that completed a task', () => {
+  const task = buildDoneTask(ANNA, MEAL.at, { due_at: MEAL.at });
+  const meal = { ...MEAL, id: task.completions[0].id, task_id: task.id };
+  let getTaskState;
+
+  beforeEach(async () => {
+    const { runtime, setOnline } = await renderApp(`/dogs/${BRUNO.id}/feeding`, {
+      records: { feedings: [meal], tasks: [task] },
+    });
+    await setOnline(false);
+    await pressControl(/Meal 08:00/);
+    getTaskState = () => selectRecords(runtime.sync.store.getState(), 'tasks', BRUNO.id)[0].state;
+  });
+
+  test('to refused skips the task', async () => {
+    await typeText('Amount', '0');
+    await pressControl('Save');
+
+    expect(getTaskState()).toBe('skipped');
+  });
+
+  test('to refused and back completes the task again', async () => {
+    await typeText('Amount', '0');
+    await pressControl('Save');
+    await pressControl(/Meal 08:00/);
+
+    await typeText('Amount', '90');
+    await pressControl('Save');
+
+    expect(getTaskState()).toBe('done');
+  });
+
+  test('to another day reopens the task', async () => {
+    await pressControl(/^Date, /);
+    fireEvent.changeText(screen.getByTestId('date-picker'), '2027-01-14');
+    await pressControl('Save');
+
+    expect(getTaskState()).toBe('open');
+  });
 });

@@ -8,16 +8,15 @@ import {
   type WriteInput,
 } from '@/core/sync';
 import { buildMealCompletion } from '@/features/meals';
-import { buildCompletionEffects, buildReopenEffects, type Task } from '@/features/tasks';
+import {
+  buildCompletionEffects,
+  buildWithdrawalEffects,
+  isOnTaskDate,
+  selectCompletedTask,
+} from '@/features/tasks';
 
 import { formatFeedingTitle } from './feeding-text';
 import type { Feeding } from './feedings';
-
-/** The task that `feeding` has completed. The completion has the feeding's id. */
-export function findCompletedTask(state: SyncState, feeding: Feeding): Task | undefined {
-  const task = selectRecord(state, 'tasks', feeding.dog_id, feeding.task_id);
-  return task?.completions.some(({ id }) => id === feeding.id) ? task : undefined;
-}
 
 export function buildCreateFeedingWrite(state: SyncState, feeding: Feeding): WriteInput {
   const task = selectRecord(state, 'tasks', feeding.dog_id, feeding.task_id);
@@ -25,7 +24,7 @@ export function buildCreateFeedingWrite(state: SyncState, feeding: Feeding): Wri
     collection: 'feedings',
     record: feeding,
     label: formatFeedingTitle(feeding),
-    effects: task && buildTaskEffects(task, feeding),
+    effects: task && buildCompletionEffects(task, buildMealCompletion(feeding)),
   });
 }
 
@@ -34,29 +33,28 @@ export function buildUpdateFeedingWrite(
   feeding: Feeding,
   changes: Partial<Feeding>,
 ): WriteInput | null {
-  const task = findCompletedTask(state, feeding);
   const changedFeeding = { ...feeding, ...changes };
   return buildUpdateWrite({
     collection: 'feedings',
     record: feeding,
     changes,
     label: formatFeedingTitle(changedFeeding),
-    effects: task && buildTaskEffects(task, changedFeeding),
+    effects: buildEditEffects(state, feeding, changedFeeding),
   });
 }
 
 export function buildDeleteFeedingWrite(state: SyncState, feeding: Feeding): WriteInput {
-  const task = findCompletedTask(state, feeding);
   return buildDeleteWrite({
     collection: 'feedings',
     record: feeding,
     label: formatFeedingTitle(feeding),
-    effects: task && buildReopenEffects(task, [feeding.id]),
+    effects: buildWithdrawalEffects(state, feeding),
   });
 }
 
-function buildTaskEffects(task: Task, feeding: Feeding): Effect[] {
-  return feeding.kind === 'meal'
-    ? buildCompletionEffects(task, buildMealCompletion(feeding))
-    : buildReopenEffects(task, [feeding.id]);
+function buildEditEffects(state: SyncState, feeding: Feeding, changedFeeding: Feeding): Effect[] {
+  const task = selectCompletedTask(state, feeding);
+  return task && changedFeeding.kind === 'meal' && isOnTaskDate(task, feeding.at, changedFeeding.at)
+    ? buildCompletionEffects(task, buildMealCompletion(changedFeeding))
+    : buildWithdrawalEffects(state, feeding);
 }

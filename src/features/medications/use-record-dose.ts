@@ -2,7 +2,7 @@ import { useCurrentUser } from '@/core/auth';
 import { useTranslation } from '@/core/i18n';
 import { useSubmitWrites, useSyncClient } from '@/core/sync';
 import { useUndoableWrites } from '@/features/sync-status';
-import { buildCompletion, buildCompletionWrite, buildReopenWrite, selectLatestTask } from '@/features/tasks';
+import { buildCompletion, buildCompletionWrite, buildReopenWrite } from '@/features/tasks';
 import { showToast } from '@/ui';
 
 import type { DosePlan } from './doses';
@@ -24,7 +24,7 @@ export function useRecordDose(): (plan: DosePlan, givenAt: Date, differentDose: 
 
     function undoDose(): void {
       void runWrites({
-        writes: [buildReopenWrite(selectLatestTask(store.getState(), task), [completion.id])],
+        writes: [buildReopenWrite(store.getState(), task, completion.id)],
         message: t('tasks:toasts.undone', { title: step.name }),
       });
     }

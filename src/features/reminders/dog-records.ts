@@ -1,5 +1,6 @@
 import { toPlainDate, type PlainDate } from '@/core/format';
-import { selectDogs, selectRecords, type SyncState } from '@/core/sync';
+import { selectDogs, selectRecord, selectRecords, type SyncState } from '@/core/sync';
+import { hasOutdatedDose, type Task } from '@/features/tasks';
 
 import type { DogRecords } from './reminder-plan';
 
@@ -11,19 +12,23 @@ export function selectDogRecords(state: SyncState, userId: string | undefined): 
       ({ user_id }) => user_id === userId,
     )?.ends_on;
     const isWithinMembership = (date: PlainDate): boolean => !lastDate || date <= lastDate;
-    // A stop leaves the dose that was already due open, and its follow-up would invite giving it.
-    const stoppedIds = selectRecords(state, 'medications', dog.id).flatMap(({ id, stopped_at }) =>
-      stopped_at === null ? [] : [id],
-    );
     return {
       dog,
-      tasks: selectRecords(state, 'tasks', dog.id).filter(
-        ({ due_on, medication_id }) =>
-          isWithinMembership(due_on) && !stoppedIds.includes(medication_id ?? ''),
-      ),
+      tasks: selectRemindedTasks(state, dog.id).filter(({ due_on }) => isWithinMembership(due_on)),
       vetVisits: selectRecords(state, 'vet_visits', dog.id).filter(({ at }) =>
         isWithinMembership(toPlainDate(at)),
       ),
     };
+  });
+}
+
+/** A stop or a new dose leaves a task that was already due as it is, and its follow-up would invite giving that. */
+function selectRemindedTasks(state: SyncState, dogId: string): Task[] {
+  return selectRecords(state, 'tasks', dogId).flatMap((task) => {
+    const medication = selectRecord(state, 'medications', dogId, task.medication_id);
+    if (medication?.stopped_at) {
+      return [];
+    }
+    return hasOutdatedDose({ task, medication }) ? { ...task, dose: null } : task;
   });
 }

@@ -35,16 +35,18 @@ export function buildCompletionEffects(task: Task, completion: Completion): Effe
   ];
 }
 
-export function buildReopenEffects(task: Task, completionIds: string[]): Effect[] {
+/** `openDose` is the task's dose if no completion remains. */
+export function buildReopenEffects(task: Task, completionIds: string[], openDose = task.dose): Effect[] {
   const target = { collection: 'tasks', id: task.id } as const;
   const remainingCompletions = task.completions.filter(({ id }) => !completionIds.includes(id));
   // An extra dose exists only as its completion.
   if (task.origin === 'extra_dose' && remainingCompletions.length === 0) {
     return [{ ...target, type: 'remove' }];
   }
+  const dose = remainingCompletions.length === 0 ? openDose : task.dose;
   return [
     { ...target, type: 'removeFromList', field: 'completions', keys: completionIds },
-    { ...target, type: 'patch', changes: summarizeCompletions(remainingCompletions) },
+    { ...target, type: 'patch', changes: { ...summarizeCompletions(remainingCompletions), dose } },
   ];
 }
 
@@ -63,15 +65,17 @@ export function buildCompletionWrite(task: Task, completion: Completion): WriteI
   };
 }
 
-/** Names the completions that it removes, so that it never erases one that this phone has not seen. */
-export function buildReopenWrite(task: Task, completionIds: string[]): WriteInput {
+/** Names the completion that it removes, so that it never erases one that this phone has not seen. */
+export function buildReopenWrite(state: SyncState, task: Task, completionId: string): WriteInput {
+  // A done task has the dose that was given, which may be a one-off.
+  const medication = selectRecord(state, 'medications', task.dog_id, task.medication_id);
   return {
     dogId: task.dog_id,
     label: task.title,
     method: 'post',
     path: `/dogs/${task.dog_id}/tasks/${task.id}/reopen`,
-    body: { completion_ids: completionIds },
-    effects: buildReopenEffects(task, completionIds),
+    body: { completion_ids: [completionId] },
+    effects: buildReopenEffects(selectLatestTask(state, task), [completionId], medication?.dose),
   };
 }
 

@@ -10,7 +10,6 @@ export { completionFormSchema, DifferentDoseField, MAX_DOSE_LENGTH } from './com
 export {
   buildCompletionEffects,
   buildCompletionWrite,
-  buildReopenEffects,
   buildReopenWrite,
   countDoneCompletions,
   selectLatestTask,
@@ -18,9 +17,11 @@ export {
   type Task,
 } from './completions';
 export { DOSE_WINDOW_MS, findConflictingDose, listGivenDoses } from './doses/dose-conflicts';
+export { hasOutdatedDose } from './doses/dose-notices';
 export { DoseWarning } from './doses/dose-warning';
 export { FORM_ICONS, MEDICATION_FORMS } from './doses/medication-icons';
 export { DoseNoticeBanner } from './doses/open-dose-notices';
+export { buildWithdrawalEffects, isOnTaskDate, selectCompletedTask } from './entry-completions';
 export { AddTaskSheet } from './one-off/add-task-sheet';
 export { RepeatWarning } from './repeat-warning';
 export { getTaskPath } from './task-path';

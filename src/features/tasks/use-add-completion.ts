@@ -26,7 +26,7 @@ export function useAddCompletion(
     await runWrites({
       writes: [buildCompletionWrite(selectLatestTask(store.getState(), task), completion)],
       message: t(`toasts.${state}`, { title: task.title }),
-      buildUndoWrites: () => [buildReopenWrite(selectLatestTask(store.getState(), task), [completion.id])],
+      buildUndoWrites: () => [buildReopenWrite(store.getState(), task, completion.id)],
     });
   };
 }

@@ -101,7 +101,7 @@ export function useTaskActions(task: Task, onDoneTimeRequired: () => void): Task
     const isGivenDose = task.category === 'medication' && completion.state === 'done';
     if ((isRestorable && !isGivenDose) || (await confirmUndo(completion))) {
       await runWrites({
-        writes: [buildReopenWrite(getLatestTask(), [completion.id])],
+        writes: [buildReopenWrite(store.getState(), task, completion.id)],
         message: t('toasts.undone', { title }),
         buildUndoWrites: isRestorable ? () => [buildCompletionWrite(getLatestTask(), completion)] : undefined,
       });

@@ -54,10 +54,16 @@ function createFeeding({ api, body }: RouteRequest): FakeResponse {
   return { status: 201, data: feeding };
 }
 
-function deleteFeeding({ api, getParam }: RouteRequest): FakeResponse {
-  const taskId = api.records.find('feedings', getParam('id'))?.task_id ?? null;
-  editCompletions(api, taskId, (completions) => completions.filter(({ id }) => id !== getParam('id')));
-  api.records.remove('feedings', getParam('id'));
+function deleteLogEntry(
+  { api, getParam }: RouteRequest,
+  collection: 'feedings' | 'activities',
+): FakeResponse {
+  const entryId = getParam('id');
+  const task = api.records
+    .list('tasks')
+    .find(({ completions }) => completions.some(({ id }) => id === entryId));
+  editCompletions(api, task?.id ?? null, (completions) => completions.filter(({ id }) => id !== entryId));
+  api.records.remove(collection, entryId);
   return { status: 204 };
 }
 
@@ -75,5 +81,14 @@ export const taskRoutes: FakeRoute[] = [
   },
   { method: 'post', pattern: '/dogs/{dog_id}/tasks/{id}/reopen', handle: reopenTask },
   { method: 'post', pattern: '/dogs/{dog_id}/feedings', handle: createFeeding },
-  { method: 'delete', pattern: '/dogs/{dog_id}/feedings/{id}', handle: deleteFeeding },
+  {
+    method: 'delete',
+    pattern: '/dogs/{dog_id}/feedings/{id}',
+    handle: (request) => deleteLogEntry(request, 'feedings'),
+  },
+  {
+    method: 'delete',
+    pattern: '/dogs/{dog_id}/activities/{id}',
+    handle: (request) => deleteLogEntry(request, 'activities'),
+  },
 ];

@@ -3,21 +3,17 @@ import { useState, type ReactElement } from 'react';
 import { useCurrentUser } from '@/core/auth';
 import { useTranslation } from '@/core/i18n';
 import { createId } from '@/core/id';
-import {
-  buildUpdateWrite,
-  selectRecords,
-  useMemberNames,
-  useSubmitWrites,
-  useSyncClient,
-  type WriteInput,
-} from '@/core/sync';
+import { useMemberNames, useSubmitWrites, useSyncClient, type WriteInput } from '@/core/sync';
 import { useUndoableWrites } from '@/features/sync-status';
-import { selectLatestTask } from '@/features/tasks';
+import { selectCompletedTask, selectLatestTask } from '@/features/tasks';
 import { FormSheet, requestConfirmation, useZodForm } from '@/ui';
 
-import { buildNote, describeActivity, type Activity } from '../activity';
-import { findCompletedTask } from '../activity-tasks';
-import { buildDeleteWrites, buildLogWrites } from '../activity-writes';
+import { buildNote, type Activity } from '../activity';
+import {
+  buildCreateActivityWrites,
+  buildDeleteActivityWrite,
+  buildUpdateActivityWrite,
+} from '../activity-writes';
 
 import { ActivityFields, setAmounts } from './activity-fields';
 import { createActivitySchema, toFormInput, type ActivityFormValues } from './activity-form';
@@ -52,14 +48,7 @@ export function EditActivitySheet({
       distance_km: isDistanceEdited ? amount?.distance_km : undefined,
       note: buildNote(note, activity.health_sample_id),
     };
-    await submitWrites(
-      buildUpdateWrite({
-        collection: 'activities',
-        record: activity,
-        changes,
-        label: describeActivity(activity),
-      }),
-    );
+    await submitWrites(buildUpdateActivityWrite(store.getState(), activity, changes));
   }
 
   // Undo creates the activity anew under the current user's name, so it is offered for one's own only.
@@ -76,14 +65,14 @@ export function EditActivitySheet({
     if (isConfirmed) {
       onClose();
       const state = store.getState();
-      const task = findCompletedTask(selectRecords(state, 'tasks', activity.dog_id), activity);
+      const task = selectCompletedTask(state, activity);
       const buildUndoWrites = (): WriteInput[] =>
-        buildLogWrites(
+        buildCreateActivityWrites(
           [{ ...currentActivity, id: createId() }],
           task && [selectLatestTask(store.getState(), task)],
         );
       await runUndoableWrites({
-        writes: buildDeleteWrites(state, [activity]),
+        writes: [buildDeleteActivityWrite(state, activity)],
         message: t('entry.deleted'),
         buildUndoWrites: isOwn ? buildUndoWrites : undefined,
       });

@@ -59,23 +59,24 @@ describe('with a planned walk', () => {
     due_at: '2027-01-15T17:00:00+01:00',
   });
 
-  test('finishing completes it', async () => {
-    const { api } = await startWalk();
+  let api;
+
+  beforeEach(async () => {
+    ({ api } = await startWalk());
     api.records.put({ tasks: [task] });
     await advanceTime(10);
-
     await finishWalk();
+  });
 
-    expect(screen.getByText('42 min saved, Evening walk done')).toBeOnTheScreen();
+  test('finishing completes it', () => {
     expect(api.records.list('tasks')).toMatchObject([{ state: 'done' }]);
   });
 
-  test('Undo reopens it', async () => {
-    const { api } = await startWalk();
-    api.records.put({ tasks: [task] });
-    await advanceTime(10);
-    await finishWalk();
+  test('the toast names it', () => {
+    expect(screen.getByText('42 min saved, Evening walk done')).toBeOnTheScreen();
+  });
 
+  test('Undo reopens it', async () => {
     await pressControl('Undo');
 
     expect(api.records.list('tasks')).toMatchObject([{ state: 'open', completions: [] }]);

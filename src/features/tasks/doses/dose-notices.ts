@@ -25,7 +25,7 @@ export function listDoseNotices(context: DoseContext): string[] {
   if (context.medication?.stopped_at) {
     return [getTranslator('tasks')('doses.stopped')];
   }
-  return [describeDoseChange(context), describeMissedDose(context), describeRefusedMeal(context)].filter(
+  return [describeDoseChange(context), describeUnrecordedDose(context), describeRefusedMeal(context)].filter(
     (notice) => notice !== null,
   );
 }
@@ -44,12 +44,12 @@ function describeDoseChange(context: DoseContext): string | null {
   return lastDose && lastDose !== context.task.dose ? t('doses.differs', { dose: lastDose }) : null;
 }
 
-function describeMissedDose(context: DoseContext): string | null {
+function describeUnrecordedDose(context: DoseContext): string | null {
   const previousTask = listEarlierTasks(context).at(-1);
-  if (!previousTask || getTaskStatus(previousTask, context.now) !== 'missed') {
+  if (!previousTask || !['overdue', 'missed'].includes(getTaskStatus(previousTask, context.now))) {
     return null;
   }
-  return getTranslator('tasks')('doses.missed', {
+  return getTranslator('tasks')('doses.unrecorded', {
     when: formatInstantInSentence(previousTask.due_at, context.now),
   });
 }

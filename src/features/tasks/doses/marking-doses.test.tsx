@@ -126,6 +126,25 @@ describe('in a row', () => {
     expect(screen.getByText('No dose was recorded yesterday at 19:00.')).toBeOnTheScreen();
   });
 
+  test("an open dose says that today's earlier one was not recorded", async () => {
+    await renderRow(buildTask(getDoseFields(INSULIN, '2027-01-15T13:00:00+01:00')), {
+      otherTasks: [MORNING],
+    });
+
+    expect(screen.getByText('No dose was recorded today at 07:00.')).toBeOnTheScreen();
+  });
+
+  test("offline, undoing a different dose restores the medication's dose", async () => {
+    const fields = { ...getDoseFields(INSULIN, MORNING.due_at), dose: '4 IU' };
+    const { setOnline } = await renderRow(buildDoneTask(ANNA, MORNING.due_at, fields));
+    await setOnline(false);
+
+    await pressControl(/Insulin/, 'checkbox');
+    await pressControl('Remove');
+
+    expect(screen.getByText('Overdue · 8 IU · Not synced yet')).toBeOnTheScreen();
+  });
+
   test.each([
     ['2027-01-15T06:45:00+01:00', true],
     ['2027-01-14T18:45:00+01:00', false],

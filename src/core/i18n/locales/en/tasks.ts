@@ -61,7 +61,7 @@ export const tasks = {
     otherDose: { self: 'You gave a dose {{when}}.', other: '{{member}} gave a dose {{when}}.' },
     differs: 'Not the same dose as last time ({{dose}}).',
     changedSince: 'The dose has since changed to {{dose}}.',
-    missed: 'No dose was recorded {{when}}.',
+    unrecorded: 'No dose was recorded {{when}}.',
     mealRefused: 'The meal {{when}} was refused.',
     offline: 'Offline: someone may have given it already.',
     different: 'Different dose',
