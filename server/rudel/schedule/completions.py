@@ -59,9 +59,6 @@ def reopen_task(write: DogWrite, task: Task, *, completion_ids: Collection[UUID]
     apply_completions(write, task, [item for item in completions if item.id not in completion_ids])
     withdraw_pushes(write, record_id=task.id)
     if was_done and task.state != Task.State.DONE and task.category == Category.MEDICATION:
-        if task.medication:
-            # The removed completion may have had a one-off dose.
-            write.update_record(task, dose=task.medication.dose)
         # A member who has read that the dose was given would otherwise leave it out.
         queue_push(write, pushes.DOSE_UNDONE, values=build_push_values(write, task), record_id=task.id)
 
@@ -113,10 +110,12 @@ def apply_completions(write: DogWrite, task: Task, completions: Iterable[Complet
             state=effective.state,
             done_by_id=effective.user_id,
             done_at=effective.done_at,
-            dose=effective.dose or task.dose,
+            dose=effective.dose or task.prescribed_dose,
         )
     else:
-        write.update_record(task, state=Task.State.OPEN, done_by_id=None, done_at=None)
+        write.update_record(
+            task, state=Task.State.OPEN, done_by_id=None, done_at=None, dose=task.prescribed_dose
+        )
     if task.medication:
         refresh_supply_warning(write, task.medication)
 

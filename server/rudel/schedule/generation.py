@@ -16,7 +16,7 @@ HORIZON = timedelta(days=30)
 # Zones differ by up to 26 hours, so after a change of zone a future task can have a past `due_on`.
 LOOKBACK = timedelta(days=2)
 
-GENERATED_TASK_FIELDS = ["title", "category", "dose", "due_time", "due_at", "is_deleted"]
+GENERATED_TASK_FIELDS = ["title", "category", "dose", "prescribed_dose", "due_time", "due_at", "is_deleted"]
 SAVED_ROUTINE_FIELDS = [
     "title",
     "category",
@@ -94,7 +94,13 @@ def advance_routine(write: DogWrite, routine: Routine) -> None:
 
 def get_copied_fields(routine: Routine, due_time: DueTime) -> dict[str, Any]:
     dose = routine.medication.dose if routine.medication else None
-    return {"title": routine.title, "category": routine.category, "dose": dose, **due_time.to_fields()}
+    return {
+        "title": routine.title,
+        "category": routine.category,
+        "dose": dose,
+        "prescribed_dose": dose,
+        **due_time.to_fields(),
+    }
 
 
 def build_task(routine: Routine, due_time: DueTime) -> Task:

@@ -111,6 +111,7 @@ def record_dose(
             category=Category.MEDICATION,
             title=medication.name,
             dose=medication.dose,
+            prescribed_dose=medication.dose,
             # Visible only while it is done: an undone extra dose must not become an open task.
             is_deleted=True,
             **DueTime.from_instant(done_at, write.dog.zone).to_fields(),

@@ -96,7 +96,9 @@ class Task(DogRecord):
     medication = models.ForeignKey(Medication, on_delete=models.CASCADE, null=True, related_name="tasks")
     category = models.CharField(max_length=11, choices=Category)
     title = models.CharField(max_length=MAX_TITLE_LENGTH)
+    # `dose` is that of the effective completion, or else `prescribed_dose`.
     dose = models.CharField(max_length=MAX_DOSE_LENGTH, null=True)
+    prescribed_dose = models.CharField(max_length=MAX_DOSE_LENGTH, null=True)
     # `due_on` and `due_time` are in the dog's zone. An all-day task has no `due_time`, and its `due_at` is
     # the start of `due_on`.
     due_on = models.DateField()

@@ -142,6 +142,14 @@ def test_undoing_a_skip_keeps_the_dose_of_a_past_task(anna, insulin, set_clock):
     assert anna.reopen(task).json()["dose"] == "8 IU"
 
 
+def test_undoing_a_past_dose_keeps_the_dose_of_its_day(anna, insulin, set_clock):
+    task = anna.complete(anna.list_tasks()[0], dose="4 IU").json()
+    set_clock("2027-02-03T12:00+01:00")
+    anna.patch("medications", insulin, dose="6 IU")
+
+    assert anna.reopen(task).json()["dose"] == "8 IU"
+
+
 def test_undone_dose_of_a_deleted_medication_leaves_no_open_task(anna, insulin, set_clock):
     set_clock("2027-02-01T07:05+01:00")
     task = anna.give_dose(insulin, "2027-02-01T07:05+01:00").json()

@@ -142,6 +142,7 @@ class Migration(migrations.Migration):
                 ),
                 ("title", models.CharField(max_length=80)),
                 ("dose", models.CharField(max_length=60, null=True)),
+                ("prescribed_dose", models.CharField(max_length=60, null=True)),
                 ("due_on", models.DateField()),
                 ("due_time", models.TimeField(null=True)),
                 ("due_at", models.DateTimeField()),
