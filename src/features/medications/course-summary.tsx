@@ -1,7 +1,7 @@
 import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { StepsIcon } from 'phosphor-react-native/src/icons/Steps';
-import { StopIcon } from 'phosphor-react-native/src/icons/Stop';
+import { StopCircleIcon } from 'phosphor-react-native/src/icons/StopCircle';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -101,7 +101,7 @@ export function CourseSummary({
           />
         )}
         {isRunning && (
-          <Row icon={StopIcon} isDestructive title={t('stop')} onPress={() => void stopCourse()} />
+          <Row icon={StopCircleIcon} isDestructive title={t('stop')} onPress={() => void stopCourse()} />
         )}
       </RowGroup>
     </View>

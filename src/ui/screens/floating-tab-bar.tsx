@@ -5,16 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Text, type Icon } from '../components';
 import { PressableScale } from '../motion';
-import {
-  createStyles,
-  radii,
-  shadows,
-  sizes,
-  spacing,
-  useBottomOffset,
-  useScaledWidth,
-  useTheme,
-} from '../theme';
+import { createStyles, radii, shadows, sizes, spacing, useBottomOffset, useTheme } from '../theme';
 
 const MIN_REGULAR_WIDTH = 375;
 
@@ -31,7 +22,6 @@ export function FloatingTabBar({
 }: BottomTabBarProps & { tabs: TabItem[] }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const hasEqualWidths = useScaledWidth() >= MIN_REGULAR_WIDTH;
   // Four German labels fill the bar of a narrow phone at their default size.
   const maxFontScale = useWindowDimensions().width >= MIN_REGULAR_WIDTH ? 1.15 : 1;
   const bottom = useBottomOffset(spacing.md);
@@ -56,7 +46,7 @@ export function FloatingTabBar({
               accessibilityLargeContentTitle={label}
               haptic="selection"
               onPress={() => navigation.navigate(routeName)}
-              style={[styles.tab, hasEqualWidths && styles.equalWidthTab, isSelected && styles.selectedTab]}
+              style={[styles.tab, isSelected && styles.selectedTab]}
             >
               <TabIcon
                 color={isSelected ? colors.onPrimary : colors.muted}
@@ -105,6 +95,5 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: 6,
     borderRadius: radii.pill,
   },
-  equalWidthTab: { flexBasis: 0, paddingHorizontal: 0 },
   selectedTab: { backgroundColor: colors.primary },
 }));
