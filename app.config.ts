@@ -30,7 +30,7 @@ const PERMISSION_TEXTS = {
     NSLocationWhenInUseUsageDescription:
       'Rudel nutzt deinen Standort, um Tierarztpraxen in deiner Nähe zu zeigen.',
     NSHealthShareUsageDescription:
-      'Rudel liest deine Schritte und Trainings, damit du Spaziergänge für deinen Hund übernehmen kannst.',
+      'Rudel liest deine Schritte und Workouts, damit du sie als Spaziergänge für deinen Hund übernehmen kannst.',
     NSHealthUpdateUsageDescription: 'Rudel ändert deine Gesundheitsdaten nie.',
   },
 };

@@ -68,7 +68,7 @@ test('a planned walk is done while its entry exists', async ({ openSignedInPhone
   await page.goto(`/dogs/${dog.id}/activity`);
 
   await page.getByRole('button', { name: 'Log an activity' }).click();
-  await expect(page.getByRole('switch', { name: 'Mark Morning round 09:00 as done' })).toBeChecked();
+  await expect(page.getByRole('switch', { name: 'Mark as done: Morning round 09:00' })).toBeChecked();
   await page.getByRole('button', { name: 'Save' }).click();
   await expect.poll(listTasks).toMatchObject([{ state: 'done' }]);
 
@@ -84,7 +84,7 @@ test("editing an entry's duration moves its completion", async ({ openSignedInPh
   await api.create(`/dogs/${dog.id}/tasks`, task);
   await page.goto(`/dogs/${dog.id}/activity`);
   await page.getByRole('button', { name: 'Log an activity' }).click();
-  await page.getByRole('switch', { name: 'Mark Morning round 09:00 as done' }).waitFor();
+  await page.getByRole('switch', { name: 'Mark as done: Morning round 09:00' }).waitFor();
   await page.getByRole('button', { name: 'Save' }).click();
 
   await page.getByRole('button', { name: 'Walk · 30 min' }).click();

@@ -68,7 +68,7 @@ test('the shared link of a sitter’s invite opens a page with its code', async 
   await page.goto(`/dogs/${dog.id}/pack`);
   await page.getByRole('button', { name: 'Invite a sitter' }).click();
   await page.getByRole('button', { name: 'Create invite' }).click();
-  await expect(page.getByText('Sitter until 22 January')).toBeVisible();
+  await expect(page.getByText('Caregiver until 22 January')).toBeVisible();
   const url = await shareInviteLink(page);
 
   // Without the proxy, which opens the app for this path as a phone with Rudel does.

@@ -84,6 +84,6 @@ test('calendar before the first sync', async ({ openPhone, server, capture, loca
 test('calendar without dogs', async ({ openSignedInPhone, capture, localize }) => {
   const { page } = await openSignedInPhone();
   await page.goto('/calendar');
-  await page.getByText(localize('No dog, no dates', 'Ohne Hund keine Termine')).waitFor();
+  await page.getByText(localize('No dog, no plans', 'Ohne Hund keine Termine')).waitFor();
   await capture(page, 'calendar-no-dogs');
 });

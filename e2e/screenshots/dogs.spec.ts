@@ -47,7 +47,7 @@ test('a household', async ({ openSignedInPhone, household, capture, localize }) 
   await expect(page.getByRole('group', { name: 'Luna' })).toBeVisible();
   await capture(page, 'dogs-list');
 
-  await findButton('Add or join a dog', 'Hund hinzufügen oder Rudel beitreten').click();
+  await findButton('Add a dog or join a pack', 'Hund hinzufügen oder Rudel beitreten').click();
   await capture(page, 'dogs-add-sheet');
 
   await findButton('Close', 'Schließen').click();

@@ -72,7 +72,7 @@ test('Settings without a connection', async ({ openSignedInPhone, capture, local
 
   await configureDevice(page, { isPasskeySupported: false });
   await page.goto('/settings/passkeys');
-  await page.getByText(localize('No passkey yet', 'Noch kein Passkey')).waitFor();
+  await page.getByText(localize('No passkeys', 'Keine Passkeys'), { exact: true }).waitFor();
   await capture(page, 'settings-passkeys-unsupported');
 
   await page.route('**/me/devices', () => undefined);

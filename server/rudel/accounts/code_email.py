@@ -12,12 +12,12 @@ SUBJECT = LocalizedText(en="{code} is your Rudel code", de="{code} ist dein Rude
 BODY = LocalizedText(
     en=(
         "Enter this code in the Rudel app to sign in:\n\n{code}\n\n"
-        "It works once and for {minutes} minutes. Don't pass it on.\n\n"
+        "It can be used once and is valid for {minutes} minutes. Don't share it.\n\n"
         "If you didn't ask for it, you can ignore this e-mail.\n"
     ),
     de=(
         "Gib diesen Code in der Rudel-App ein, um dich anzumelden:\n\n{code}\n\n"
-        "Er gilt einmal und {minutes} Minuten lang. Gib ihn nicht weiter.\n\n"
+        "Er ist {minutes} Minuten gültig und lässt sich nur einmal verwenden. Gib ihn nicht weiter.\n\n"
         "Falls du ihn nicht angefordert hast, kannst du diese E-Mail ignorieren.\n"
     ),
 )

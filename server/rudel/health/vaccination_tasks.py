@@ -18,12 +18,16 @@ REMINDER_LEAD = timedelta(days=14)
 VACCINATION_DUE = PushTemplate(
     kind="vaccination_due",
     title=LocalizedText(en="{dog}: vaccination due", de="{dog}: Impfung fällig"),
-    body=LocalizedText(en="{name} is due on {date}.", de="{name} ist am {date} fällig."),
+    body=LocalizedText(
+        en="Booster for {name} is due on {date}.", de="Die Auffrischung ({name}) ist am {date} fällig."
+    ),
 )
 VACCINATION_OVERDUE = PushTemplate(
     kind="vaccination_overdue",
     title=LocalizedText(en="{dog}: vaccination overdue", de="{dog}: Impfung überfällig"),
-    body=LocalizedText(en="{name} was due on {date}.", de="{name} war am {date} fällig."),
+    body=LocalizedText(
+        en="Booster for {name} was due on {date}.", de="Die Auffrischung ({name}) war am {date} fällig."
+    ),
 )
 
 

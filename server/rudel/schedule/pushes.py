@@ -70,6 +70,6 @@ SUPPLY_LOW = PushTemplate(
     kind="medication_supply_low",
     title=LocalizedText(en="{dog}: {title} is running low", de="{dog}: {title} geht zur Neige"),
     body=LocalizedText(
-        en="Doses left: {count}. Time to get more.", de="Übrige Dosen: {count}. Zeit für Nachschub."
+        en="Doses left: {count}. Time to get more.", de="Verbleibende Gaben: {count}. Zeit für Nachschub."
     ),
 )

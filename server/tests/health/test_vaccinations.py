@@ -72,8 +72,8 @@ def test_every_member_gets_one_push_in_their_language(owner, caregiver, add_vacc
     add_vaccination(due_on="2027-02-11")
 
     assert sorted((push.body, push.user_id) for push in sent_pushes) == [
-        ("Rabies is due on 11 February 2027.", owner.id),
-        ("Rabies ist am 11.02.2027 fällig.", caregiver.id),
+        ("Booster for Rabies is due on 11 February 2027.", owner.id),
+        ("Die Auffrischung (Rabies) ist am 11.02.2027 fällig.", caregiver.id),
     ]
 
 

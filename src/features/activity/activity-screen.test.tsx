@@ -167,7 +167,9 @@ test('an entry that overlaps a logged activity has a warning', async () => {
 
   await pressControl('Log an activity');
 
-  expect(screen.getByText('Ben already logged 30 min from 09:00. Both would count.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Ben already logged 30 min starting at 09:00. Both entries would count.'),
+  ).toBeOnTheScreen();
 });
 
 test('saving an entry shows its week', async () => {
@@ -204,7 +206,7 @@ describe('a planned walk', () => {
   test('stays open when the switch is off', async () => {
     const { api } = await openEntrySheet();
 
-    await pressControl('Mark Morning walk 09:00 as done', 'switch');
+    await pressControl('Mark as done: Morning walk 09:00', 'switch');
     await pressControl('Save');
 
     expect(api.records.list('tasks')).toMatchObject([{ state: 'open' }]);

@@ -90,7 +90,7 @@ test('an older month that failed to load can be retried', async () => {
   await pressControl('Previous month');
   api.isReachable = true;
 
-  await pressControl('Try again');
+  await pressControl('Retry');
 
   expect(screen.getByText('Grooming 10:00')).toBeOnTheScreen();
 });
@@ -102,7 +102,7 @@ test('a failed first sync can be retried', async () => {
   });
   api.isReachable = true;
 
-  await pressControl('Try again');
+  await pressControl('Retry');
 
   expect(screen.getByText('Dinner 18:00')).toBeOnTheScreen();
 });

@@ -1,4 +1,3 @@
-import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { countDaysBetween, formatDate, useToday, type PlainDate } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { useDogs } from '@/core/sync';
+import { HistoryErrorBanner } from '@/features/sync-status';
 import {
   Banner,
   Button,
@@ -66,13 +66,7 @@ export function DayList(props: DayListProps): ReactElement {
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          {month.hasFailed && (
-            <Banner
-              icon={CloudSlashIcon}
-              message={t('loadFailed')}
-              action={{ label: t('common:retry'), onPress: month.retry }}
-            />
-          )}
+          {month.hasFailed && <HistoryErrorBanner onRetry={month.retry} />}
         </View>
       }
       ListEmptyComponent={

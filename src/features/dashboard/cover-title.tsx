@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useDogPhoto, type Dog } from '@/core/sync';
-import { brandColors, Text } from '@/ui';
+import { brandColors, spacing, Text } from '@/ui';
 
 // The number of characters that fit on one line of large type at a width of 320 pt.
 const MAX_LARGE_NAME_LENGTH = { overPhoto: 11, besideDrawing: 7 };
@@ -42,7 +42,7 @@ export function CoverTitle({ dog, caption, headingLevel }: CoverTitleProps): Rea
 
 const styles = StyleSheet.create({
   overPhoto: { flex: 1 },
-  besideDrawing: { width: '47%' },
+  besideDrawing: { width: '47%', paddingRight: spacing.xs },
   text: { color: brandColors.onForest },
   cardName: { fontSize: 26, lineHeight: 34, letterSpacing: -0.4 },
 });

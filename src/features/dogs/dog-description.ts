@@ -25,7 +25,7 @@ export function formatDogSex(dog: Pick<Dog, 'sex' | 'neutered'>, language?: Lang
 
 /** "Golden Retriever · 6 years", or the sex when neither is known. */
 export function describeDog(dog: Dog, today: PlainDate, language?: Language): string {
-  const age = dog.birth_date && formatDogAge(dog.birth_date, today, language).replace(' ', '\u00a0');
+  const age = dog.birth_date && formatDogAge(dog.birth_date, today, language);
   return joinDetails([dog.breed, age]) || formatDogSex(dog, language);
 }
 

@@ -54,8 +54,10 @@ export function getRepeatedAmount(
   return formatNumberInput(lastFeeding?.unit === unit ? lastFeeding.amount : null);
 }
 
-export function areAllRefused(portions: FeedingFormInput['portions']): boolean {
-  return portions.every(({ amount }) => isRefused({ amount: amountSchema.safeParse(amount).data ?? null }));
+export function listRefusingDogIds(portions: FeedingFormInput['portions']): string[] {
+  return portions
+    .filter(({ amount }) => isRefused({ amount: amountSchema.safeParse(amount).data ?? null }))
+    .map(({ dogId }) => dogId);
 }
 
 export function toFormInput({ dog_id, kind, label, amount, unit, at }: Feeding): FeedingFormInput {

@@ -129,7 +129,7 @@ describe('with an open feeding task nearby', () => {
   });
 
   test('the offer can be declined', async () => {
-    await pressControl('Mark Breakfast 08:00 as done', 'switch');
+    await pressControl('Mark as done: Breakfast 08:00', 'switch');
     await pressControl('Save meal');
 
     expect(getTaskState()).toBe('open');
@@ -141,4 +141,14 @@ describe('with an open feeding task nearby', () => {
 
     expect(getTaskState()).toBe('open');
   });
+});
+
+test('the offer names the one of two dogs whose task a refusal skips', async () => {
+  const tasks = [BREAKFAST, buildTask({ title: 'Breakfast', due_at: BREAKFAST.due_at, dog_id: LUNA.id })];
+  await renderSheet({ dogs: [BRUNO, LUNA], tasks });
+
+  await pressControl('Luna', 'checkbox');
+  await typeText('Amount for Luna', '0');
+
+  expect(screen.getByText('Skipped for Luna')).toBeOnTheScreen();
 });

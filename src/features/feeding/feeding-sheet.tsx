@@ -1,17 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { formatList } from '@/core/format';
 import { useTranslation } from '@/core/i18n';
 import { selectDogs, selectRecords, useRecordsOfDogs, useSyncClient } from '@/core/sync';
 import { DogSelector } from '@/features/dogs';
-import { formatTaskTitle, type Task } from '@/features/tasks';
-import { FormSheet, FormSwitchField, useZodForm } from '@/ui';
+import { type Task } from '@/features/tasks';
+import { FormSheet, useZodForm } from '@/ui';
 
 import { AlreadyFedWarning } from './already-fed-warning';
 import { FeedingFields, KindField } from './feeding-fields';
 import {
-  areAllRefused,
   feedingFormSchema,
   getRepeatedAmount,
   getRepeatedValues,
@@ -19,6 +17,7 @@ import {
   type FeedingFormValues,
 } from './feeding-form';
 import { findTaskForMeal, selectCompanionDogIds, type Feeding, type FeedingKind } from './feedings';
+import { OfferedTasksSwitch } from './offered-tasks-switch';
 import { useLogFeedings } from './use-log-feedings';
 
 export interface FeedingSheetProps {
@@ -95,15 +94,7 @@ export function FeedingSheet({ dogId, kind: fixedKind, onClose }: FeedingSheetPr
         ))}
       <DogSelector value={dogIds} onChange={changeDogs} />
       <FeedingFields form={form} />
-      {offeredTasks.length > 0 && (
-        <FormSwitchField
-          control={form.control}
-          name="completesTasks"
-          label={t(areAllRefused(portions) ? 'skipTasks' : 'completeTasks', {
-            tasks: formatList([...new Set(offeredTasks.map(formatTaskTitle))]),
-          })}
-        />
-      )}
+      {offeredTasks.length > 0 && <OfferedTasksSwitch tasks={offeredTasks} portions={portions} />}
     </FormSheet>
   );
 }

@@ -67,7 +67,7 @@ export function HealthTabs({ value, onChange }: HealthTabsProps): ReactElement {
 }
 
 const useStyles = createStyles(({ colors, tones }) => ({
-  list: { flexDirection: 'row', columnGap: spacing.sm, marginVertical: spacing.xs },
+  list: { flexDirection: 'row', columnGap: 6, marginVertical: spacing.xs },
   grid: { flexWrap: 'wrap' },
   line: { paddingHorizontal: spacing.page },
   scroller: { flexGrow: 0, marginHorizontal: -spacing.page },

@@ -41,7 +41,7 @@ test('an incomplete code sends no request', async () => {
   await typeText('Invite code', 'k7m4q');
   await pressControl('Join the pack');
 
-  expect(screen.getByText('An invite code has 6 letters and digits.')).toBeOnTheScreen();
+  expect(screen.getByText('An invite code has 6 characters.')).toBeOnTheScreen();
   expect(api.requests.filter(({ path }) => path.startsWith('/invites'))).toEqual([]);
 });
 

@@ -1,15 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
-import { ApiError, getErrorMessage, useApi } from '@/core/api';
+import { ApiError, getErrorMessage, isUnreachableError, useApi } from '@/core/api';
 import { useCurrentUser } from '@/core/auth';
 import { useTranslation } from '@/core/i18n';
 import { usePull } from '@/core/sync';
 import { CodeField, savePendingInvite, StepScreen, useIsSignedIn } from '@/features/auth';
-import { Button, navigateBack, playHaptic, showToast } from '@/ui';
+import { Banner, Button, navigateBack, playHaptic, showToast } from '@/ui';
 
 import { INVITE_CODE_LENGTH, parseInviteCode } from './invite-code';
 import { InviteOfferCard } from './invite-offer-card';
@@ -94,7 +95,8 @@ function JoinForm({ linkCode }: { linkCode: string }): ReactElement {
   }
 
   const error = join.error ?? offerQuery.error;
-  const errorMessage = error ? getErrorMessage(error) : undefined;
+  const isUnreachable = isUnreachableError(error);
+  const codeError = error && !isUnreachable ? getErrorMessage(error) : undefined;
   const entryVariant = linkCode ? 'link' : 'code';
   const memberVariant = offer?.owner_id === user.id ? 'owner' : 'member';
   const variant = isMember ? memberVariant : entryVariant;
@@ -107,10 +109,10 @@ function JoinForm({ linkCode }: { linkCode: string }): ReactElement {
       onBack={() => navigateBack()}
     >
       {/* An offer from a link replaces the field, unless the field has an error to show. */}
-      {(!linkCode || !offer || error) && (
+      {(!linkCode || !offer || codeError !== undefined) && (
         <CodeField
           label={t('invite.code')}
-          error={isIncomplete ? t('join.incomplete') : errorMessage}
+          error={isIncomplete ? t('join.incomplete') : codeError}
           value={code}
           onChangeText={changeCode}
           onSubmitEditing={submitCode}
@@ -121,6 +123,7 @@ function JoinForm({ linkCode }: { linkCode: string }): ReactElement {
         />
       )}
       {offer && <InviteOfferCard offer={offer} />}
+      {isUnreachable && <Banner tone="danger" icon={WarningIcon} message={getErrorMessage(error)} />}
       <Button
         label={offerQuery.isError && !isCodeRejected ? t('common:retry') : submitLabel}
         isLoading={isLoading}

@@ -124,7 +124,7 @@ describe('with two dogs', () => {
 
   test.each([
     [/Remove from the pack/, [true, false]],
-    [/Remove from all packs/, [true, true]],
+    [/Remove from these packs/, [true, true]],
   ])('%s removes the member from the named dogs', async (rowName, expectedFlags) => {
     const { api } = await renderApp(PACK_URL, { records });
     await pressControl(/Ben/);
@@ -140,11 +140,11 @@ describe('with two dogs', () => {
     api.addRoute('delete', `/dogs/${LUNA.id}/members/{id}`, () => ({ status: 503 }));
     await pressControl(/Ben/);
 
-    await pressControl(/Remove from all packs/);
+    await pressControl(/Remove from these packs/);
     await pressControl('Remove');
     await advanceTime(1000);
 
-    expect(screen.getByRole('button', { name: /Remove from all packs/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Remove from these packs/ })).toBeOnTheScreen();
   });
 
   test('a changed last day applies to the other dog with the same last day', async () => {

@@ -67,5 +67,5 @@ test('the Dashboard names a routine that was added offline', async () => {
 
   await pressControl('Back');
 
-  expect(screen.getByText(/new times of Glucose test are missing/)).toBeOnTheScreen();
+  expect(screen.getByText(/Glucose test: the new times get their tasks/)).toBeOnTheScreen();
 });

@@ -47,5 +47,5 @@ test('a weekly rule needs a weekday', () => {
 test('the last day may not precede the first chosen weekday', () => {
   const result = parseForm({ end: 'date', until: '2027-01-21' }, { repeat: 'WEEKLY', weekdays: ['FR'] });
 
-  expect(listErrors(result)).toEqual([['until', 'The last day is before the first one that is due.']]);
+  expect(listErrors(result)).toEqual([['until', 'The last day is before the first due date.']]);
 });

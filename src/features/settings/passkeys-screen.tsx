@@ -28,14 +28,16 @@ export function PasskeysScreen(): ReactElement {
       fallbackHref="/settings"
       footer={isSupported && query.isSuccess && <CreatePasskeyButton />}
     >
-      {!isSupported && <Banner icon={InfoIcon} message={t('passkeys.unsupported')} />}
+      {!isSupported && Boolean(query.data?.length) && (
+        <Banner icon={InfoIcon} message={t('passkeys.unsupported')} />
+      )}
       <QueryContent query={query}>
         {(passkeys) =>
           passkeys.length === 0 ? (
             <EmptyState
               icon={FingerprintIcon}
-              title={t('passkeys.empty')}
-              message={t('auth:passkey.message')}
+              title={t(isSupported ? 'passkeys.empty' : 'passkeys.unavailable')}
+              message={t(isSupported ? 'auth:passkey.message' : 'passkeys.unsupported')}
             />
           ) : (
             <RowGroup>

@@ -1,5 +1,6 @@
 export { FailedWritesScreen } from './failed-writes-screen';
 export { FirstSyncGate } from './first-sync-gate';
+export { HistoryErrorBanner } from './history-error-banner';
 export { HistoryFooter } from './history-footer';
 export { SyncBanner } from './sync-banner';
 export { useOfflineNote } from './use-offline-note';

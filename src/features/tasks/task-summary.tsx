@@ -1,7 +1,7 @@
 import { BowlFoodIcon } from 'phosphor-react-native/src/icons/BowlFood';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
-import { EyedropperIcon } from 'phosphor-react-native/src/icons/Eyedropper';
+import { PrescriptionIcon } from 'phosphor-react-native/src/icons/Prescription';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -58,7 +58,7 @@ export function TaskSummary({ task }: { task: Task }): ReactElement {
         )}
         {task.dose !== null && (
           <Row
-            icon={EyedropperIcon}
+            icon={PrescriptionIcon}
             tone="other"
             title={task.dose}
             subtitle={joinDetails([t('dose'), note])}

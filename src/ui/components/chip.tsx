@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 
@@ -39,6 +40,8 @@ export function Chip({
   const styles = useStyles();
   const { colors, tones } = useTheme();
   const { strong, soft } = tones[tone];
+  // One of several is outlined, so that colour is not the only sign of its selection.
+  const hasOutline = tone === 'primary' || role === 'radio';
   const contentColor = isSelected ? strong : colors.text;
   return (
     <PressableScale
@@ -54,7 +57,7 @@ export function Chip({
         style={[
           styles.chip,
           leading !== undefined && styles.chipWithAvatar,
-          isSelected && { backgroundColor: soft, borderColor: tone === 'primary' ? strong : soft },
+          isSelected && { backgroundColor: soft, borderColor: hasOutline ? strong : soft },
         ]}
       >
         {leading}
@@ -75,18 +78,23 @@ export interface ChipGroupProps extends ViewProps {
 
 export function ChipGroup({ isScrollable = false, style, ...props }: ChipGroupProps): ReactElement {
   const styles = useStyles();
+  const { colors } = useTheme();
   if (!isScrollable) {
     return <View {...props} style={[styles.group, styles.wrappingGroup, style]} />;
   }
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-    >
-      <View {...props} style={[styles.group, styles.scrollingGroup, style]} />
-    </ScrollView>
+    <View style={styles.scroller}>
+      <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>
+        <View {...props} style={[styles.group, styles.scrollingGroup, style]} />
+      </ScrollView>
+      {/* The fade shows that the line continues, also when a chip ends at the edge. */}
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 0 }}
+        style={styles.fade}
+      />
+    </View>
   );
 }
 
@@ -114,5 +122,6 @@ const useStyles = createStyles(({ colors }) => ({
   group: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
   wrappingGroup: { flexWrap: 'wrap', marginVertical: -spacing.xs },
   scrollingGroup: { paddingHorizontal: spacing.page },
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.page, marginVertical: -spacing.xs },
+  fade: { position: 'absolute', top: 0, right: 0, bottom: 0, width: spacing.page, pointerEvents: 'none' },
+  scroller: { marginHorizontal: -spacing.page, marginVertical: -spacing.xs },
 }));

@@ -6,6 +6,8 @@ import { combineDateAndTime, formatDay, formatTime, toPlainDate, toPlainTime, us
 import { useTranslation } from '@/core/i18n';
 import { useServices, type DatePickerProps } from '@/core/services';
 
+import { useIsLargeText } from '../theme';
+
 import { Field, FieldRow, type FieldProps } from './field';
 import { ValueButton } from './value-button';
 
@@ -27,6 +29,7 @@ export function DateTimeField({
   const { t } = useTranslation('ui');
   const { DatePicker } = useServices();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const [openMode, setOpenMode] = useState<PickerMode | null>(null);
 
   function getButtonState(mode: PickerMode): {
@@ -46,22 +49,24 @@ export function DateTimeField({
     onChange(combineDateAndTime(toPlainDate(dateSource), toPlainTime(timeSource)));
   }
 
+  const dateButton = (
+    <ValueButton
+      label={t('date')}
+      text={formatDay(value, today)}
+      icon={CalendarBlankIcon}
+      {...getButtonState('date')}
+    />
+  );
+  const timeButton = (
+    <ValueButton label={t('time')} text={formatTime(value)} icon={ClockIcon} {...getButtonState('time')} />
+  );
   return (
     <Field {...fieldProps} isExpanded={openMode !== null}>
       <FieldRow>
-        <ValueButton
-          label={t('date')}
-          text={formatDay(value, today)}
-          icon={CalendarBlankIcon}
-          {...getButtonState('date')}
-        />
-        <ValueButton
-          label={t('time')}
-          text={formatTime(value)}
-          icon={ClockIcon}
-          {...getButtonState('time')}
-        />
+        {dateButton}
+        {!isLargeText && timeButton}
       </FieldRow>
+      {isLargeText && <FieldRow>{timeButton}</FieldRow>}
       {openMode && (
         <DatePicker
           key={openMode}

@@ -66,7 +66,7 @@ export function SheetContent({
       }}
     >
       <View style={styles.header}>
-        <Text role="heading" variant="subtitle" style={styles.title}>
+        <Text role="heading" variant="subtitle" maxFontSizeMultiplier={1.3} style={styles.title}>
           {title}
         </Text>
         {headerAction}

@@ -63,7 +63,7 @@ export function Toast({
             hideToast();
             action.onPress();
           }}
-          style={styles.action}
+          style={[styles.action, isLargeText && styles.stackedAction]}
         >
           <Text variant="button" style={styles.actionLabel}>
             {action.label}
@@ -88,7 +88,8 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.inverseSurface,
     boxShadow: shadows.floating,
   },
-  stackedToast: { flexDirection: 'column', alignItems: 'stretch', gap: 0, paddingBottom: spacing.sm },
+  stackedToast: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+  stackedAction: { marginBottom: spacing.sm },
   content: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
   message: { flex: 1, paddingVertical: spacing.md, color: colors.onInverse },
   action: {

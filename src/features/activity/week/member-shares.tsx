@@ -35,7 +35,7 @@ export function MemberShares({
             <MemberAvatar dogId={dogId} userId={userId} size={32} />
             <View style={styles.details}>
               <View style={styles.labels}>
-                <Text variant="captionStrong" numberOfLines={1} style={styles.name}>
+                <Text variant="captionStrong" style={styles.name}>
                   {name}
                 </Text>
                 <Text variant="caption" color="muted">
@@ -58,6 +58,6 @@ export function MemberShares({
 const styles = StyleSheet.create({
   share: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { flex: 1, gap: spacing.xs },
-  labels: { flexDirection: 'row', gap: spacing.sm },
-  name: { flex: 1 },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -126,14 +126,9 @@ function FieldLine({
         <Text selectable {...valueProps}>
           {text}
         </Text>
-        <View style={styles.details}>
+        <View>
           {details.filter(Boolean).map((detail) => (
-            <Text
-              key={detail}
-              variant="caption"
-              color="muted"
-              style={[styles.detail, isLarge && styles.largeDetail]}
-            >
+            <Text key={detail} variant="caption" color="muted" style={isLarge && styles.largeDetail}>
               {detail}
             </Text>
           ))}
@@ -166,8 +161,6 @@ const useStyles = createStyles(({ tones }) => ({
   alertText: { flex: 1 },
   line: { flexDirection: 'row', gap: 6 },
   lineTexts: { flexShrink: 1 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  detail: { flexShrink: 1 },
   largeLabel: { fontSize: 14, lineHeight: 19 },
   largeValue: { fontSize: 24, lineHeight: 30 },
   largeDetail: { fontSize: 19, lineHeight: 25 },

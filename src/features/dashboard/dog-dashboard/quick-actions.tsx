@@ -51,7 +51,7 @@ export function QuickActions({ dogId }: { dogId: string }): ReactElement {
             style={[styles.button, buttonLayout, { backgroundColor: tones[tone].soft }]}
           >
             <ActionIcon color={tones[tone].strong} size={20} weight="duotone" />
-            <Text variant="captionStrong" color={tone} align="center">
+            <Text variant="captionStrong" color={tone} align="center" maxFontSizeMultiplier={1.8}>
               {t(`quick.${name}`)}
             </Text>
           </PressableScale>

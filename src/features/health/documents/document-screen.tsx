@@ -1,6 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
-import { FilesIcon } from 'phosphor-react-native/src/icons/Files';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
@@ -56,12 +55,9 @@ function DocumentViewer({ dogId }: { dogId: string }): ReactElement {
   if (!document) {
     return (
       <StackScreen title={t('tabs.documents')} fallbackHref={fallbackHref} banner={<SyncBanner />}>
-        <EmptyState
-          icon={FilesIcon}
-          tone="other"
-          title={t('documents.goneTitle')}
-          message={t('documents.goneMessage')}
-        />
+        <EmptyState tone="other" title={t('documents.goneTitle')} message={t('documents.goneMessage')}>
+          <Button label={t('documents.openList')} onPress={() => router.dismissTo(fallbackHref)} />
+        </EmptyState>
       </StackScreen>
     );
   }

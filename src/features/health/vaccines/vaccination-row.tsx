@@ -97,9 +97,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingLeft: 14,
-    paddingRight: 2,
+    paddingHorizontal: 2,
   },
-  status: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
+  status: { flexGrow: 1, flexShrink: 1, paddingLeft: spacing.md, paddingVertical: spacing.sm },
 });

@@ -31,7 +31,7 @@ export const activity: Translation<'activity'> = {
   },
   entry: {
     addTitle: 'Aktivität eintragen',
-    editTitle: 'Aktivität ändern',
+    editTitle: 'Aktivität bearbeiten',
     kind: 'Art',
     duration: 'Dauer',
     durationOfDog: 'Dauer für {{name}}',

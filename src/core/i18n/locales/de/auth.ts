@@ -13,7 +13,7 @@ export const auth: Translation<'auth'> = {
   },
   code: {
     title: 'Schau in dein Postfach',
-    message: 'Wir haben 6 Ziffern an {{email}} geschickt.',
+    message: 'Wir haben einen 6-stelligen Code an {{email}} geschickt.',
     label: 'Anmeldecode',
     hint: 'Gilt 10 Minuten. Schau auch im Spam-Ordner nach.',
     checking: 'Wird geprüft',
@@ -46,7 +46,7 @@ export const auth: Translation<'auth'> = {
     code_expired: 'Der Code ist abgelaufen. Fordere einen neuen an.',
     code_locked: 'Zu viele Fehlversuche. Fordere einen neuen Code an.',
     email_unavailable:
-      'Wir konnten die E-Mail nicht senden. Prüf die Adresse oder versuch es gleich noch mal.',
+      'Wir konnten die E-Mail nicht senden. Prüfe die Adresse oder versuch es gleich noch einmal.',
     too_many_attempts: 'Zu viele Versuche. Probier es in {{retry_after_minutes}} Min. wieder.',
     passkey_not_found: 'Kein Passkey für Rudel gefunden. Nimm stattdessen einen Code per E-Mail.',
     passkey_not_created:
@@ -54,8 +54,8 @@ export const auth: Translation<'auth'> = {
     passkey_unknown: 'Dieser Passkey wurde aus dem Konto entfernt. Nimm stattdessen einen Code per E-Mail.',
     passkey_of_other_account:
       'Dieser Passkey gehört zu einem anderen Konto. Nimm stattdessen einen Code per E-Mail.',
-    passkey_rejected: 'Der Passkey ließ sich nicht prüfen. Bitte versuch es noch mal.',
-    passkey_challenge_expired: 'Das hat zu lange gedauert. Bitte versuch es noch mal.',
+    passkey_rejected: 'Der Passkey ließ sich nicht prüfen. Bitte versuch es noch einmal.',
+    passkey_challenge_expired: 'Das hat zu lange gedauert. Bitte versuch es noch einmal.',
     passkey_limit_reached: 'Du hast schon {{limit}} Passkeys. Entferne zuerst einen.',
   },
 };

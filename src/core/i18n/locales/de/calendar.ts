@@ -23,7 +23,6 @@ export const calendar: Translation<'calendar'> = {
     showAll: 'Alles anzeigen',
   },
   beyondHorizon: 'Routinen und Medikamente erscheinen {{days}} Tage im Voraus.',
-  loadFailed: 'Ältere Einträge konnten nicht geladen werden.',
   noDogs: {
     title: 'Ohne Hund keine Termine',
     message: 'Füge deinen Hund hinzu, dann siehst du hier Mahlzeiten, Medikamente und Termine.',

@@ -62,7 +62,7 @@ export const clinicPass: Translation<'clinicPass'> = {
     to: 'Bis',
     contents: 'Inhalt',
     sections: {
-      doses: 'Gegebene und verpasste Dosen',
+      doses: 'Erfolgte und verpasste Gaben',
       symptoms: 'Symptome',
       weights: 'Gewicht',
       feedings: 'Fütterung',
@@ -79,6 +79,6 @@ export const clinicPass: Translation<'clinicPass'> = {
     earlierDays_one: '{{count}} früherer Tag',
     earlierDays_other: '{{count}} frühere Tage',
     incomplete:
-      'Für ältere Dosen und Mahlzeiten brauchst du eine Verbindung. Wähle 30 Tage oder lass sie weg.',
+      'Für ältere Gaben und Mahlzeiten brauchst du eine Verbindung. Wähle 30 Tage oder schalte Gaben und Fütterung aus.',
   },
 };

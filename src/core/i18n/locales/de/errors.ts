@@ -3,8 +3,8 @@ import type { Translation } from '../translation';
 export const errors: Translation<'errors'> = {
   errors: {
     unknown: 'Etwas ist schiefgelaufen. Bitte versuch es noch einmal.',
-    network_error: 'Rudel ist nicht erreichbar. Prüf deine Verbindung und versuch es noch einmal.',
-    timeout: 'Das dauert zu lange. Prüf deine Verbindung und versuch es noch einmal.',
+    network_error: 'Rudel ist nicht erreichbar. Prüfe deine Verbindung und versuch es noch einmal.',
+    timeout: 'Das dauert zu lange. Prüfe deine Verbindung und versuch es noch einmal.',
     server_error: 'Bei uns ist etwas schiefgelaufen. Bitte versuch es noch einmal.',
     storage_failed: 'Das wurde nicht gespeichert. Gib Speicherplatz frei und versuch es noch einmal.',
     dependency_failed: 'Das hängt von einer anderen Änderung ab, die nicht gespeichert wurde.',
@@ -13,7 +13,7 @@ export const errors: Translation<'errors'> = {
     duplicate_record: 'Das wurde schon gespeichert.',
     not_found: 'Das gibt es nicht mehr.',
     dog_not_found: 'Du bist nicht mehr im Rudel dieses Hundes, oder er wurde gelöscht.',
-    owner_only: 'Das darf nur die Person, der der Hund gehört.',
+    owner_only: 'Das darf nur, wer als Halter:in eingetragen ist.',
     throttled: 'Zu viele Versuche. Bitte warte einen Moment.',
     token_expired: 'Bitte melde dich erneut an.',
     device_revoked: 'Dieses Handy wurde abgemeldet.',
@@ -21,7 +21,7 @@ export const errors: Translation<'errors'> = {
     required: 'Bitte füll dieses Feld aus.',
     blank: 'Bitte füll dieses Feld aus.',
     null: 'Bitte füll dieses Feld aus.',
-    invalid: 'Bitte prüf diese Angabe.',
+    invalid: 'Bitte prüfe diese Angabe.',
     invalid_choice: 'Bitte wähle eine der Optionen.',
     in_future: 'Das darf nicht in der Zukunft liegen.',
     out_of_range: 'Dieses Datum liegt zu weit entfernt.',

@@ -29,6 +29,7 @@ export const feeding: Translation<'feeding'> = {
   skipTasks: '{{tasks}} als ausgelassen markieren',
   refused: 'Nicht gefressen',
   refusedHint: 'Trag 0 ein, wenn das Futter verweigert wurde.',
+  skippedFor: 'Für {{dogs}} ausgelassen',
   refusedCount: '{{count}} verweigert',
   alreadyFed: {
     self: 'Du hast {{dog}} um {{time}} gefüttert ({{timeAgo}}).',

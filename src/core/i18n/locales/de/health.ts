@@ -28,7 +28,7 @@ export const health: Translation<'health'> = {
     earlier: 'Früher',
     name: 'Impfung',
     givenOn: 'Geimpft am',
-    dueOn: 'Nächste fällig am',
+    dueOn: 'Nächste Impfung am',
     interval: 'Nächste fällig nach',
     presets: { fourWeeks: '4 Wochen', oneYear: '1 Jahr', twoYears: '2 Jahre', threeYears: '3 Jahre' },
     document: 'Dokument',
@@ -39,9 +39,10 @@ export const health: Translation<'health'> = {
     dueIn_one: 'Morgen fällig',
     dueIn_other: 'In {{count}} Tagen fällig',
     overdue: 'Überfällig seit {{date}}',
-    noDueDate: 'Kein Termin',
+    noDueDate: 'Keine Fälligkeit',
     emptyTitle: 'Noch keine Impfungen',
-    emptyMessage: 'Übertrage sie aus dem Impfpass. Dein Rudel wird zwei Wochen vor der nächsten erinnert.',
+    emptyMessage:
+      'Übertrage sie aus dem Heimtierausweis. Dein Rudel wird jeweils zwei Wochen vor der Fälligkeit erinnert.',
   },
   visits: {
     add: 'Besuch eintragen',
@@ -50,11 +51,11 @@ export const health: Translation<'health'> = {
     reason: 'Anlass',
     clinic: 'Praxis oder Klinik',
     commonReasons: {
-      checkUp: 'Vorsorge',
+      checkUp: 'Routinekontrolle',
       vaccination: 'Impfung',
       followUp: 'Nachkontrolle',
       dental: 'Zahnpflege',
-      bloodTest: 'Blutbild',
+      bloodTest: 'Blutuntersuchung',
       surgery: 'Operation',
       emergency: 'Notfall',
     },
@@ -74,7 +75,8 @@ export const health: Translation<'health'> = {
       verySevere: 'Sehr stark',
     },
     emptyTitle: 'Keine Symptome eingetragen',
-    emptyMessage: 'Wenn dir etwas auffällt, trag es hier ein. So weißt du in der Praxis, wann es anfing.',
+    emptyMessage:
+      'Wenn dir etwas auffällt, trag es hier ein. So kannst du in der Praxis sagen, wann es anfing.',
   },
   weight: {
     add: 'Gewicht eintragen',
@@ -117,6 +119,7 @@ export const health: Translation<'health'> = {
     shareFailed: 'Das Dokument ließ sich nicht teilen. Bitte versuch es noch einmal.',
     deleteTitle: '„{{title}}“ löschen?',
     deleteMessage: 'Die Datei wird für das ganze Rudel gelöscht. Das lässt sich nicht rückgängig machen.',
+    openList: 'Alle Dokumente anzeigen',
     goneTitle: 'Dieses Dokument gibt es nicht mehr',
     goneMessage: 'Es wurde gelöscht, oder das Hochladen hat nicht geklappt.',
     emptyTitle: 'Noch keine Dokumente',

@@ -42,7 +42,8 @@ export const medications: Translation<'medications'> = {
     addTime: 'Weitere Uhrzeit',
     removeTime: 'Uhrzeit {{number}} entfernen',
     startDate: 'Erster Tag',
-    startHint: 'Geplant wird ab jetzt. Eine frühere Gabe von heute trägst du unter „Medizin“ ein.',
+    startHint:
+      'Geplant wird ab jetzt. Eine frühere Gabe von heute trägst du danach mit „Medikament gegeben“ ein.',
     endDate: 'Letzter Tag',
     noEnd: 'Dauerhaft',
     note: 'Notiz',
@@ -74,7 +75,7 @@ export const medications: Translation<'medications'> = {
   },
   history: {
     title: 'Verlauf',
-    empty: 'Hier steht für jede Dosis, wer sie wann gegeben hat.',
+    empty: 'Hier steht jede Gabe mit Uhrzeit und Namen.',
   },
   given: {
     title: 'Medikament gegeben',

@@ -17,7 +17,7 @@ export const members: Translation<'members'> = {
   invite: {
     title: 'Einladen',
     explanation:
-      'Alle im Rudel können Mahlzeiten und Spaziergänge eintragen, Aufgaben abhaken und die Gesundheits\u00addaten von {{dog}} sehen.',
+      'Alle im Rudel können Mahlzeiten und Spaziergänge eintragen, Aufgaben abhaken und die Gesundheits\u00adakte von {{dog}} sehen.',
     create: 'Jemanden einladen',
     createAnother: 'Weitere Person einladen',
     createForSitter: 'Hundesitter einladen',
@@ -45,7 +45,7 @@ export const members: Translation<'members'> = {
   },
   remove: {
     action: 'Aus dem Rudel entfernen',
-    allDogsAction: 'Aus allen Rudeln entfernen',
+    allDogsAction: 'Aus diesen Rudeln entfernen',
     title: '{{name}} entfernen?',
     message: '{{name}} verliert sofort den Zugriff auf {{dog}}. Die Einträge bleiben.',
     confirm: 'Entfernen',
@@ -65,7 +65,7 @@ export const members: Translation<'members'> = {
     message:
       'Du betreust {{dog}} weiter mit, kannst aber niemanden mehr einladen oder entfernen und das Profil nicht löschen. Offene Einladungen für diesen Hund verfallen.',
     confirm: 'Übertragen',
-    done: '{{dog}} gehört jetzt {{name}}',
+    done: 'Du hast {{dog}} an {{name}} übertragen',
   },
   join: {
     code: { title: 'Einem Rudel beitreten', message: 'Gib den Code aus deiner Einladung ein.' },
@@ -82,7 +82,7 @@ export const members: Translation<'members'> = {
       title: 'Deine eigene Einladung',
       message: 'Schick sie der Person, die du einladen willst. Sie bleibt gültig, auch wenn du sie öffnest.',
     },
-    incomplete: 'Ein Einladungscode hat 6 Buchstaben und Ziffern.',
+    incomplete: 'Ein Einladungscode hat 6 Zeichen.',
     submit: 'Dem Rudel beitreten',
     invitedBy: 'Einladung von {{name}}',
     open: 'Öffnen',
@@ -122,7 +122,7 @@ export const members: Translation<'members'> = {
     footer: 'Erstellt mit Rudel am {{date}}',
   },
   errors: {
-    invite_not_found: 'Zu diesem Code gibt es keine Einladung. Prüf ihn oder bitte um einen neuen.',
+    invite_not_found: 'Zu diesem Code gibt es keine Einladung. Prüfe ihn oder bitte um einen neuen.',
     invite_used: 'Diese Einladung wurde schon verwendet. Jede gilt für eine Person.',
     invite_expired: 'Diese Einladung ist abgelaufen. Bitte um eine neue.',
     invite_limit_reached: 'Es sind schon {{limit}} Einladungen offen. Zieh zuerst eine zurück.',

@@ -17,7 +17,8 @@ export const nearbyHelp: Translation<'nearbyHelp'> = {
   },
   location: {
     requestTitle: 'Praxen in deiner Nähe finden',
-    requestMessage: 'Rudel sortiert Praxen mit deinem Standort nach Entfernung und speichert ihn nicht.',
+    requestMessage:
+      'Rudel nutzt deinen Standort, um Praxen nach Entfernung zu sortieren, und speichert ihn nicht.',
     allow: 'Meinen Standort verwenden',
     deniedTitle: 'Standort ist aus',
     deniedMessage: 'Such einen Ort oder erlaube den Standort in den Einstellungen.',
@@ -43,7 +44,7 @@ export const nearbyHelp: Translation<'nearbyHelp'> = {
   noneOpen: 'Im Umkreis von {{distance}} ist gerade keine Praxis als geöffnet eingetragen.',
   noEmergency: 'Im Umkreis von {{distance}} ist kein geöffneter Notdienst eingetragen.',
   callAdvice: 'Ruf eine Praxis in der Nähe an: Die Ansage nennt meist, wer Notdienst hat.',
-  nearestOpen: 'Jetzt geöffnet',
+  nearestOpen: 'Nächste geöffnete Praxis',
   nearestPractices: 'Praxen in der Nähe',
   emergencyClinics: 'Notdienste',
   credits: 'Praxen: © OpenStreetMap-Mitwirkende. Orte: GeoNames.',
@@ -84,7 +85,8 @@ export const nearbyHelp: Translation<'nearbyHelp'> = {
     edit: 'Kontakt bearbeiten',
     saveClinic: 'Als Kontakt speichern',
     emptyTitle: 'Noch keine Kontakte',
-    emptyMessage: 'Speichere eure Praxis und einen Notdienst. Dann hat sie das ganze Rudel, auch offline.',
+    emptyMessage:
+      'Speichere eure Praxis und einen Notdienst. Dann hat das ganze Rudel die Nummern, auch offline.',
     noDogMessage: 'Kontakte gehören zu einem Hund. Füge zuerst deinen Hund hinzu.',
     kind: 'Art',
     name: 'Name',

@@ -38,7 +38,7 @@ export const reminders: Translation<'reminders'> = {
     dogs: 'Hunde',
     mutedDogHint: 'Nur eine mögliche doppelte Dosis wird gemeldet',
     reminders: 'Erinnerungen',
-    appointmentHint: 'Eine Stunde vorher, Tierarztbesuche auch am Vorabend',
+    appointmentHint: 'Eine Stunde vorher, Tierarzt\u00adbesuche auch am Vorabend',
     medicationHint: 'Erneut nach 30 Minuten',
     pack: 'Rudel',
     taskDone: 'Von anderen erledigt',
@@ -47,7 +47,7 @@ export const reminders: Translation<'reminders'> = {
   quietHours: {
     title: 'Ruhezeit',
     isEnabled: 'Ruhezeit einhalten',
-    isEnabledHint: 'Erinnerungen kommen danach, außer die vom Vortag',
+    isEnabledHint: 'Erinnerungen kommen nach der Ruhezeit. Endet sie erst am nächsten Tag, entfallen sie',
     start: 'Von',
     end: 'Bis',
     emptyRange: 'Wähle ein Ende, das sich vom Beginn unterscheidet.',

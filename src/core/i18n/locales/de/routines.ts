@@ -12,7 +12,7 @@ export const routines: Translation<'routines'> = {
     beforeSaving:
       'Du kannst speichern, aber Aufgaben und Erinnerungen für neue Zeiten gibt es erst nach der nächsten Synchronisierung.',
     saved:
-      'Bis zur nächsten Synchronisierung fehlen Aufgaben und Erinnerungen für die neuen Zeiten von {{names}}.',
+      '{{names}}: Aufgaben und Erinnerungen für die neuen Zeiten gibt es erst nach der nächsten Synchronisierung.',
   },
   empty: {
     title: 'Noch keine Routinen',

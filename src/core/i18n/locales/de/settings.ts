@@ -11,6 +11,7 @@ export const settings: Translation<'settings'> = {
     title: 'Passkeys',
     empty: 'Noch kein Passkey',
     unsupported: 'Dieses Handy unterstützt keine Passkeys. Codes per E-Mail gehen immer.',
+    unavailable: 'Keine Passkeys',
     createdOn: 'Erstellt am {{date}}',
     removeLabel: 'Passkey von {{name}} entfernen',
     removeTitle: 'Diesen Passkey entfernen?',
@@ -68,11 +69,11 @@ export const settings: Translation<'settings'> = {
       },
       location: {
         title: 'Dein Standort',
-        text: 'Rudel nutzt deinen Standort nur für die Suche nach Tierarztpraxen. Dafür geht deine Position, auf etwa 100 m gerundet, oder der eingegebene Ort an den Server, der beides nicht speichert. Die zuletzt gefundenen Praxen und der letzte Ort bleiben auf deinem Handy, bis du dich abmeldest. Rudel zeichnet keine Wege auf.',
+        text: 'Rudel nutzt deinen Standort nur für die Suche nach Tierarztpraxen. Dafür geht deine Position, auf etwa 100 m gerundet, oder der eingegebene Ort an den Server und wird dort nicht gespeichert. Die zuletzt gefundenen Praxen und der letzte Ort bleiben auf deinem Handy, bis du dich abmeldest. Rudel zeichnet keine Wege auf.',
       },
       google: {
         title: 'Was an Google geht',
-        text: 'Zeigt die Suche eine Karte, erfährt Google Maps deine IP-Adresse und den Ausschnitt der Karte.\n\nNach einem Fehler kann Rudel einen Bericht an Firebase Crashlytics senden, mit technischen Angaben zum Fehler und zum Handy und einer Kennung der Installation. Angaben zu dir oder deinen Hunden fügt Rudel nicht hinzu.',
+        text: 'Zeigt die Suche eine Karte, erfährt Google Maps deine IP-Adresse und den Ausschnitt der Karte.\n\nNach einem Fehler kann Rudel einen Bericht an Firebase Crashlytics senden. Er enthält technische Angaben zum Fehler und zum Handy sowie eine Kennung der Installation. Angaben zu dir oder deinen Hunden fügt Rudel nicht hinzu.',
       },
       control: {
         title: 'Export und Löschung',
@@ -123,6 +124,6 @@ export const settings: Translation<'settings'> = {
   },
   errors: {
     export_failed:
-      'Der Export wurde nicht fertig. Prüf Verbindung und freien Speicher und versuch es noch mal.',
+      'Der Export wurde nicht abgeschlossen. Prüfe Verbindung und freien Speicher und versuch es noch einmal.',
   },
 };

@@ -4,7 +4,7 @@ export const syncStatus: Translation<'syncStatus'> = {
   offline: 'Offline',
   waiting_one: '{{count}} Änderung wartet',
   waiting_other: '{{count}} Änderungen warten',
-  offlineNote: 'Letzte Synchronisierung: {{timeAgo}}',
+  offlineNote: 'Dieses Handy wurde {{timeAgo}} synchronisiert.',
   retry: 'Wiederholen',
   connecting: 'Verbinde …',
   expired: 'Synchronisierung pausiert',

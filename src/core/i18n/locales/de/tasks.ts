@@ -24,7 +24,7 @@ export const tasks: Translation<'tasks'> = {
   lastMealBy: 'Zuletzt gefüttert von {{name}}',
   lastMealRefused: 'Letzte Mahlzeit nicht gefressen',
   skippedBy: 'Ausgelassen von {{name}}',
-  doseCount: '{{count}}-mal gegeben',
+  doseCount: '{{count}}-mal eingetragen',
   homeTime: '{{time}} zu Hause',
   onDay: 'am {{day}}',
   dayAtTime: '{{day}} um {{time}}',
@@ -38,7 +38,7 @@ export const tasks: Translation<'tasks'> = {
   skip: 'Auslassen',
   undoLabel: 'Rückgängig: {{entry}}',
   doubleDose:
-    'Diese Dosis wurde {{count}}-mal eingetragen. Prüfe, ob sie wirklich mehrfach gegeben wurde. Wenn nicht, nimm unten den überzähligen Eintrag zurück.',
+    'Diese Gabe wurde {{count}}-mal eingetragen. Prüfe, ob das Medikament wirklich mehrfach gegeben wurde. Wenn nicht, nimm unten den überzähligen Eintrag zurück.',
   toasts: {
     done: '{{title}} erledigt',
     skipped: '{{title}} ausgelassen',
@@ -61,8 +61,8 @@ export const tasks: Translation<'tasks'> = {
   },
   doses: {
     alreadyGiven: {
-      self: 'Du hast {{name}} schon {{when}} gegeben ({{timeAgo}}).',
-      other: '{{member}} hat {{name}} schon {{when}} gegeben ({{timeAgo}}).',
+      self: 'Du hast {{name}} {{when}} schon gegeben ({{timeAgo}}).',
+      other: '{{member}} hat {{name}} {{when}} schon gegeben ({{timeAgo}}).',
     },
     otherDose: {
       self: 'Du hast {{when}} eine Dosis gegeben.',

@@ -39,8 +39,8 @@ export const activity = {
     optional: 'Optional',
     start: 'Start',
     note: 'Note',
-    alreadyLogged: '{{name}} already logged {{duration}} from {{time}}. Both would count.',
-    completeTasks: 'Mark {{tasks}} as done',
+    alreadyLogged: '{{name}} already logged {{duration}} starting at {{time}}. Both entries would count.',
+    completeTasks: 'Mark as done: {{tasks}}',
     saved: { walk: 'Walk saved', training: 'Training saved', outing: 'Outing saved' },
     deleted: 'Activity deleted',
     confirmDelete: {

@@ -11,7 +11,7 @@ export const auth = {
   },
   code: {
     title: 'Check your inbox',
-    message: 'We sent 6 digits to {{email}}.',
+    message: 'We sent a 6-digit code to {{email}}.',
     label: 'Sign-in code',
     hint: 'Valid for 10 minutes. Check your spam folder too.',
     checking: 'Checking',

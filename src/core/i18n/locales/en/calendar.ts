@@ -21,9 +21,8 @@ export const calendar = {
     showAll: 'Show everything',
   },
   beyondHorizon: 'Routines and medication appear {{days}} days ahead.',
-  loadFailed: 'Older entries couldn’t be loaded.',
   noDogs: {
-    title: 'No dog, no dates',
+    title: 'No dog, no plans',
     message: 'Add your dog to see meals, medication and appointments here.',
     add: 'Add a dog',
   },

@@ -76,6 +76,6 @@ export const clinicPass = {
     repeatedOn: 'Marked as given more than once: {{dates}}',
     earlierDays_one: '{{count}} earlier day',
     earlierDays_other: '{{count}} earlier days',
-    incomplete: 'Older doses and meals need a connection. Choose 30 days, or leave them out.',
+    incomplete: 'Older doses and meals need a connection. Choose 30 days, or switch off doses and feeding.',
   },
 } as const;

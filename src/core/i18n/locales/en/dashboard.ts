@@ -1,7 +1,7 @@
 export const dashboard = {
   list: {
     title: 'Dogs',
-    add: 'Add or join a dog',
+    add: 'Add a dog or join a pack',
     addTitle: 'Another dog',
     addDog: 'Add a dog',
     addDogHint: 'Create a profile and invite your pack',

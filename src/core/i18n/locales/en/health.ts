@@ -114,6 +114,7 @@ export const health = {
     shareFailed: 'This document couldn’t be shared. Please try again.',
     deleteTitle: 'Delete “{{title}}”?',
     deleteMessage: 'The file is deleted for the whole pack. This can’t be undone.',
+    openList: 'Show all documents',
     goneTitle: 'This document isn’t here',
     goneMessage: 'It was deleted, or its upload didn’t go through.',
     emptyTitle: 'No documents yet',

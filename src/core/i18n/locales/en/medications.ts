@@ -30,7 +30,7 @@ export const medications = {
   form: {
     name: 'Name',
     dose: 'Dose',
-    dosePlaceholder: 'Such as 5 mg',
+    dosePlaceholder: 'e.g. 5 mg',
     doseChangeHint: 'A new dose applies to upcoming doses only.',
     form: 'Type',
     asNeeded: 'Only as needed',
@@ -44,7 +44,7 @@ export const medications = {
     endDate: 'Last day',
     noEnd: 'Ongoing',
     note: 'Note',
-    notePlaceholder: 'Such as “with food”',
+    notePlaceholder: 'e.g. with food',
   },
   validation: {
     repeatedTime: 'This time is already in the list.',

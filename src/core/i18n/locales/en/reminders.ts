@@ -23,8 +23,8 @@ export const reminders = {
     message: 'Allow them in your phone’s settings, or Rudel cannot remind you of meals and medication.',
   },
   exactAlarms: {
-    title: 'Punctual reminders',
-    message: 'Allow “Alarms & reminders” for Rudel, or they can be up to an hour late.',
+    title: 'On-time reminders',
+    message: 'Allow “Alarms & reminders” for Rudel, or reminders can be up to an hour late.',
     allow: 'Allow',
   },
   settings: {
@@ -41,7 +41,7 @@ export const reminders = {
   quietHours: {
     title: 'Quiet hours',
     isEnabled: 'Pause reminders',
-    isEnabledHint: 'They arrive afterwards, except those from the day before',
+    isEnabledHint: 'Reminders arrive when quiet hours end, or are dropped if that is the next day',
     start: 'From',
     end: 'Until',
     emptyRange: 'Choose an end that differs from the start.',

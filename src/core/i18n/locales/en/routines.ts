@@ -8,7 +8,7 @@ export const routines = {
   pending: {
     status: 'Takes effect after the next sync',
     beforeSaving: 'You can save now, but new times get their tasks and reminders only after the next sync.',
-    saved: 'Tasks and reminders for the new times of {{names}} are missing until the next sync.',
+    saved: '{{names}}: the new times get their tasks and reminders after the next sync.',
   },
   empty: {
     title: 'No routines yet',
@@ -53,7 +53,7 @@ export const routines = {
     homeTimeHint: 'In the time zone where {{name}} lives',
     startsOn: 'First day',
     end: 'Ends',
-    endOptions: { never: 'Never', date: 'On a date', count: 'After a count' },
+    endOptions: { never: 'Never', date: 'On a date', count: 'After a set number' },
     until: 'Last day',
     count: 'Number of times',
   },
@@ -84,7 +84,7 @@ export const routines = {
     },
   },
   errors: {
-    end_before_start: 'The last day is before the first one that is due.',
+    end_before_start: 'The last day is before the first due date.',
     routine_limit_reached: 'A dog can have up to {{limit}} routines and medication times. Delete one first.',
     routine_not_editable: 'This routine belongs to a medication. Change it under Health › Meds.',
     task_not_editable: 'This task changes with its routine or record.',

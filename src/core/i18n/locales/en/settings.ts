@@ -9,6 +9,7 @@ export const settings = {
     title: 'Passkeys',
     empty: 'No passkey yet',
     unsupported: 'This phone doesn’t support passkeys. E-mail codes always work.',
+    unavailable: 'No passkeys',
     createdOn: 'Created {{date}}',
     removeLabel: 'Remove the passkey of {{name}}',
     removeTitle: 'Remove this passkey?',
@@ -49,7 +50,7 @@ export const settings = {
   privacy: {
     title: 'Privacy',
     summary:
-      'Rudel stores what your pack needs to care for a dog together. It shows no ads and doesn’t follow you into other apps.',
+      'Rudel stores what your pack needs to care for a dog together. It shows no ads and doesn’t track you across other apps.',
     openPolicy: 'Full privacy policy',
     topics: {
       account: {
@@ -109,7 +110,7 @@ export const settings = {
     keepCopy: 'Keep a copy',
     confirmTitle: 'Delete for good?',
     summary: 'Your account can’t be restored afterwards.',
-    summaryWithDogs: 'Your account and everything about {{dogs}} can’t be restored afterwards.',
+    summaryWithDogs: 'Neither your account nor the records of {{dogs}} can be restored afterwards.',
     word: 'DELETE',
     typeWord: 'Type {{word}} to confirm',
     confirm: 'Delete for good',

@@ -22,7 +22,7 @@ export const tasks = {
   lastMealBy: 'Last fed by {{name}}',
   lastMealRefused: 'Last meal, refused',
   skippedBy: 'Skipped by {{name}}',
-  doseCount: 'Given {{count}} times',
+  doseCount: 'Recorded {{count}} times',
   homeTime: '{{time}} at home',
   onDay: 'on {{day}}',
   dayAtTime: '{{day}} at {{time}}',
