@@ -6,11 +6,12 @@ from django.core.management import BaseCommand, CommandParser
 
 from rudel.dogs.writes import open_dog_write
 from rudel.health.models import Document, Symptom, Vaccination, VetVisit, WeightEntry
+from rudel_dev.seeds.health import add_document
 
 
 class Command(BaseCommand):
     help = (
-        "Gives a dog one record a day in every health collection, for the benchmarks. Documents get no file."
+        "Gives a dog one record a day in every health collection, for the benchmarks. Documents share a file."
     )
 
     def add_arguments(self, parser: CommandParser) -> None:
@@ -21,11 +22,17 @@ class Command(BaseCommand):
         with open_dog_write(dog_id) as write:
             dog = write.dog
             instants = [write.now - timedelta(days=days) for days in range(day_count)]
+            sample = add_document(write, title="Lab result", image_format="PDF")
             Document.objects.bulk_create(
                 Document(
-                    dog=dog, title="Lab result", mime=Document.Mime.PDF, size_bytes=24_000, created_at=at
+                    dog=dog,
+                    title=sample.title,
+                    mime=sample.mime,
+                    size_bytes=sample.size_bytes,
+                    storage_path=sample.storage_path,
+                    created_at=at,
                 )
-                for at in instants
+                for at in instants[1:]
             )
             Symptom.objects.bulk_create(
                 Symptom(dog=dog, at=at, kind="Limping", severity=2) for at in instants
