@@ -33,7 +33,12 @@ export function CoverTitle({ dog, caption, headingLevel }: CoverTitleProps): Rea
       >
         {dog.name}
       </Text>
-      <Text variant="caption" numberOfLines={3} maxFontSizeMultiplier={1.5} style={styles.text}>
+      <Text
+        variant="caption"
+        numberOfLines={3}
+        maxFontSizeMultiplier={1.5}
+        style={[styles.text, styles.caption]}
+      >
         {caption}
       </Text>
     </View>
@@ -42,7 +47,8 @@ export function CoverTitle({ dog, caption, headingLevel }: CoverTitleProps): Rea
 
 const styles = StyleSheet.create({
   overPhoto: { flex: 1 },
-  besideDrawing: { width: '47%', paddingRight: spacing.xs },
+  besideDrawing: { width: '47%' },
   text: { color: brandColors.onForest },
+  caption: { paddingRight: spacing.xs },
   cardName: { fontSize: 26, lineHeight: 34, letterSpacing: -0.4 },
 });

@@ -137,7 +137,7 @@ function FilterChips({
 }): ReactElement {
   const { t } = useTranslation('nearbyHelp');
   return (
-    <ChipGroup role="radiogroup" aria-label={t('filterLabel')}>
+    <ChipGroup isScrollable role="radiogroup" aria-label={t('filterLabel')}>
       {FILTERS.map((filter) => (
         <Chip
           key={filter}
