@@ -27,7 +27,8 @@ export function CoverTitle({ dog, caption, headingLevel }: CoverTitleProps): Rea
         role="heading"
         aria-level={headingLevel}
         variant={isLarge ? 'title' : 'heading'}
-        numberOfLines={4}
+        numberOfLines={isLarge ? 1 : 4}
+        adjustsFontSizeToFit={isLarge}
         maxFontSizeMultiplier={isLarge ? MAX_NAME_FONT_SCALE : MAX_LONG_NAME_FONT_SCALE}
         style={[styles.text, isLarge && headingLevel === 2 && styles.cardName]}
       >
