@@ -2,7 +2,7 @@
 
 from rudel.activity.models import Activity
 from rudel.dogs.writes import DogWrite
-from rudel.schedule.completions import reopen_task, update_completion
+from rudel.schedule.completions import is_on_task_date, reopen_task, update_completion
 from rudel.schedule.models import Completion, Task
 
 
@@ -11,8 +11,7 @@ def update_planned_task(write: DogWrite, activity: Activity, *, previous_activit
     if (activity.start_at, activity.end_at) == (previous_activity.start_at, previous_activity.end_at):
         return
     if task := find_planned_task(write, activity):
-        previous_date = write.dog.get_local_date(previous_activity.start_at)
-        if write.dog.get_local_date(activity.start_at) in (previous_date, task.due_on):
+        if is_on_task_date(write, task, previous_time=previous_activity.start_at, time=activity.start_at):
             update_completion(
                 write, task, completion_id=activity.id, state=Completion.State.DONE, done_at=activity.end_at
             )

@@ -4,7 +4,13 @@ from typing import Any
 
 from rudel.dogs.writes import DogWrite
 from rudel.feeding.models import FeedingEntry
-from rudel.schedule.completions import complete_task, reopen_task, skip_task, update_completion
+from rudel.schedule.completions import (
+    complete_task,
+    is_on_task_date,
+    reopen_task,
+    skip_task,
+    update_completion,
+)
 from rudel.schedule.models import Category, Completion, Task
 
 
@@ -23,12 +29,12 @@ def create_feeding(write: DogWrite, *, fields: dict[str, Any]) -> FeedingEntry:
 def update_feeding(write: DogWrite, feeding: FeedingEntry, *, fields: dict[str, Any]) -> FeedingEntry:
     """Updates the meal's completion, or withdraws it if the entry is no longer that task's meal."""
     fields.pop("task_id", None)
-    previous_date = write.dog.get_local_date(feeding.at)
+    previous_time = feeding.at
     write.update_record(feeding, **fields)
 
     if task := feeding.task:
-        is_on_task_date = write.dog.get_local_date(feeding.at) in (previous_date, task.due_on)
-        if feeding.kind != FeedingEntry.Kind.MEAL or not is_on_task_date:
+        is_on_date = is_on_task_date(write, task, previous_time=previous_time, time=feeding.at)
+        if feeding.kind != FeedingEntry.Kind.MEAL or not is_on_date:
             reopen_task(write, task, completion_ids=[feeding.id])
             write.update_record(feeding, task=None)
         elif "at" in fields or "amount" in fields:

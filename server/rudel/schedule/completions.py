@@ -82,6 +82,11 @@ def update_completion(
         notify_state(write, task, done_by=task.done_by or write.user)
 
 
+def is_on_task_date(write: DogWrite, task: Task, *, previous_time: datetime, time: datetime) -> bool:
+    """Returns whether a meal or activity that moves from `previous_time` to `time` still completes `task`."""
+    return write.dog.get_local_date(time) in (write.dog.get_local_date(previous_time), task.due_on)
+
+
 def has_completion(task: Task, completion_id: UUID) -> bool:
     return any(completion.id == completion_id for completion in task.ordered_completions)
 
