@@ -87,7 +87,7 @@ export function ChipGroup({ isScrollable = false, style, ...props }: ChipGroupPr
       <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false}>
         <View {...props} style={[styles.group, styles.scrollingGroup, style]} />
       </ScrollView>
-      {/* The fade shows that the line continues, also when a chip ends at the edge. */}
+      {/* A chip that reaches into the page margin fades out, which shows that the line scrolls. */}
       <LinearGradient
         colors={[`${colors.background}00`, colors.background]}
         start={{ x: 0, y: 0 }}
